@@ -1,0 +1,114 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+
+import type { Message } from '../api/models';
+import { findGapStart } from './messageSequence';
+import { Outbox } from './Outbox';
+import type { SocketClient, SocketEvent } from './SocketClient';
+import { messageKeys, ThreadCache, type FetchMessages } from './ThreadCache';
+
+type AckFrame = Extract<SocketEvent, { type: 'message:ack' }>;
+
+interface ChatClientOptions {
+  userId: string;
+  socket: SocketClient;
+  queryClient: QueryClient;
+  fetchMessages: FetchMessages;
+  onStorageError: (error: unknown) => void;
+}
+
+/** Routes one account's socket events to its outbox and its cached threads. */
+export class ChatClient {
+  readonly userId: string;
+  readonly socket: SocketClient;
+  readonly outbox: Outbox;
+  readonly threads: ThreadCache;
+  private readonly queryClient: QueryClient;
+  /** The last `sequenceNumber` read while disconnected, by conversation id. */
+  private readonly unsentReceipts = new Map<string, number>();
+
+  constructor({ userId, socket, queryClient, fetchMessages, onStorageError }: ChatClientOptions) {
+    this.userId = userId;
+    this.socket = socket;
+    this.queryClient = queryClient;
+    this.outbox = new Outbox({ userId, socket, onStorageError });
+    this.threads = new ThreadCache({
+      queryClient,
+      fetchMessages,
+      onMessagesAdded: (messages) => this.removeDeliveredEntries(messages),
+    });
+    socket.subscribe((event) => this.handleSocketEvent(event));
+  }
+
+  start(): void {
+    void this.outbox.restoreEntries();
+    this.socket.connect();
+  }
+
+  stop(): void {
+    this.socket.disconnect();
+  }
+
+  sendReadReceipt(conversationId: string, sequenceNumber: number): void {
+    if (!this.socket.isConnected) {
+      this.unsentReceipts.set(conversationId, sequenceNumber);
+      return;
+    }
+    this.unsentReceipts.delete(conversationId);
+    this.socket.sendFrame({ type: 'message:read', conversationId, sequenceNumber });
+  }
+
+  private handleSocketEvent(event: SocketEvent): void {
+    if (event.type === 'connected') this.handleConnected();
+    if (event.type === 'message:ack') this.handleAck(event);
+    if (event.type === 'message:new') this.addLiveMessage(event.message);
+    if (event.type === 'message:read') {
+      const readAt = new Date().toISOString();
+      this.threads.addReadReceipt(event.conversationId, { ...event, readAt });
+    }
+    // Last, because `handleAck` reads the entry that the outbox removes.
+    this.outbox.handleSocketEvent(event);
+  }
+
+  private handleConnected(): void {
+    this.unsentReceipts.forEach((sequenceNumber, conversationId) =>
+      this.sendReadReceipt(conversationId, sequenceNumber),
+    );
+    void this.refetchThreads(messageKeys.all);
+  }
+
+  /** Moves the entry into its thread, so that it stays visible until `message:new` replaces it. */
+  private handleAck({ clientId, id, sequenceNumber }: AckFrame): void {
+    const message = this.outbox.findEntry(clientId)?.message;
+    if (!message) return;
+    this.addLiveMessage({
+      ...message,
+      id,
+      sequenceNumber,
+      senderId: this.userId,
+      quickReplyKey: message.quickReplyKey ?? null,
+      isRemoved: false,
+      createdAt: new Date().toISOString(),
+      readAt: null,
+    });
+  }
+
+  private addLiveMessage(message: Message): void {
+    const { conversationId } = message;
+    this.threads.addMessages(conversationId, [message]);
+    if (findGapStart(this.threads.getThread(conversationId)) !== null) {
+      void this.refetchThreads(messageKeys.thread(conversationId));
+    }
+  }
+
+  private removeDeliveredEntries(messages: Message[]): void {
+    for (const message of messages) {
+      if (message.senderId === this.userId) this.outbox.removeEntry(message.clientId);
+    }
+  }
+
+  private async refetchThreads(queryKey: QueryKey): Promise<void> {
+    // Invalidation alone would reuse a first fetch in flight, whose response may predate the event.
+    await this.queryClient.cancelQueries({ queryKey });
+    await this.queryClient.invalidateQueries({ queryKey });
+  }
+}
