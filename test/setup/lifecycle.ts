@@ -1,0 +1,43 @@
+import { format } from 'node:util';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+
+// The default of 1 s is too short when other test workers compete for the CPU.
+configure({ asyncUtilTimeout: 10_000 });
+
+// TanStack Query notifies its observers from a timer, outside the act() scope of the user event.
+notifyManager.setNotifyFunction((notify) => {
+  act(notify);
+});
+
+// A query's garbage collection timer lasts for days, and must not keep the test process alive.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+let consoleMessages: string[] = [];
+
+function recordConsoleMessage(...args: unknown[]): void {
+  consoleMessages.push(format(...args));
+}
+
+beforeEach(async () => {
+  consoleMessages = [];
+  jest.spyOn(console, 'error').mockImplementation(recordConsoleMessage);
+  jest.spyOn(console, 'warn').mockImplementation(recordConsoleMessage);
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+});
+
+// A test that expects a console message replaces the spy's implementation.
+afterEach(() => {
+  jest.useRealTimers();
+  if (consoleMessages.length > 0) {
+    throw new Error(`Unexpected console output:\n${consoleMessages.join('\n')}`);
+  }
+});
