@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+
+interface RatingSummaryProps {
+  ratingAvg: number | null;
+  ratingCount: number;
+  /** A string or an AppText, appended after a separator. */
+  detail?: ReactNode;
+}
+
+export function RatingSummary({
+  ratingAvg,
+  ratingCount,
+  detail,
+}: RatingSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const isRated = ratingCount > 0 && ratingAvg !== null;
+
+  return (
+    <View style={styles.row}>
+      {isRated && (
+        <View accessible role="img" aria-label={t('profile.rating')} style={styles.star}>
+          <Icon name="star" size={14} color="accent" />
+        </View>
+      )}
+      <AppText variant="small" color="textMuted" style={styles.text}>
+        {isRated && <AppText variant="label">{ratingAvg.toFixed(1)}</AppText>}
+        {isRated ? ` (${ratingCount})` : t('profile.new')}
+        {detail !== undefined && ' · '}
+        {detail}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs },
+  star: { paddingTop: spacing.xxs },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,37 @@
+import { isToday } from 'date-fns/isToday';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { useFormat } from '../../lib/hooks/useFormat';
+import { useIsOffline } from '../../lib/hooks/useIsOffline';
+import { toCalendarDate, toClockTime } from '../../lib/utils/calendarDate';
+import { Banner } from '../ui/Banner';
+
+interface OfflineBannerProps {
+  /** When the data on screen was fetched, in epoch milliseconds. */
+  savedAt?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Renders nothing while online. */
+export function OfflineBanner({ savedAt, style }: OfflineBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormat();
+  const isOffline = useIsOffline();
+  if (!isOffline) return null;
+
+  function getMessage(): string {
+    if (!savedAt) return t('common.offline');
+
+    const savedDate = new Date(savedAt);
+    const time = formatTime(toClockTime(savedDate));
+    if (isToday(savedDate)) return t('common.offlineSavedAt', { time });
+    return t('common.offlineSavedOn', {
+      date: formatDate(toCalendarDate(savedDate), 'monthDay'),
+      time,
+    });
+  }
+
+  return <Banner icon="cloud-offline-outline" message={getMessage()} style={style} />;
+}

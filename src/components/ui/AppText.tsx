@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import { typography, type ColorName } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+
+/** WCAG requires text to scale to 200%; the largest iOS setting would exceed 300%. */
+export const MAX_FONT_SCALE = 2;
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { avatarColors } from '../../constants/theme';
+import { getInitials } from '../../lib/utils/text';
+import { AppText } from './AppText';
+import { Circle } from './Circle';
+
+const INITIALS_SIZE_RATIO = 0.36;
+
+interface AvatarProps {
+  name: string;
+  photoUrl?: string | null;
+  size?: number;
+}
+
+/** A photo over the user's initials, which stay visible while it loads or if it fails to. */
+export function Avatar({ name, photoUrl, size = 48 }: AvatarProps): ReactElement {
+  return (
+    <Circle size={size} backgroundColor={getAvatarColor(name)}>
+      <AppText
+        variant="heading"
+        color="onBrand"
+        allowFontScaling={false}
+        style={{ fontSize: Math.round(size * INITIALS_SIZE_RATIO), lineHeight: size / 2 }}
+      >
+        {getInitials(name)}
+      </AppText>
+      {photoUrl ? (
+        <Image source={photoUrl} recyclingKey={photoUrl} style={StyleSheet.absoluteFill} />
+      ) : null}
+    </Circle>
+  );
+}
+
+function getAvatarColor(name: string): string | undefined {
+  const checksum = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return avatarColors[checksum % avatarColors.length];
+}

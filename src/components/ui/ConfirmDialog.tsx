@@ -1,0 +1,101 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+import { radii, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { AppText } from './AppText';
+import { Banner } from './Banner';
+import { Button } from './Button';
+
+interface ConfirmDialogProps {
+  isVisible: boolean;
+  title: string;
+  /** Names the consequence of confirming. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** Also prevents dismissal, so that the result of the request is always seen. */
+  isLoading?: boolean;
+  error?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isLoading = false,
+  error,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
+  // Portals stack in mount order, so mounting on demand puts the dialog above an open sheet.
+  if (!isVisible) return null;
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        dismissable={!isLoading}
+        onDismiss={onCancel}
+        overlayAccessibilityLabel={t('common.close')}
+        style={styles.overlay}
+        contentContainerStyle={styles.dialog}
+      >
+        <ScrollView
+          role="dialog"
+          aria-label={title}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          <AppText color="textMuted">{message}</AppText>
+          {error ? <Banner tone="danger" message={error} /> : null}
+          <View style={styles.actions}>
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              isLoading={isLoading}
+              onPress={onConfirm}
+            />
+            <Button
+              variant="outline"
+              label={cancelLabel ?? t('common.cancel')}
+              isDisabled={isLoading}
+              onPress={onCancel}
+            />
+          </View>
+        </ScrollView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  overlay: { alignItems: 'center', padding: spacing.xl },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    maxHeight: '100%',
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.sm, padding: spacing.xxl },
+  actions: { gap: spacing.sm, marginTop: spacing.md },
+}));

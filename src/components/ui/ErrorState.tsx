@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  message: string;
+  onRetry: () => void;
+  isRetrying?: boolean;
+}
+
+export function ErrorState({ message, onRetry, isRetrying }: ErrorStateProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={t('common.loadFailed')}
+      message={message}
+    >
+      <Button icon="refresh" label={t('common.retry')} isLoading={isRetrying} onPress={onRetry} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface FieldErrorProps {
+  message: string | undefined;
+}
+
+export function FieldError({ message }: FieldErrorProps): ReactElement | null {
+  if (!message) return null;
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.icon}>
+        <Icon name="alert-circle" size={16} color="danger" />
+      </View>
+      <AppText
+        role="alert"
+        aria-live="polite"
+        variant="label"
+        color="danger"
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs },
+  icon: { paddingTop: spacing.xxs },
+  message: { flexShrink: 1 },
+});

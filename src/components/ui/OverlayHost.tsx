@@ -1,0 +1,64 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { radii, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { AppText } from './AppText';
+import { IconCircle } from './IconCircle';
+
+const toastConfig: ToastConfig = {
+  success: ({ text1, isVisible }) => isVisible && <ToastCard tone="success" message={text1} />,
+  error: ({ text1, isVisible }) => isVisible && <ToastCard tone="danger" message={text1} />,
+};
+
+/** Renders sheets, dialogs and toasts. They can read only the contexts above this component. */
+export function OverlayHost({ children }: PropsWithChildren): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <>
+      <Portal.Host>{children}</Portal.Host>
+      <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />
+    </>
+  );
+}
+
+interface ToastCardProps {
+  tone: 'success' | 'danger';
+  message: string | undefined;
+}
+
+function ToastCard({ tone, message }: ToastCardProps): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <View role="status" style={styles.toast}>
+      <IconCircle icon={tone === 'success' ? 'checkmark' : 'alert'} tone={tone} size={32} />
+      <AppText variant="label" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    padding: spacing.sm,
+    paddingRight: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.tabBar,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+    // The header's buttons stay usable under a toast.
+    pointerEvents: 'none',
+  },
+  message: { flexShrink: 1 },
+}));

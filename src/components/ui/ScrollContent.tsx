@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { ScrollView, type ScrollViewProps, type ViewStyle } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useBottomInset } from '../../lib/hooks/useBottomInset';
+
+export const scrollContentStyle: ViewStyle = {
+  flexGrow: 1,
+  gap: spacing.md,
+  paddingHorizontal: spacing.lg,
+  paddingTop: spacing.sm,
+};
+
+/** A scrolling column of cards with the screen margins, whose end clears the bottom bars. */
+export function ScrollContent(
+  props: Pick<ScrollViewProps, 'refreshControl' | 'children'>,
+): ReactElement {
+  const paddingBottom = useBottomInset();
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[scrollContentStyle, { paddingBottom }]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { BottomSheetView } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+// Gesture Handler's ScrollView takes precedence over the sheet's drag gesture while it scrolls.
+import { ScrollView } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { spacing } from '../../constants/theme';
+import { useBottomOffset } from '../../lib/hooks/useBottomInset';
+import { AppText } from './AppText';
+
+export interface SheetContentProps {
+  title: string;
+  headerAction?: ReactNode;
+  /** Fixed below the scrolling children. */
+  footer?: ReactNode;
+  /** Keeps the sheet at `maxHeight` while its content changes, as search results do. */
+  isFullHeight?: boolean;
+  maxHeight: number;
+  children: ReactNode;
+}
+
+export function SheetContent({
+  title,
+  headerAction,
+  footer,
+  isFullHeight = false,
+  maxHeight,
+  children,
+}: SheetContentProps): ReactElement {
+  const bottomOffset = useBottomOffset();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const paddingBottom = isKeyboardVisible ? spacing.md : bottomOffset;
+
+  return (
+    <BottomSheetView>
+      <View style={[isFullHeight ? { height: maxHeight } : { maxHeight }, { paddingBottom }]}>
+        <View style={styles.header}>
+          <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          {headerAction}
+        </View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </BottomSheetView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  title: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+});

@@ -1,0 +1,102 @@
+import BottomSheet, { useBottomSheetTimingConfigs } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+import { radii, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+
+export const SHEET_ANIMATION_MS = 250;
+
+/** Vertical travel before a touch drags the sheet, so that taps and sideways scrolls still work. */
+const DRAG_THRESHOLD = 12;
+
+interface SheetFrameProps {
+  isVisible: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The backdrop and the draggable panel of a Sheet. */
+export function SheetFrame({ isVisible, onClose, children }: SheetFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [dismissCount, setDismissCount] = useState(0);
+  const animationConfigs = useBottomSheetTimingConfigs({ duration: SHEET_ANIMATION_MS });
+  const animatedIndex = useSharedValue(-1);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+
+  // `dismissCount` reopens a panel that was dragged away while the parent kept `isVisible` true.
+  useEffect(() => {
+    if (isVisible) sheetRef.current?.expand();
+    else sheetRef.current?.close();
+  }, [isVisible, dismissCount]);
+
+  function handlePanelClose(): void {
+    if (!isVisible) return;
+    onClose();
+    setDismissCount((count) => count + 1);
+  }
+
+  return (
+    <>
+      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={() => onClose()}
+          style={styles.backdrop}
+        />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        // By default the panel is one accessibility element, which hides its controls on iOS.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableOverDrag={false}
+        activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
+        animatedIndex={animatedIndex}
+        animationConfigs={animationConfigs}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={handlePanelClose}
+      >
+        {children}
+      </BottomSheet>
+    </>
+  );
+}
+
+export function SheetBackground(): ReactElement {
+  const styles = useStyles();
+  return <View style={[StyleSheet.absoluteFill, styles.background]} />;
+}
+
+export function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.inputBorder,
+    opacity: 0.6,
+  },
+}));

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppText } from './AppText';
+import { Field } from './Field';
+import { IconButton } from './IconButton';
+import { useFieldBoxStyle } from './useFieldBoxStyle';
+
+interface StepperProps {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  step?: number;
+  onChange: (value: number) => void;
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  onChange,
+  error,
+  style,
+}: StepperProps): ReactElement {
+  const { t } = useTranslation();
+  const boxStyle = useFieldBoxStyle({ isInvalid: Boolean(error) });
+
+  return (
+    <Field label={label} error={error} style={style}>
+      <View role="group" aria-label={label} style={[boxStyle, styles.box]}>
+        <IconButton
+          icon="remove"
+          label={t('common.decrease', { label })}
+          isDisabled={value <= min}
+          onPress={() => onChange(Math.max(min, value - step))}
+        />
+        <AppText aria-live="polite" variant="heading" align="center" style={styles.value}>
+          {value}
+        </AppText>
+        <IconButton
+          icon="add"
+          variant="tinted"
+          label={t('common.increase', { label })}
+          isDisabled={value >= max}
+          onPress={() => onChange(Math.min(max, value + step))}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { gap: 0, paddingHorizontal: 3 },
+  value: { flex: 1 },
+});

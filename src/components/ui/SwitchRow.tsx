@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native-paper';
+
+import { spacing } from '../../constants/theme';
+import { RowContent, type RowContentProps } from './RowContent';
+
+interface SwitchRowProps extends RowContentProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+  return (
+    <RowContent {...rowProps}>
+      <Switch
+        aria-label={rowProps.label}
+        disabled={rowProps.isDisabled}
+        hitSlop={spacing.md}
+        value={value}
+        onValueChange={onChange}
+      />
+    </RowContent>
+  );
+}

@@ -1,0 +1,71 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+const MAX_PHOTO_SIZE_PX = 800;
+const JPEG_QUALITY = 0.8;
+
+const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
+  mediaTypes: 'images',
+  allowsEditing: true,
+  aspect: [1, 1],
+};
+
+export type PhotoSource = 'camera' | 'library';
+
+export type PhotoPickResult =
+  | { status: 'picked'; jpegBytes: Uint8Array<ArrayBuffer> }
+  | { status: 'cancelled' }
+  | { status: 'permissionDenied' };
+
+export interface PhotoPicker {
+  /** Lets the user take or choose a photo, and returns it as a square JPEG. */
+  pickPhoto: (source: PhotoSource) => Promise<PhotoPickResult>;
+}
+
+export function createPhotoPicker(): PhotoPicker {
+  return { pickPhoto };
+}
+
+async function pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
+  // The system's library picker runs out of process and needs no permission.
+  if (source === 'camera') {
+    const permission = await ImagePicker.requestCameraPermissionsAsync();
+    if (!permission.granted) return { status: 'permissionDenied' };
+  }
+
+  const result =
+    source === 'camera'
+      ? await ImagePicker.launchCameraAsync({
+          ...PICKER_OPTIONS,
+          cameraType: ImagePicker.CameraType.front,
+        })
+      : await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS);
+  const asset = result.assets?.[0];
+  if (!asset) return { status: 'cancelled' };
+
+  return { status: 'picked', jpegBytes: await encodeSquareJpeg(asset.uri) };
+}
+
+/** Re-encodes on the device, because the server cannot decode HEIC and uploads may be slow. */
+async function encodeSquareJpeg(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+  // The picker may report a size of 0, so the dimensions are read from the decoded image.
+  const { width, height } = await ImageManipulator.manipulate(uri).renderAsync();
+  const cropSize = Math.min(width, height);
+  const image = await ImageManipulator.manipulate(uri)
+    .crop({
+      originX: Math.floor((width - cropSize) / 2),
+      originY: Math.floor((height - cropSize) / 2),
+      width: cropSize,
+      height: cropSize,
+    })
+    .resize({ width: Math.min(cropSize, MAX_PHOTO_SIZE_PX) })
+    .renderAsync();
+
+  const { base64 } = await image.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: JPEG_QUALITY,
+    base64: true,
+  });
+  if (!base64) throw new Error('saveAsync returned no base64 data');
+  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+}
