@@ -53,6 +53,7 @@ const lightColors = {
   primary: '#086EAE',
   onPrimary: '#FFFFFF',
   primaryTint: '#E1F2FC',
+  primaryOverlay: 'rgba(8, 110, 174, 0.16)',
   background: '#F4F7FA',
   surface: '#FFFFFF',
   surfaceMuted: '#EDF1F5',
@@ -77,6 +78,7 @@ const darkColors: Record<ColorName, string> = {
   primary: '#6CC3F2',
   onPrimary: '#06243A',
   primaryTint: '#14344A',
+  primaryOverlay: 'rgba(108, 195, 242, 0.2)',
   background: '#0D151C',
   surface: '#18232D',
   surfaceMuted: '#22303C',
@@ -129,7 +131,7 @@ export interface Theme {
   colors: Record<ColorName, string>;
   categoryColors: Record<Category, string>;
   /** Values for the `boxShadow` style. */
-  shadows: Record<'card' | 'floating', string>;
+  shadows: Record<'card' | 'floating' | 'marker', string>;
   gradients: Record<'sunrise' | 'hired', readonly [string, string, ...string[]]>;
 }
 
@@ -149,6 +151,7 @@ export const lightTheme: Theme = {
   shadows: {
     card: '0 2px 8px rgba(20, 32, 43, 0.06)',
     floating: '0 6px 20px rgba(20, 32, 43, 0.16)',
+    marker: '0 1px 4px rgba(20, 32, 43, 0.3)',
   },
   gradients: { sunrise: ['#BFE4FA', '#FFF4DC', '#FFFFFF'], hired: ['#086EAE', '#064E7D'] },
 };
@@ -166,6 +169,10 @@ export const darkTheme: Theme = {
     loading: '#F592BC',
     general_labor: '#AEBECC',
   },
-  shadows: { card: '0 2px 8px rgba(0, 0, 0, 0.2)', floating: '0 6px 20px rgba(0, 0, 0, 0.5)' },
+  shadows: {
+    card: '0 2px 8px rgba(0, 0, 0, 0.2)',
+    floating: '0 6px 20px rgba(0, 0, 0, 0.5)',
+    marker: '0 1px 4px rgba(0, 0, 0, 0.6)',
+  },
   gradients: { sunrise: ['#14344A', '#33301F', '#18232D'], hired: ['#0A649C', '#073F65'] },
 };

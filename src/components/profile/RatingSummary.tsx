@@ -7,7 +7,7 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
 interface RatingSummaryProps {
-  ratingAvg: number | null;
+  ratingAvg: number;
   ratingCount: number;
   /** A string or an AppText, appended after a separator. */
   detail?: ReactNode;
@@ -19,7 +19,7 @@ export function RatingSummary({
   detail,
 }: RatingSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const isRated = ratingCount > 0 && ratingAvg !== null;
+  const isRated = ratingCount > 0;
 
   return (
     <View style={styles.row}>

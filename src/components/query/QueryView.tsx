@@ -7,8 +7,6 @@ import { spacing } from '../../constants/theme';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { ScrollContent } from '../ui/ScrollContent';
 import { SkeletonList } from '../ui/SkeletonList';
@@ -17,7 +15,7 @@ import { OfflineBanner } from './OfflineBanner';
 /** The fields that plain and infinite query results share. */
 export type QueryState<Data> = Pick<
   UseQueryResult<Data>,
-  'data' | 'dataUpdatedAt' | 'error' | 'isFetching' | 'isPaused'
+  'data' | 'dataUpdatedAt' | 'error' | 'isFetching'
 > & {
   refetch: () => Promise<unknown>;
 };
@@ -56,28 +54,19 @@ function QueryFallback({
 }: Omit<QueryViewProps<unknown>, 'children'>): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
 
   if (query.error) {
     return (
       <ErrorState
         message={getErrorMessage(query.error)}
+        isOffline={isOffline}
         isRetrying={query.isFetching}
         onRetry={() => void query.refetch()}
       />
     );
   }
-  if (query.isPaused) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="warning"
-        title={t('common.offlineTitle')}
-        message={t('common.offlineMessage')}
-      >
-        <Button variant="tinted" label={t('common.retry')} onPress={() => void query.refetch()} />
-      </EmptyState>
-    );
-  }
+
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
       {skeleton}

@@ -16,7 +16,7 @@ export function useRefreshControl(query: QueryState<unknown>): ReactElement<Refr
 
   return (
     <RefreshControl
-      refreshing={isRefreshing && !query.isPaused}
+      refreshing={isRefreshing}
       onRefresh={handleRefresh}
       tintColor={colors.primary}
       colors={[colors.primary]}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { avatarColors } from '../../constants/theme';
+import { useServices } from '../../context/ServicesContext';
 import { getInitials } from '../../lib/utils/text';
 import { AppText } from './AppText';
 import { Circle } from './Circle';
@@ -11,12 +12,15 @@ const INITIALS_SIZE_RATIO = 0.36;
 
 interface AvatarProps {
   name: string;
+  /** A path under the API's address. */
   photoUrl?: string | null;
   size?: number;
 }
 
 /** A photo over the user's initials, which stay visible while it loads or if it fails to. */
 export function Avatar({ name, photoUrl, size = 48 }: AvatarProps): ReactElement {
+  const { apiUrl } = useServices();
+
   return (
     <Circle size={size} backgroundColor={getAvatarColor(name)}>
       <AppText
@@ -28,7 +32,11 @@ export function Avatar({ name, photoUrl, size = 48 }: AvatarProps): ReactElement
         {getInitials(name)}
       </AppText>
       {photoUrl ? (
-        <Image source={photoUrl} recyclingKey={photoUrl} style={StyleSheet.absoluteFill} />
+        <Image
+          source={`${apiUrl}${photoUrl}`}
+          recyclingKey={photoUrl}
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </Circle>
   );

@@ -8,15 +8,21 @@ interface ErrorStateProps {
   message: string;
   onRetry: () => void;
   isRetrying?: boolean;
+  isOffline?: boolean;
 }
 
-export function ErrorState({ message, onRetry, isRetrying }: ErrorStateProps): ReactElement {
+export function ErrorState({
+  message,
+  onRetry,
+  isRetrying,
+  isOffline = false,
+}: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
 
   return (
     <EmptyState
-      icon="alert-circle-outline"
-      tone="danger"
+      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      tone={isOffline ? 'warning' : 'danger'}
       title={t('common.loadFailed')}
       message={message}
     >

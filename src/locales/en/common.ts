@@ -24,8 +24,6 @@ export const common = {
   offlineAction: "You're offline. Connect to do this.",
   offlineSavedAt: "You're offline. Saved at {{time}}.",
   offlineSavedOn: "You're offline. Saved {{date}} at {{time}}.",
-  offlineTitle: "You're offline",
-  offlineMessage: 'This will load as soon as you have a signal.',
   discard: {
     title: 'Discard your changes?',
     message: "What you entered here hasn't been saved.",

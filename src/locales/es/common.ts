@@ -26,8 +26,6 @@ export const common: typeof english = {
   offlineAction: 'Sin conexión. Conéctate para hacer esto.',
   offlineSavedAt: 'Sin conexión. Guardado hoy, {{time}}',
   offlineSavedOn: 'Sin conexión. Guardado el {{date}}, {{time}}',
-  offlineTitle: 'Sin conexión',
-  offlineMessage: 'Esto se cargará en cuanto tengas señal.',
   discard: {
     title: '¿Descartar los cambios?',
     message: 'Lo que escribiste aquí no se ha guardado.',

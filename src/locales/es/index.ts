@@ -1,5 +1,5 @@
-import { ale.ts } from './ale.ts';
-import { applica.ts } from './applica.ts';
+import { alerts } from './alerts';
+import { applicants } from './applicants';
 import { applications } from './applications';
 import { auth } from './auth';
 import { categories } from './categories';
@@ -25,8 +25,8 @@ import { workRecord } from './workRecord';
 import { workers } from './workers';
 
 export const es = {
-  ale.ts,
-  applica.ts,
+  alerts,
+  applicants,
   applications,
   auth,
   categories,
