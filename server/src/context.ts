@@ -1,0 +1,18 @@
+import type { Logger } from 'pino';
+import type { Clock } from './clock.ts';
+import type { Config } from './config.ts';
+import type { Database } from './db/database.ts';
+import type { RateLimiter } from './http/rateLimiter.ts';
+import type { Mailer } from './mail/mailer.ts';
+import type { IdentityVerifier } from './modules/auth/identityVerifier.ts';
+
+/** Everything that a route handler, frame handler or task depends on. */
+export interface AppContext {
+  config: Config;
+  db: Database;
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  rateLimiter: RateLimiter;
+  identityVerifier: IdentityVerifier;
+}

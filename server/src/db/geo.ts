@@ -1,0 +1,47 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+/** References to a table's coordinate columns, such as `jobs.approxLat`. */
+export interface PointColumns {
+  lat: string;
+  lng: string;
+}
+
+// Slightly below the true 111.195, so that the bounding box always contains the circle.
+const KM_PER_DEGREE = 111;
+
+export function buildDistanceKm(columns: PointColumns, centre: Point): RawBuilder<number> {
+  return sql`haversine_km(${centre.lat}, ${centre.lng}, ${sql.ref(columns.lat)}, ${sql.ref(columns.lng)})`;
+}
+
+function buildLongitudeFilter(column: string, centre: Point, latDelta: number): RawBuilder<SqlBool> {
+  const maxAbsoluteLat = Math.min(90, Math.abs(centre.lat) + latDelta);
+  const lngDelta = latDelta / Math.cos((maxAbsoluteLat * Math.PI) / 180);
+  if (lngDelta >= 180) return sql`true`;
+
+  const lng = sql.ref(column);
+  const west = centre.lng - lngDelta;
+  const east = centre.lng + lngDelta;
+  // A box that crosses the antimeridian is two ranges.
+  if (west < -180) return sql`(${lng} >= ${west + 360} OR ${lng} <= ${east})`;
+  if (east > 180) return sql`(${lng} >= ${west} OR ${lng} <= ${east - 360})`;
+  return sql`${lng} BETWEEN ${west} AND ${east}`;
+}
+
+/** A bounding box that a btree index can serve, followed by the haversine test. */
+export function buildRadiusFilter(
+  columns: PointColumns,
+  centre: Point,
+  radiusKm: number,
+): RawBuilder<SqlBool> {
+  const latDelta = radiusKm / KM_PER_DEGREE;
+  return sql`(
+    ${sql.ref(columns.lat)} BETWEEN ${centre.lat - latDelta} AND ${centre.lat + latDelta}
+    AND ${buildLongitudeFilter(columns.lng, centre, latDelta)}
+    AND ${buildDistanceKm(columns, centre)} <= ${radiusKm}
+  )`;
+}
