@@ -1,0 +1,56 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+
+import { getAccountStorageKey } from './accountStorage';
+import { pruneQueries } from './cachePruning';
+
+/** Increase when a persisted response changes shape: a cache of another version is discarded. */
+const CACHE_VERSION = '1';
+
+export interface CachePersistence {
+  options: Omit<PersistQueryClientOptions, 'queryClient'>;
+  /** Deletes the saved cache, and ignores the writes that late responses still cause. */
+  discard(): Promise<void>;
+}
+
+function pruneClient(client: PersistedClient): PersistedClient {
+  const queries = pruneQueries(client.clientState.queries, Date.now());
+  return { ...client, clientState: { mutations: [], queries } };
+}
+
+export function createCachePersistence(userId: string): CachePersistence {
+  const persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: getAccountStorageKey(userId, 'queryCache'),
+    serialize: (client) => JSON.stringify(pruneClient(client)),
+    deserialize: (json) => pruneClient(JSON.parse(json) as PersistedClient),
+  });
+  let isDiscarded = false;
+
+  return {
+    options: {
+      persister: {
+        ...persister,
+        async persistClient(client) {
+          if (!isDiscarded) await persister.persistClient(client);
+        },
+      },
+      buster: CACHE_VERSION,
+      // pruneQueries limits the age of each query. This limit would drop pinned queries too.
+      maxAge: Infinity,
+      dehydrateOptions: {
+        // The default drops a query whose last refetch failed, although it still has data.
+        shouldDehydrateQuery: ({ meta, state }) =>
+          meta?.isPersisted === true && state.data !== undefined,
+      },
+    },
+    async discard() {
+      isDiscarded = true;
+      await persister.removeClient();
+    },
+  };
+}
