@@ -20,7 +20,7 @@ export interface ChatDevice {
 interface ChatDeviceOptions {
   userId?: string;
   fetchMessages?: FetchMessages;
-  onStorageError?: (error: unknown) => void;
+  onStorageError?: (error: Error) => void;
 }
 
 /** Runs the pending promises and the frames that have no delay. Requires fake timers. */

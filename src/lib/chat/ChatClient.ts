@@ -13,7 +13,7 @@ interface ChatClientOptions {
   socket: SocketClient;
   queryClient: QueryClient;
   fetchMessages: FetchMessages;
-  onStorageError: (error: unknown) => void;
+  onStorageError: (error: Error) => void;
 }
 
 /** Routes one account's socket events to its outbox and its cached threads. */

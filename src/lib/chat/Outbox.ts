@@ -13,7 +13,7 @@ const MAX_TIMEOUT_COUNT = 3;
 interface OutboxOptions {
   userId: string;
   socket: SocketClient;
-  onStorageError: (error: unknown) => void;
+  onStorageError: (error: Error) => void;
 }
 
 type SendState =
@@ -43,7 +43,7 @@ export class Outbox extends Emitter {
 
   /** Nothing is sent or saved before this resolves, because stored entries go first. */
   async restoreEntries(): Promise<void> {
-    const storedEntries = await loadOutboxEntries(this.options.userId).catch((error: unknown) => {
+    const storedEntries = await loadOutboxEntries(this.options.userId).catch((error: Error) => {
       this.options.onStorageError(error);
       return [];
     });

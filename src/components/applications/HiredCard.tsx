@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import type { WorkerApplication } from '../../lib/api/models';
+import { useFormat } from '../../lib/hooks/useFormat';
+import { useJobText } from '../../lib/hooks/useJobText';
+import { getToday } from '../../lib/utils/calendarDate';
+import { formatAddress } from '../../lib/utils/jobLocation';
+import { AppText } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
+import { ScalePressable } from '../ui/ScalePressable';
+import { Tag } from '../ui/Tag';
+import { HiredCardActions } from './HiredCardActions';
+
+const GRADIENT_DIRECTION = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
+
+interface HiredCardProps {
+  application: WorkerApplication;
+}
+
+export const HiredCard = memo(function HiredCard({ application }: HiredCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { gradients } = useTheme();
+  const { formatDate, formatTime, formatRelativeDay } = useFormat();
+  const jobText = useJobText();
+
+  const { job, isConfirmed } = application;
+  const relativeDay = formatRelativeDay(job.date, getToday(job.timeZone));
+  const schedule = relativeDay
+    ? `${relativeDay}, ${formatDate(job.date, 'monthDay')} · ${formatTime(job.startTime)}`
+    : jobText.formatSchedule(job);
+
+  return (
+    <LinearGradient colors={gradients.hired} {...GRADIENT_DIRECTION} style={styles.card}>
+      <ScalePressable
+        onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+        style={styles.overview}
+      >
+        <View style={styles.header}>
+          <Tag label={schedule} tone="accent" />
+          <AppText variant="title" color="onBrand">
+            {jobText.formatPayAmount(job)}
+            <AppText variant="label" color="onBrand">
+              {jobText.getPaySuffix(job)}
+            </AppText>
+          </AppText>
+        </View>
+        <AppText variant="title" color="onBrand" numberOfLines={3}>
+          {jobText.getTitle(job)}
+        </AppText>
+        <DetailLine icon="location" text={formatAddress(job)} />
+        {job.arrivalNotes ? <DetailLine icon="information-circle" text={job.arrivalNotes} /> : null}
+        {isConfirmed && (
+          <DetailLine icon="checkmark-circle" text={t('applications.hired.confirmed')} />
+        )}
+      </ScalePressable>
+      {/* The key keeps a recycled row from inheriting another application's pending request. */}
+      <HiredCardActions key={application.id} application={application} />
+    </LinearGradient>
+  );
+});
+
+function DetailLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View style={styles.detail}>
+      <Icon name={icon} size={18} color="onBrand" />
+      <AppText variant="small" color="onBrand" numberOfLines={3} style={styles.detailText}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
+  overview: { gap: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  detail: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs + spacing.xxs },
+  detailText: { flex: 1 },
+});

@@ -1,0 +1,132 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { spacing, type ColorName } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+import type { Conversation } from '../../lib/api/models';
+import type { OutboxEntry } from '../../lib/chat/outboxStorage';
+import { useDisplayName } from '../../lib/hooks/useDisplayName';
+import { useFormat } from '../../lib/hooks/useFormat';
+import { useFormatTimestamp } from '../../lib/hooks/useFormatTimestamp';
+import { useJobText } from '../../lib/hooks/useJobText';
+import { useMessageText } from '../../lib/hooks/useMessageText';
+import { AppText } from '../ui/AppText';
+import { Avatar } from '../ui/Avatar';
+import { CountBadge } from '../ui/CountBadge';
+
+interface ConversationRowProps {
+  conversation: Conversation;
+  /** Shown in place of the last message, so that the user notices it from the inbox. */
+  unsentEntry: OutboxEntry | undefined;
+}
+
+function usePreview(props: ConversationRowProps): { text: string; color: ColorName } {
+  const { t } = useTranslation();
+  const getMessageText = useMessageText();
+  const { conversation, unsentEntry } = props;
+
+  if (unsentEntry) {
+    const { status, message } = unsentEntry;
+    return {
+      text: t(`messages.preview.${status}`, { text: getMessageText(message) }),
+      color: status === 'failed' ? 'danger' : 'textMuted',
+    };
+  }
+  if (conversation.lastMessageSenderId === null) {
+    return { text: t('messages.empty.title'), color: 'textMuted' };
+  }
+  const text = getMessageText({
+    body: conversation.lastMessagePreview,
+    quickReplyKey: conversation.lastMessageQuickReplyKey,
+    isRemoved: conversation.lastMessagePreview === '',
+  });
+  const isOwnMessage = conversation.lastMessageSenderId !== conversation.otherUser.id;
+  return {
+    text: isOwnMessage ? t('messages.preview.own', { text }) : text,
+    color: conversation.unreadCount > 0 ? 'text' : 'textMuted',
+  };
+}
+
+export const ConversationRow = memo(function ConversationRow(
+  props: ConversationRowProps,
+): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { formatDate } = useFormat();
+  const { getTitle } = useJobText();
+  const formatTimestamp = useFormatTimestamp();
+  const getDisplayName = useDisplayName();
+  const preview = usePreview(props);
+
+  const { id, job, otherUser, lastMessageAt, unreadCount } = props.conversation;
+  const isUnread = unreadCount > 0;
+  const name = getDisplayName(otherUser);
+  const time = formatTimestamp(lastMessageAt);
+  const jobDate = formatDate(job.date, 'monthDay');
+  const labelParts = [name, getTitle(job), jobDate, preview.text, time];
+  if (isUnread) labelParts.push(t('messages.unreadCount', { count: unreadCount }));
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={labelParts.join(', ')}
+      onPress={() => navigation.navigate('Chat', { conversationId: id })}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <Avatar name={name} photoUrl={otherUser.photoUrl} size={54} />
+      <View style={styles.text}>
+        <View style={styles.line}>
+          <AppText variant="heading" numberOfLines={1} style={styles.fill}>
+            {name}
+          </AppText>
+          <AppText
+            variant={isUnread ? 'captionStrong' : 'caption'}
+            color={isUnread ? 'primary' : 'textMuted'}
+          >
+            {time}
+          </AppText>
+        </View>
+        <View style={styles.job}>
+          <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.jobTitle}>
+            {getTitle(job)}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {`· ${jobDate}`}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText
+            variant={isUnread ? 'label' : 'small'}
+            color={preview.color}
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {preview.text}
+          </AppText>
+          <CountBadge count={unreadCount} tone="primary" />
+        </View>
+      </View>
+    </Pressable>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  pressed: { backgroundColor: colors.surfaceMuted },
+  text: { flex: 1, gap: spacing.xxs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+  job: { flexDirection: 'row', gap: spacing.xs },
+  jobTitle: { flexShrink: 1 },
+}));

@@ -1,0 +1,90 @@
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { getThreadRowKey, type ThreadRow } from '../../lib/chat/threadRows';
+import { useLoadOlderMessages } from '../../lib/hooks/useMessages';
+import { Banner } from '../ui/Banner';
+import { MessageBubble } from './MessageBubble';
+import { MessageMenu } from './MessageMenu';
+
+// A new message scrolls into view near the latest one, and moves nothing while the user reads older ones.
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+
+interface MessageListProps {
+  conversationId: string;
+  rows: ThreadRow[];
+  hasOlderMessages: boolean;
+}
+
+/**
+ * An inverted FlatList, which FlashList 2.0 cannot be: the latest message stays above the composer
+ * when the keyboard resizes the list, and older pages are appended without moving the viewport.
+ */
+export function MessageList({
+  conversationId,
+  rows,
+  hasOlderMessages,
+}: MessageListProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const listRef = useRef<FlatList<ThreadRow>>(null);
+  const olderMessages = useLoadOlderMessages(conversationId);
+  const [menu, setMenu] = useState<{ row: ThreadRow; isVisible: boolean }>();
+  const latestFirstRows = useMemo(() => [...rows].reverse(), [rows]);
+
+  const lastPendingClientId = rows.findLast((row) => row.status === 'pending')?.clientId;
+  useEffect(() => {
+    if (lastPendingClientId !== undefined) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [lastPendingClientId]);
+
+  const openMenu = useCallback((row: ThreadRow) => setMenu({ row, isVisible: true }), []);
+  const renderRow = useCallback<ListRenderItem<ThreadRow>>(
+    ({ item }) => <MessageBubble {...item} onOpenMenu={openMenu} />,
+    [openMenu],
+  );
+
+  function loadOlderMessages(): void {
+    if (hasOlderMessages && !olderMessages.isPending) olderMessages.mutate();
+  }
+
+  function renderOlderMessagesStatus(): ReactElement | null {
+    if (!hasOlderMessages) return null;
+    if (!olderMessages.isError) {
+      return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
+    }
+    const action = { label: t('common.retry'), onPress: loadOlderMessages };
+    return <Banner tone="neutral" message={t('messages.olderFailed')} action={action} />;
+  }
+
+  return (
+    <>
+      <FlatList
+        ref={listRef}
+        inverted
+        aria-label={t('messages.title')}
+        data={latestFirstRows}
+        keyExtractor={getThreadRowKey}
+        renderItem={renderRow}
+        initialNumToRender={20}
+        windowSize={7}
+        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        onEndReached={loadOlderMessages}
+        onEndReachedThreshold={0.5}
+        ListFooterComponent={renderOlderMessagesStatus()}
+        ListFooterComponentStyle={styles.olderMessagesStatus}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {menu && <MessageMenu {...menu} onClose={() => setMenu({ ...menu, isVisible: false })} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  olderMessagesStatus: { paddingVertical: spacing.md },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { QuickReplyKey, Role } from '../../lib/api/models';
+import type { SendMessage } from '../../lib/hooks/useOutbox';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+
+const QUICK_REPLY_KEYS: Record<Role, QuickReplyKey[]> = {
+  worker: ['on_my_way', 'arrived', 'running_late', 'thank_you'],
+  employer: [
+    'see_you_there',
+    'thank_you',
+    'where_are_you',
+    'are_you_available',
+    'message_on_arrival',
+  ],
+};
+
+interface QuickRepliesProps {
+  senderRole: Role;
+  onSend: SendMessage;
+}
+
+export function QuickReplies({ senderRole, onSend }: QuickRepliesProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <ChipRow>
+      {QUICK_REPLY_KEYS[senderRole].map((key) => {
+        const text = t(`messages.quickReplies.${key}`);
+        return <Chip key={key} label={text} onPress={() => onSend(text, key)} />;
+      })}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,35 @@
+import { randomUUID } from 'expo-crypto';
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { useChatClient } from '../../context/ChatContext';
+import type { QuickReplyKey } from '../api/models';
+import type { OutboxEntry } from '../chat/outboxStorage';
+
+export type SendMessage = (body: string, quickReplyKey?: QuickReplyKey) => void;
+
+interface UnsentMessages {
+  unsentCount: number;
+  discardUnsentMessages: () => void;
+}
+
+export function useOutboxEntries(): OutboxEntry[] {
+  const { outbox } = useChatClient();
+  return useSyncExternalStore(outbox.subscribe, outbox.getEntries);
+}
+
+export function useSendMessage(conversationId: string): SendMessage {
+  const { outbox } = useChatClient();
+  return useCallback(
+    (body, quickReplyKey) =>
+      outbox.enqueueMessage({ conversationId, clientId: randomUUID(), body, quickReplyKey }),
+    [outbox, conversationId],
+  );
+}
+
+export function useUnsentMessages(): UnsentMessages {
+  const { outbox } = useChatClient();
+  return {
+    unsentCount: useOutboxEntries().length,
+    discardUnsentMessages: () => outbox.clearEntries(),
+  };
+}

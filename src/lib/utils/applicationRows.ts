@@ -1,0 +1,54 @@
+import type {
+  ApplicationGroup,
+  ReceivedInvitation,
+  WorkerApplication,
+  WorkerApplicationPage,
+} from '../api/models';
+
+export type ApplicationRow =
+  | { type: 'header'; id: ApplicationGroup | 'invited'; count: number }
+  | { type: 'hire' | 'application'; id: string; application: WorkerApplication }
+  | { type: 'invitation'; id: string; invitation: ReceivedInvitation };
+
+interface ApplicationSources {
+  hires: WorkerApplication[];
+  invitations: ReceivedInvitation[];
+  /** The loaded pages of all groups. They can be older than `hires`, which takes precedence. */
+  applications: WorkerApplication[];
+  groupCounts: WorkerApplicationPage['groupCounts'] | undefined;
+}
+
+function buildSection(
+  id: ApplicationGroup | 'invited',
+  rows: ApplicationRow[],
+  count = rows.length,
+): ApplicationRow[] {
+  return rows.length === 0 ? [] : [{ type: 'header', id, count }, ...rows];
+}
+
+/** Flattens the sections of My applications into one list. A section without rows is omitted. */
+export function buildApplicationRows(sources: ApplicationSources): ApplicationRow[] {
+  const { hires, invitations, applications, groupCounts } = sources;
+  const hireIds = new Set(hires.map((hire) => hire.id));
+
+  function buildGroupSection(group: ApplicationGroup): ApplicationRow[] {
+    const rows = applications
+      .filter((application) => application.group === group && !hireIds.has(application.id))
+      .map((application) => ({ type: 'application' as const, id: application.id, application }));
+    return buildSection(group, rows, groupCounts?.[group]);
+  }
+
+  return [
+    ...buildSection(
+      'hired',
+      hires.map((application) => ({ type: 'hire', id: application.id, application })),
+    ),
+    ...buildSection(
+      'invited',
+      invitations.map((invitation) => ({ type: 'invitation', id: invitation.id, invitation })),
+    ),
+    ...buildGroupSection('waiting'),
+    ...buildGroupSection('done'),
+    ...buildGroupSection('closed'),
+  ];
+}

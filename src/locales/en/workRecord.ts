@@ -1,0 +1,26 @@
+export const workRecord = {
+  title: 'Work record',
+  note: "Hours and pay are as agreed. Sunup doesn't see or handle payments.",
+  jobs_one: 'Job',
+  jobs_other: 'Jobs',
+  hours_one: 'Hour',
+  hours_other: 'Hours',
+  agreedPay: 'Agreed pay',
+  agreed: 'agreed',
+  endedEarly: 'Ended by the employer after work began. Not in the totals.',
+  empty: {
+    title: 'Your record starts with your first job',
+    message: 'Finished jobs are kept here with the hours and pay you agreed to.',
+    action: 'Find jobs',
+  },
+  share: {
+    button: 'Share',
+    buttonLabel: 'Share {{subject}}',
+    failed: "Couldn't open sharing. Try again.",
+    heading: 'Sunup work record: {{name}}',
+    employer: 'Employer: {{name}}',
+    pay: 'Agreed pay: {{amount}}',
+    totals_one: 'Total: {{count}} job, {{hours}}, {{amount}} agreed',
+    totals_other: 'Total: {{count}} jobs, {{hours}}, {{amount}} agreed',
+  },
+};

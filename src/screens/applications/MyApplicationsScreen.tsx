@@ -1,0 +1,62 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HiredCard } from '../../components/applications/HiredCard';
+import { InvitationCard } from '../../components/applications/InvitationCard';
+import { JobCard } from '../../components/jobs/JobCard';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { QueryList } from '../../components/query/QueryList';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Screen } from '../../components/ui/Screen';
+import { SectionHeader } from '../../components/ui/SectionHeader';
+import { TabHeader } from '../../components/ui/TabHeader';
+import { useApplicationRows } from '../../lib/hooks/useApplicationRows';
+import type { ApplicationRow } from '../../lib/utils/applicationRows';
+import type { TabScreenProps } from '../../navigation/types';
+
+export function MyApplicationsScreen({
+  navigation,
+}: TabScreenProps<'MyApplications'>): ReactElement {
+  const { t } = useTranslation();
+  const rowsQuery = useApplicationRows();
+
+  function renderRow({ item: row }: ListRenderItemInfo<ApplicationRow>): ReactElement {
+    switch (row.type) {
+      case 'header':
+        return <SectionHeader title={t(`applications.groups.${row.id}`)} detail={row.count} />;
+      case 'hire':
+        return <HiredCard application={row.application} />;
+      case 'invitation':
+        return <InvitationCard invitation={row.invitation} />;
+      case 'application':
+        return <JobCard job={row.application.job} isDateShown />;
+    }
+  }
+
+  return (
+    <Screen>
+      <TabHeader title={t('applications.title')} right={<NotificationBell />} />
+      <QueryList
+        query={rowsQuery}
+        items={rowsQuery.data ?? []}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => row.type}
+        empty={
+          <EmptyState
+            icon="document-text-outline"
+            title={t('applications.empty.title')}
+            message={t('applications.empty.message')}
+          >
+            <Button
+              label={t('applications.empty.action')}
+              onPress={() => navigation.navigate('Jobs')}
+            />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
