@@ -11,17 +11,23 @@ import { Banner } from '../ui/Banner';
 interface OfflineBannerProps {
   /** When the data on screen was fetched, in epoch milliseconds. */
   savedAt?: number;
+  /** Replaces the default text, to say which action needs a connection. */
+  message?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Renders nothing while online. */
-export function OfflineBanner({ savedAt, style }: OfflineBannerProps): ReactElement | null {
+export function OfflineBanner({
+  savedAt,
+  message,
+  style,
+}: OfflineBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormat();
   const isOffline = useIsOffline();
   if (!isOffline) return null;
 
-  function getMessage(): string {
+  function getDefaultMessage(): string {
     if (!savedAt) return t('common.offline');
 
     const savedDate = new Date(savedAt);
@@ -33,5 +39,7 @@ export function OfflineBanner({ savedAt, style }: OfflineBannerProps): ReactElem
     });
   }
 
-  return <Banner icon="cloud-offline-outline" message={getMessage()} style={style} />;
+  return (
+    <Banner icon="cloud-offline-outline" message={message ?? getDefaultMessage()} style={style} />
+  );
 }

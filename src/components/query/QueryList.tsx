@@ -47,7 +47,7 @@ export function QueryList<Item>({
   function renderContent(): ReactElement {
     if (items.length === 0) {
       return (
-        <ScrollContent refreshControl={refreshControl}>
+        <ScrollContent refreshControl={refreshControl} style={listProps.style}>
           {listProps.ListHeaderComponent}
           {empty}
         </ScrollContent>

@@ -13,7 +13,7 @@ export const scrollContentStyle: ViewStyle = {
 
 /** A scrolling column of cards with the screen margins, whose end clears the bottom bars. */
 export function ScrollContent(
-  props: Pick<ScrollViewProps, 'refreshControl' | 'children'>,
+  props: Pick<ScrollViewProps, 'refreshControl' | 'style' | 'children'>,
 ): ReactElement {
   const paddingBottom = useBottomInset();
 

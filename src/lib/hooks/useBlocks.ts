@@ -10,7 +10,7 @@ import { useApi } from '../../context/ApiContext';
 import { unwrapData } from '../api/client';
 import type { UserSummary } from '../api/models';
 import { invalidateResources, type Resource } from '../api/queryClient';
-import { flattenPages } from '../utils/pagination';
+import { cursorPagination, flattenPages } from '../utils/pagination';
 
 const blockKeys = { list: ['blocks'] as const };
 
@@ -29,10 +29,11 @@ export function useBlockedUsers(): UseInfiniteQueryResult<UserSummary[]> {
 
   return useInfiniteQuery({
     queryKey: blockKeys.list,
-    queryFn: ({ pageParam: cursor, signal }) =>
-      unwrapData(api.GET('/me/blocks', { params: { query: { cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    queryFn: ({ pageParam, signal }) =>
+      unwrapData(
+        api.GET('/me/blocks', { params: { query: { cursor: pageParam ?? undefined } }, signal }),
+      ),
+    ...cursorPagination,
     select: flattenPages<UserSummary>,
   });
 }

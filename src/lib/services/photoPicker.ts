@@ -13,7 +13,7 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
 export type PhotoSource = 'camera' | 'library';
 
 export type PhotoPickResult =
-  | { status: 'picked'; jpegBytes: Uint8Array<ArrayBuffer> }
+  | { status: 'picked'; jpegBase64: string }
   | { status: 'cancelled' }
   | { status: 'permissionDenied' };
 
@@ -43,11 +43,11 @@ async function pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
   const asset = result.assets?.[0];
   if (!asset) return { status: 'cancelled' };
 
-  return { status: 'picked', jpegBytes: await encodeSquareJpeg(asset.uri) };
+  return { status: 'picked', jpegBase64: await encodeSquareJpeg(asset.uri) };
 }
 
 /** Re-encodes on the device, because the server cannot decode HEIC and uploads may be slow. */
-async function encodeSquareJpeg(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+async function encodeSquareJpeg(uri: string): Promise<string> {
   // The picker may report a size of 0, so the dimensions are read from the decoded image.
   const { width, height } = await ImageManipulator.manipulate(uri).renderAsync();
   const cropSize = Math.min(width, height);
@@ -67,5 +67,5 @@ async function encodeSquareJpeg(uri: string): Promise<Uint8Array<ArrayBuffer>> {
     base64: true,
   });
   if (!base64) throw new Error('saveAsync returned no base64 data');
-  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  return base64;
 }

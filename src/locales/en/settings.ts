@@ -1,5 +1,11 @@
 export const settings = {
-  role: { label: 'Use Sunup to', worker: 'Find work', employer: 'Hire help' },
+  offline: "You're offline. Connect to change these settings.",
+  role: {
+    label: 'Use Sunup to',
+    worker: 'Find work',
+    employer: 'Hire help',
+    offline: "You're offline. Connect to switch.",
+  },
   publicProfile: 'See my public profile',
   workRecord: 'Work record',
   signOut: {

@@ -6,8 +6,7 @@ export const profile: typeof english = {
   jobsDone_one: '{{count}} trabajo hecho',
   jobsDone_other: '{{count}} trabajos hechos',
   memberSince: 'En Sunup desde {{month}}',
-  deleted: 'Esta persona ya no está en Sunup.',
-  completeHint: 'Agrega unas palabras y tus habilidades para que sepan con quién van a trabajar.',
+  completeHint: 'Agrega unas palabras sobre ti para que sepan con quién van a trabajar.',
   stats: {
     noRatings: 'Sin reseñas',
     ratings_one: '{{count}} reseña',
@@ -39,8 +38,9 @@ export const profile: typeof english = {
     phoneHint:
       'Solo se comparte entre quien contrata y la persona contratada, hasta que termina el trabajo.',
     homeArea: 'Zona donde vives',
-    bio: 'Sobre ti',
-    bioPlaceholder: 'Lo que haces bien y las herramientas que llevas',
+    about: 'Sobre ti',
+    bio: 'Unas palabras',
+    bioPlaceholder: '¿Qué deben saber antes de trabajar contigo?',
     skills: 'Habilidades',
     years: 'Años de experiencia',
     yearsInvalid: 'Escribe un número entero de 0 a {{max}}.',

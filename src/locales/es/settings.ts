@@ -1,7 +1,13 @@
 import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
-  role: { label: 'Usar Sunup para', worker: 'Trabajar', employer: 'Contratar' },
+  offline: 'Sin conexión. Conéctate para cambiar estos ajustes.',
+  role: {
+    label: 'Usar Sunup para',
+    worker: 'Trabajar',
+    employer: 'Contratar',
+    offline: 'Sin conexión. Conéctate para cambiar.',
+  },
   publicProfile: 'Ver mi perfil público',
   workRecord: 'Historial de trabajo',
   signOut: {

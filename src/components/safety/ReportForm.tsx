@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { LIMITS } from '../../constants/limits';
+import type { ReportInput } from '../../lib/api/models';
+import { useDiscardGuard } from '../../lib/hooks/useDiscardGuard';
+import { useCreateReport } from '../../lib/hooks/useReports';
+import { useServerFieldErrors } from '../../lib/hooks/useServerFieldErrors';
+import { createTextSchema } from '../../lib/utils/textSchema';
+import { SubmitButton } from '../query/SubmitButton';
+import { Banner } from '../ui/Banner';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { FieldError } from '../ui/FieldError';
+import { FormScreen } from '../ui/FormScreen';
+import { FormTextField } from '../ui/FormTextField';
+import { SettingsGroup } from '../ui/SettingsGroup';
+import { StackHeader } from '../ui/StackHeader';
+
+const REASONS = ['not_paid', 'scam', 'unsafe', 'harassment', 'other'] as const;
+
+interface ReportFormProps {
+  target: Pick<ReportInput, 'targetType' | 'targetId'>;
+  onSent: () => void;
+}
+
+export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
+  const { t } = useTranslation();
+  const createReport = useCreateReport();
+  const schema = z.object({
+    reason: z.enum(REASONS, t('safety.report.reasonRequired')),
+    details: createTextSchema(t, LIMITS.reportDetails.max),
+  });
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { details: '' } });
+  const reason = useController({ control: form.control, name: 'reason' });
+  const showFieldErrors = useServerFieldErrors(form);
+  const discardGuard = useDiscardGuard(form.formState.dirtyFields.details === true);
+
+  const submitReport = form.handleSubmit((values) => {
+    createReport.mutate({ ...target, ...values }, { onSuccess: onSent, onError: showFieldErrors });
+  });
+
+  return (
+    <FormScreen
+      header={
+        <StackHeader backIcon="close" title={t(`safety.report.titles.${target.targetType}`)} />
+      }
+      footer={
+        <>
+          <FieldError message={reason.fieldState.error?.message} />
+          <SubmitButton
+            label={t('safety.report.send')}
+            mutation={createReport}
+            onPress={() => void submitReport()}
+          />
+        </>
+      }
+    >
+      <Banner icon="call-outline" message={t('safety.emergency')} />
+      <SettingsGroup title={t('safety.report.question')}>
+        {REASONS.map((value) => (
+          <ChoiceRow
+            key={value}
+            role="radio"
+            label={t(`safety.report.reasons.${value}.label`)}
+            description={t(`safety.report.reasons.${value}.description`)}
+            isChecked={reason.field.value === value}
+            onPress={() => reason.field.onChange(value)}
+          />
+        ))}
+      </SettingsGroup>
+      <FormTextField
+        control={form.control}
+        name="details"
+        label={t('safety.report.details')}
+        placeholder={t('safety.report.detailsPlaceholder')}
+        hint={t('safety.report.privacy')}
+        maxCodePoints={LIMITS.reportDetails.max}
+        multiline
+      />
+      <ConfirmDialog {...discardGuard.dialogProps} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { SpokenLanguage } from '../lib/api/models';
+
+/** Each name is in its own language, so that its speakers recognize it in either translation. */
+export const LANGUAGE_NAMES: Record<SpokenLanguage, string> = {
+  en: 'English',
+  es: 'Español',
+  pl: 'Polski',
+  pt: 'Português',
+  fr: 'Français',
+  ht: 'Kreyòl',
+  zh: '中文',
+  vi: 'Tiếng Việt',
+  tl: 'Tagalog',
+  ar: 'العربية',
+  uk: 'Українська',
+  ru: 'Русский',
+};
+
+export const SPOKEN_LANGUAGES = Object.keys(LANGUAGE_NAMES) as SpokenLanguage[];

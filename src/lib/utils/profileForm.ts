@@ -1,0 +1,61 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import { CATEGORIES } from '../../constants/categories';
+import { LIMITS } from '../../constants/limits';
+import { SPOKEN_LANGUAGES } from '../../constants/spokenLanguages';
+import type { Category, Me, MeUpdate, Place, SpokenLanguage } from '../api/models';
+import { createTextSchema } from './textSchema';
+
+export interface ProfileFormValues {
+  displayName: string;
+  phone: string;
+  homePlace: Pick<Place, 'id' | 'label'>;
+  bio: string;
+  skills: Category[];
+  yearsExperience: string;
+  languages: SpokenLanguage[];
+}
+
+export function createProfileSchema(t: TFunction): z.ZodType<ProfileFormValues, ProfileFormValues> {
+  return z.object({
+    displayName: createTextSchema(t, LIMITS.displayName.max).min(1, t('profile.edit.nameRequired')),
+    // The server validates the number against the home area's country.
+    phone: z.string().trim(),
+    homePlace: z.object({ id: z.string(), label: z.string() }),
+    bio: createTextSchema(t, LIMITS.bio.max),
+    skills: z.array(z.enum(CATEGORIES)),
+    yearsExperience: z
+      .string()
+      .trim()
+      .refine(
+        (text) => /^\d*$/.test(text) && Number(text) <= LIMITS.yearsExperience.max,
+        t('profile.edit.yearsInvalid', { max: LIMITS.yearsExperience.max }),
+      ),
+    languages: z.array(z.enum(SPOKEN_LANGUAGES)),
+  });
+}
+
+export function toProfileFormValues(me: Me): ProfileFormValues {
+  return {
+    displayName: me.displayName,
+    phone: me.phone ?? '',
+    homePlace: { id: me.homePlaceId, label: me.homeLabel },
+    bio: me.bio ?? '',
+    skills: me.skills,
+    yearsExperience: me.yearsExperience?.toString() ?? '',
+    languages: me.languages,
+  };
+}
+
+export function toMeUpdate(values: ProfileFormValues): MeUpdate {
+  return {
+    displayName: values.displayName,
+    phone: values.phone || null,
+    homePlaceId: values.homePlace.id,
+    bio: values.bio || null,
+    skills: values.skills,
+    yearsExperience: values.yearsExperience === '' ? null : Number(values.yearsExperience),
+    languages: values.languages,
+  };
+}

@@ -1,0 +1,74 @@
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/ui/AppText';
+import { LinkRow } from '../../components/ui/LinkRow';
+import { ScrollScreen } from '../../components/ui/ScrollScreen';
+import { SettingsGroup } from '../../components/ui/SettingsGroup';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { SunupMark } from '../../components/ui/SunupMark';
+import { spacing } from '../../constants/theme';
+import { useOpenPublicPage } from '../../lib/hooks/useOpenPublicPage';
+import { useOpenUrl } from '../../lib/hooks/useOpenUrl';
+
+const CREDITS = [
+  { name: 'geoNames', url: 'https://www.geonames.org/' },
+  { name: 'inter', url: 'https://rsms.me/inter/' },
+  { name: 'ionicons', url: 'https://ionic.io/ionicons' },
+  { name: 'materialIcons', url: 'https://pictogrammers.com/library/mdi/' },
+] as const;
+
+export function AboutScreen(): ReactElement {
+  const { t } = useTranslation();
+  const openPublicPage = useOpenPublicPage();
+  const openUrl = useOpenUrl();
+  const version = Constants.expoConfig?.version;
+
+  return (
+    <ScrollScreen header={<StackHeader title={t('settings.about.title')} />}>
+      <View style={styles.brand}>
+        <SunupMark width={88} />
+        <AppText variant="display">{t('settings.about.name')}</AppText>
+        <AppText color="textMuted" align="center">
+          {t('settings.about.tagline')}
+        </AppText>
+        {version !== undefined && (
+          <AppText variant="caption" color="textMuted">
+            {t('settings.about.version', { version })}
+          </AppText>
+        )}
+      </View>
+      <SettingsGroup>
+        <LinkRow
+          isExternal
+          icon="document-text-outline"
+          label={t('settings.about.terms')}
+          onPress={() => openPublicPage('terms')}
+        />
+        <LinkRow
+          isExternal
+          icon="lock-closed-outline"
+          label={t('settings.about.privacy')}
+          onPress={() => openPublicPage('privacy')}
+        />
+      </SettingsGroup>
+      <SettingsGroup title={t('settings.about.credits')}>
+        {CREDITS.map(({ name, url }) => (
+          <LinkRow
+            key={name}
+            isExternal
+            label={t(`settings.about.${name}`)}
+            description={t(`settings.about.${name}Description`)}
+            onPress={() => openUrl(url)}
+          />
+        ))}
+      </SettingsGroup>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.lg },
+});

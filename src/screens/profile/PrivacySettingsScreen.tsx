@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DeleteAccountRow } from '../../components/profile/DeleteAccountRow';
+import { OfflineBanner } from '../../components/query/OfflineBanner';
+import { LinkRow } from '../../components/ui/LinkRow';
+import { RowContent } from '../../components/ui/RowContent';
+import { ScrollScreen } from '../../components/ui/ScrollScreen';
+import { SettingsGroup } from '../../components/ui/SettingsGroup';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { useMe } from '../../lib/hooks/useAccount';
+import { useIsOffline } from '../../lib/hooks/useIsOffline';
+import { useOpenPublicPage } from '../../lib/hooks/useOpenPublicPage';
+import { useSettings } from '../../lib/hooks/useSettings';
+import type { RootScreenProps } from '../../navigation/types';
+
+export function PrivacySettingsScreen({
+  navigation,
+}: RootScreenProps<'PrivacySettings'>): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { settings, updateSettings } = useSettings();
+  const isOffline = useIsOffline();
+  const openPublicPage = useOpenPublicPage();
+
+  return (
+    <ScrollScreen header={<StackHeader title={t('settings.privacy.title')} />}>
+      <OfflineBanner message={t('settings.offline')} />
+      <SettingsGroup title={t('settings.privacy.visibility')} footer={t('settings.privacy.footer')}>
+        {me.roles.includes('worker') && (
+          <SwitchRow
+            icon="search-outline"
+            label={t('settings.privacy.directory')}
+            description={t('settings.privacy.directoryDescription')}
+            value={settings.isListedInDirectory}
+            isDisabled={isOffline}
+            onChange={(isListedInDirectory) => updateSettings({ isListedInDirectory })}
+          />
+        )}
+        <LinkRow
+          icon="ban-outline"
+          label={t('safety.blocked.title')}
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
+        <LinkRow
+          isExternal
+          icon="lock-closed-outline"
+          label={t('settings.about.privacy')}
+          onPress={() => openPublicPage('privacy')}
+        />
+      </SettingsGroup>
+      <SettingsGroup title={t('settings.privacy.account')}>
+        {me.email !== null && (
+          <RowContent
+            icon="mail-outline"
+            label={t('settings.privacy.email')}
+            description={me.email}
+          />
+        )}
+        <LinkRow
+          isExternal
+          icon="document-text-outline"
+          label={t('settings.deleteAccount.explanation')}
+          onPress={() => openPublicPage('delete-account')}
+        />
+        <DeleteAccountRow />
+      </SettingsGroup>
+    </ScrollScreen>
+  );
+}
