@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Application, UserSummary } from '../../lib/api/models';
+import { useWithdrawApplication } from '../../lib/hooks/useApplications';
+import { useDisplayName } from '../../lib/hooks/useDisplayName';
+import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
+import { useIsOffline } from '../../lib/hooks/useIsOffline';
+import { Button } from '../ui/Button';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+
+interface WithdrawButtonProps {
+  application: Application;
+  employer: UserSummary;
+}
+
+export function WithdrawButton({ application, employer }: WithdrawButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const name = useDisplayName()(employer);
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+  const withdrawal = useWithdrawApplication();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const status = application.status === 'hired' ? 'hired' : 'applied';
+
+  function closeDialog(): void {
+    setIsDialogVisible(false);
+    withdrawal.reset();
+  }
+
+  return (
+    <>
+      <Button
+        label={t('jobDetail.withdraw.action')}
+        variant="dangerTinted"
+        isCompact
+        isDisabled={isOffline}
+        onPress={() => setIsDialogVisible(true)}
+      />
+      <ConfirmDialog
+        isVisible={isDialogVisible}
+        isDestructive
+        title={t(`jobDetail.withdraw.${status}Title`)}
+        message={t(`jobDetail.withdraw.${status}Message`, { name })}
+        confirmLabel={t('jobDetail.withdraw.action')}
+        cancelLabel={t(`jobDetail.withdraw.${status}Cancel`)}
+        isLoading={withdrawal.isPending}
+        error={withdrawal.error ? getErrorMessage(withdrawal.error) : undefined}
+        onConfirm={() => withdrawal.mutate(application.id, { onSuccess: closeDialog })}
+        onCancel={closeDialog}
+      />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useJobSearch } from '../../context/JobSearchContext';
+import { useCentreLabel } from '../../lib/hooks/useSearchLabels';
+import type { SearchArea } from '../../lib/utils/jobSearch';
+import { AppText } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
+import { ScalePressable } from '../ui/ScalePressable';
+
+export const AREA_ICONS: Record<SearchArea['source'], IconName> = {
+  device: 'navigate',
+  home: 'home',
+  place: 'location',
+  mapPoint: 'map',
+};
+
+/** Names the search centre and the radius that are in use. */
+export function AreaButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { centre, filters } = useJobSearch();
+  const centreLabel = useCentreLabel();
+
+  return (
+    <ScalePressable
+      aria-label={t('jobs.area.change', { area: centreLabel, radiusKm: filters.radiusKm })}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Icon name={AREA_ICONS[centre.source]} size={14} color="primary" />
+      <AppText variant="label" color="primary" numberOfLines={1} style={styles.label}>
+        {centreLabel}
+      </AppText>
+      <AppText variant="label" color="primary">
+        {`· ${t('jobs.distance', { distanceKm: filters.radiusKm })}`}
+      </AppText>
+      <Icon name="chevron-down" size={16} color="primary" />
+    </ScalePressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    // The padding extends the touch area to 44 without moving the text.
+    paddingVertical: spacing.md,
+    marginVertical: -spacing.md,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { Calendar, LocaleConfig, type CalendarProps } from 'react-native-calendars';
+
+import { createCalendarTheme } from '../../constants/libraryThemes';
+import { MAX_DAYS_AHEAD } from '../../constants/limits';
+import type { Theme } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { useLanguage } from '../../lib/hooks/useLanguage';
+import type { Language } from '../../lib/i18n';
+import {
+  addCalendarDays,
+  formatCalendarDate,
+  type CalendarDate,
+} from '../../lib/utils/calendarDate';
+import { selectRangeDate, type DateRange } from '../../lib/utils/jobFilters';
+import { Icon } from '../ui/Icon';
+
+interface DateRangeCalendarProps {
+  range: DateRange | null;
+  today: CalendarDate;
+  onChange: (range: DateRange) => void;
+}
+
+const JANUARY_SUNDAY = '2023-01-01';
+
+/** react-native-calendars has no locale prop: it reads the global LocaleConfig while rendering. */
+function setCalendarLanguage(language: Language): void {
+  const monthNames = Array.from({ length: 12 }, (_, index) =>
+    formatCalendarDate(addCalendarDays(JANUARY_SUNDAY, index * 31), 'month', language),
+  );
+  const dayNames = Array.from({ length: 7 }, (_, index) =>
+    formatCalendarDate(addCalendarDays(JANUARY_SUNDAY, index), 'weekday', language),
+  );
+  const locale = { monthNames, monthNamesShort: monthNames, dayNames, dayNamesShort: dayNames };
+  Object.assign(LocaleConfig, { locales: { [language]: locale }, defaultLocale: language });
+}
+
+function buildMarkedDates(
+  { dateFrom, dateTo }: DateRange,
+  { colors }: Theme,
+): CalendarProps['markedDates'] {
+  const markedDates: CalendarProps['markedDates'] = {};
+  for (let date = dateFrom; date <= dateTo; date = addCalendarDays(date, 1)) {
+    markedDates[date] = {
+      selected: true,
+      startingDay: date === dateFrom,
+      endingDay: date === dateTo,
+      color: colors.primary,
+      textColor: colors.onPrimary,
+    };
+  }
+  return markedDates;
+}
+
+function renderArrow(direction: 'left' | 'right'): ReactElement {
+  return <Icon name={direction === 'left' ? 'chevron-back' : 'chevron-forward'} color="primary" />;
+}
+
+export function DateRangeCalendar({
+  range,
+  today,
+  onChange,
+}: DateRangeCalendarProps): ReactElement {
+  const theme = useTheme();
+  setCalendarLanguage(useLanguage().language);
+
+  return (
+    <Calendar
+      // The library builds its styles once per mount.
+      key={String(theme.isDark)}
+      theme={createCalendarTheme(theme)}
+      current={range?.dateFrom ?? today}
+      minDate={today}
+      maxDate={addCalendarDays(today, MAX_DAYS_AHEAD)}
+      markingType="period"
+      markedDates={range ? buildMarkedDates(range, theme) : undefined}
+      hideExtraDays
+      disableAllTouchEventsForDisabledDays
+      renderArrow={renderArrow}
+      onDayPress={({ dateString }) => onChange(selectRangeDate(range, dateString))}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CATEGORIES } from '../../constants/categories';
+import { spacing } from '../../constants/theme';
+import { useJobSearch } from '../../context/JobSearchContext';
+import { useDateFilterLabel } from '../../lib/hooks/useSearchLabels';
+import { countActiveFilters } from '../../lib/utils/jobFilters';
+import { toggleItem } from '../../lib/utils/selection';
+import { CategoryChip } from '../categories/CategoryChip';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+import { CountBadge } from '../ui/CountBadge';
+import { FiltersSheet } from './FiltersSheet';
+
+/** The filter chips of the Jobs and Map tabs, which share one search. */
+export function FilterBar(): ReactElement {
+  const { t } = useTranslation();
+  const { filters, updateFilters } = useJobSearch();
+  const dateLabel = useDateFilterLabel(filters.dates);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [draft, setDraft] = useState(filters);
+  const activeCount = countActiveFilters(filters);
+
+  function openSheet(): void {
+    setDraft(filters);
+    setIsSheetVisible(true);
+  }
+
+  function handleSubmit(): void {
+    updateFilters(draft);
+    setIsSheetVisible(false);
+  }
+
+  return (
+    <>
+      <ChipRow>
+        <View>
+          <Chip
+            icon="options-outline"
+            label={
+              activeCount > 0
+                ? t('jobs.filters.activeLabel', { count: activeCount })
+                : t('jobs.filters.title')
+            }
+            isLabelHidden
+            onPress={openSheet}
+          />
+          <CountBadge count={activeCount} tone="primary" style={styles.badge} />
+        </View>
+        {filters.dates !== 'anyDay' && (
+          <Chip icon="calendar" label={dateLabel} isSelected onPress={openSheet} />
+        )}
+        <Chip
+          role="checkbox"
+          label={t('jobs.allCategories')}
+          isSelected={filters.categories.length === 0}
+          onPress={() => updateFilters({ categories: [] })}
+        />
+        {CATEGORIES.map((category) => (
+          <CategoryChip
+            key={category}
+            role="checkbox"
+            category={category}
+            isSelected={filters.categories.includes(category)}
+            onPress={() => updateFilters({ categories: toggleItem(filters.categories, category) })}
+          />
+        ))}
+      </ChipRow>
+      <FiltersSheet
+        isVisible={isSheetVisible}
+        draft={draft}
+        onDraftChange={setDraft}
+        onSubmit={handleSubmit}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: -spacing.xs, right: -spacing.xs, pointerEvents: 'none' },
+});

@@ -1,0 +1,115 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { fontFamilies, spacing, typography } from '../../constants/theme';
+import type { Job } from '../../lib/api/models';
+import { useFormat } from '../../lib/hooks/useFormat';
+import { useJobText } from '../../lib/hooks/useJobText';
+import { useDistanceLabel } from '../../lib/hooks/useSearchLabels';
+import { getPlaceName } from '../../lib/utils/jobLocation';
+import { getWorkerStatus } from '../../lib/utils/workerStatus';
+import { CategoryIcon } from '../categories/CategoryIcon';
+import { RatingSummary } from '../profile/RatingSummary';
+import { AppText } from '../ui/AppText';
+import { Divider } from '../ui/Divider';
+import { Icon } from '../ui/Icon';
+import { WorkerStatusTag } from './WorkerStatusTag';
+
+export interface JobOverviewProps {
+  job: Job;
+  /** Shows the date in place of the duration, for a job that is not under a date header. */
+  isDateShown?: boolean;
+}
+
+// Beyond these limits the pay moves below the title, which would otherwise be too narrow to read.
+const MIN_INLINE_PAY_WIDTH = 340;
+const MAX_INLINE_PAY_LENGTH = 6;
+
+/** The rows of a job card. Its parent supplies the surface and the gap between the rows. */
+export function JobOverview({ job, isDateShown = false }: JobOverviewProps): ReactElement {
+  const jobText = useJobText();
+  const { formatTime } = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const amount = jobText.formatPayAmount(job);
+  const isPayInline =
+    width / fontScale >= MIN_INLINE_PAY_WIDTH && amount.length <= MAX_INLINE_PAY_LENGTH;
+
+  const pay = (
+    <View style={isPayInline ? styles.inlinePay : styles.stackedPay}>
+      <AppText variant="title" color="primary">
+        {amount}
+        <AppText variant="label" color="primary" style={styles.paySuffix}>
+          {jobText.getPaySuffix(job)}
+        </AppText>
+      </AppText>
+      <AppText variant="caption" color="textMuted">
+        {jobText.formatPayTotal(job)}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <>
+      <View style={styles.header}>
+        <CategoryIcon category={job.category} />
+        <View style={styles.titles}>
+          <AppText variant="heading" numberOfLines={3}>
+            {jobText.getTitle(job)}
+          </AppText>
+          <AppText variant="small" color="textMuted">
+            {isDateShown
+              ? jobText.formatSchedule(job)
+              : `${formatTime(job.startTime)} · ${jobText.formatDuration(job)}`}
+          </AppText>
+          {!isPayInline && pay}
+        </View>
+        {isPayInline && pay}
+      </View>
+      <Divider />
+      <OverviewFooter job={job} />
+    </>
+  );
+}
+
+function OverviewFooter({ job }: { job: Job }): ReactElement {
+  const distanceLabel = useDistanceLabel(job);
+  const status = getWorkerStatus(job);
+
+  return (
+    <View style={styles.footer}>
+      <View style={styles.location}>
+        <Icon name="location-outline" size={16} color="textMuted" />
+        <AppText variant="small" color="textMuted" style={styles.locationText}>
+          {`${getPlaceName(job)} · ${distanceLabel}`}
+        </AppText>
+      </View>
+      {status ? (
+        <WorkerStatusTag status={status} />
+      ) : (
+        <RatingSummary ratingAvg={job.employer.ratingAvg} ratingCount={job.employer.ratingCount} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  titles: { flex: 1, gap: spacing.xxs },
+  inlinePay: { alignItems: 'flex-end', marginTop: -spacing.xxs },
+  stackedPay: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  paySuffix: { fontFamily: fontFamilies.bold, lineHeight: typography.title.lineHeight },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  location: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  locationText: { flexShrink: 1 },
+});

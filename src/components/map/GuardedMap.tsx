@@ -1,0 +1,50 @@
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useTheme } from '../../context/ThemeContext';
+import type { MapViewProps } from '../../lib/services/map';
+import { ErrorBoundary } from '../ErrorBoundary';
+
+interface GuardedMapProps extends Omit<MapViewProps, 'colorScheme' | 'onLoad'> {
+  onLoad?: () => void;
+  /** Controls that are drawn over the map, and removed with it. */
+  overlay?: ReactNode;
+  /** `onRetry` is undefined when another attempt cannot succeed. */
+  renderFallback: (onRetry?: () => void) => ReactNode;
+}
+
+const LOAD_TIMEOUT_MS = 10_000;
+
+/** Fills its parent with a map, or with a fallback after a missing key, a timeout or an error. */
+export function GuardedMap({
+  onLoad,
+  overlay,
+  renderFallback,
+  ...mapProps
+}: GuardedMapProps): ReactNode {
+  const { map } = useServices();
+  const { isDark } = useTheme();
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'timedOut'>('loading');
+
+  // react-native-maps has no error callback, so a missing load event is the only sign of failure.
+  useEffect(() => {
+    if (status !== 'loading') return;
+    const timer = setTimeout(() => setStatus('timedOut'), LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [status]);
+
+  function handleLoad(): void {
+    setStatus('loaded');
+    onLoad?.();
+  }
+
+  if (!map.isConfigured) return renderFallback();
+  if (status === 'timedOut') return renderFallback(() => setStatus('loading'));
+
+  return (
+    <ErrorBoundary renderFallback={renderFallback}>
+      <map.MapView {...mapProps} colorScheme={isDark ? 'dark' : 'light'} onLoad={handleLoad} />
+      {overlay}
+    </ErrorBoundary>
+  );
+}

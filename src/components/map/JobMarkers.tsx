@@ -1,0 +1,113 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { useServices } from '../../context/ServicesContext';
+import type { JobPin } from '../../lib/api/models';
+import { useJobText } from '../../lib/hooks/useJobText';
+import type { MapRegion } from '../../lib/utils/mapRegion';
+import { createPinIndex, getVisibleMarkers, type PinCluster } from '../../lib/utils/pinClusters';
+import { CategoryGlyph } from '../categories/CategoryGlyph';
+import { MapPill } from './MapPill';
+
+interface JobMarkersProps {
+  pins: JobPin[];
+  region: MapRegion;
+  selectedPin: JobPin | undefined;
+  onPinPress: (pin: JobPin) => void;
+  onClusterPress: (cluster: PinCluster) => void;
+}
+
+interface PinMarkerProps {
+  pin: JobPin;
+  isSelected: boolean;
+  onPress: (pin: JobPin) => void;
+}
+
+interface ClusterMarkerProps {
+  cluster: PinCluster;
+  onPress: (cluster: PinCluster) => void;
+}
+
+const Z_INDEX = { pin: 1, cluster: 2, selected: 3 };
+
+const PinMarker = memo(function PinMarker({
+  pin,
+  isSelected,
+  onPress,
+}: PinMarkerProps): ReactElement {
+  const { t } = useTranslation();
+  const { map } = useServices();
+  const pay = useJobText().formatPay(pin);
+  const isShared = pin.jobCount > 1;
+  const label = isShared ? t('map.jobCount', { count: pin.jobCount }) : pay;
+
+  return (
+    <map.Marker
+      coordinates={pin}
+      accessibilityLabel={isShared ? label : `${t(`categories.${pin.category}`)}, ${pay}`}
+      zIndex={isSelected ? Z_INDEX.selected : Z_INDEX.pin}
+      onPress={() => onPress(pin)}
+    >
+      <MapPill
+        label={label}
+        variant={isSelected ? 'selected' : 'pin'}
+        leading={
+          <CategoryGlyph
+            category={pin.category}
+            size={16}
+            color={isSelected ? 'onPrimary' : undefined}
+          />
+        }
+      />
+    </map.Marker>
+  );
+});
+
+const ClusterMarker = memo(function ClusterMarker({
+  cluster,
+  onPress,
+}: ClusterMarkerProps): ReactElement {
+  const { t } = useTranslation();
+  const { map } = useServices();
+
+  return (
+    <map.Marker
+      coordinates={cluster}
+      accessibilityLabel={t('map.clusterLabel', { count: cluster.jobCount })}
+      zIndex={Z_INDEX.cluster}
+      onPress={() => onPress(cluster)}
+    >
+      <MapPill label={t('map.jobCount', { count: cluster.jobCount })} variant="cluster" />
+    </map.Marker>
+  );
+});
+
+/** The markers are memoized and keyed by position, so a selection renders at most two of them. */
+export function JobMarkers({
+  pins,
+  region,
+  selectedPin,
+  onPinPress,
+  onClusterPress,
+}: JobMarkersProps): ReactElement[] {
+  const { width } = useWindowDimensions();
+  const pinIndex = useMemo(() => createPinIndex(pins), [pins]);
+  const markers = useMemo(
+    () => getVisibleMarkers(pinIndex, region, width),
+    [pinIndex, region, width],
+  );
+
+  return markers.map((marker) =>
+    marker.kind === 'pin' ? (
+      <PinMarker
+        key={marker.key}
+        pin={marker.pin}
+        isSelected={marker.pin === selectedPin}
+        onPress={onPinPress}
+      />
+    ) : (
+      <ClusterMarker key={marker.key} cluster={marker.cluster} onPress={onClusterPress} />
+    ),
+  );
+}

@@ -1,0 +1,101 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing } from '../../constants/theme';
+import { useJobSearch } from '../../context/JobSearchContext';
+import { createThemedStyles } from '../../context/ThemeContext';
+import type { JobPin } from '../../lib/api/models';
+import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
+import { useIsOffline } from '../../lib/hooks/useIsOffline';
+import { roundCoordinates } from '../../lib/utils/coordinates';
+import { MAX_RADIUS_KM } from '../../lib/utils/jobFilters';
+import { isPannedAway, type MapRegion } from '../../lib/utils/mapRegion';
+import { FilterBar } from '../jobSearch/FilterBar';
+import { OfflineBanner } from '../query/OfflineBanner';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+
+interface MapHeaderProps {
+  pinsQuery: UseQueryResult<JobPin[]>;
+  region: MapRegion;
+  hasSelection: boolean;
+}
+
+/** The filter chips over the top of the map, and below them the state of the search. */
+export function MapHeader(props: MapHeaderProps): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.header, { top: top + spacing.sm }]}>
+      <FilterBar />
+      <SearchStatus {...props} />
+    </View>
+  );
+}
+
+function SearchStatus({ pinsQuery, region, hasSelection }: MapHeaderProps): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { centre, filters, setArea, updateFilters } = useJobSearch();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+  const isLoading = pinsQuery.isPending || pinsQuery.isPlaceholderData;
+
+  if (isOffline) return <OfflineBanner savedAt={pinsQuery.dataUpdatedAt} style={styles.banner} />;
+  if (pinsQuery.error) {
+    const action = { label: t('common.retry'), onPress: () => void pinsQuery.refetch() };
+    return (
+      <Banner
+        tone="danger"
+        message={getErrorMessage(pinsQuery.error)}
+        action={action}
+        style={styles.banner}
+      />
+    );
+  }
+  if (isLoading || (isPannedAway(region, centre) && !hasSelection)) {
+    return (
+      <Button
+        label={isLoading ? t('map.loading') : t('map.searchArea')}
+        icon="search"
+        variant="outline"
+        isCompact
+        isLoading={isLoading}
+        onPress={() =>
+          setArea({ source: 'mapPoint', ...roundCoordinates(region), timeZone: centre.timeZone })
+        }
+        style={styles.searchButton}
+      />
+    );
+  }
+  if (pinsQuery.data?.length === 0) {
+    const widenAction = {
+      label: t('jobs.empty.widenRadius', { radiusKm: MAX_RADIUS_KM }),
+      onPress: () => updateFilters({ radiusKm: MAX_RADIUS_KM }),
+    };
+    return (
+      <Banner
+        tone="primary"
+        message={t('map.empty', { radiusKm: filters.radiusKm })}
+        action={filters.radiusKm < MAX_RADIUS_KM ? widenAction : undefined}
+        style={styles.banner}
+      />
+    );
+  }
+  return null;
+}
+
+const useStyles = createThemedStyles(({ shadows }) => ({
+  header: { position: 'absolute', left: 0, right: 0, gap: spacing.sm, pointerEvents: 'box-none' },
+  banner: { marginHorizontal: spacing.lg, boxShadow: shadows.floating },
+  searchButton: {
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    boxShadow: shadows.floating,
+  },
+}));

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import type { Coordinates } from '../../lib/utils/coordinates';
+import { getRegionAround } from '../../lib/utils/mapRegion';
+import { ActionBar } from '../ui/ActionBar';
+import { Button } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+import { StackHeader } from '../ui/StackHeader';
+import { GuardedMap } from './GuardedMap';
+import { LocationPin } from './LocationPin';
+import { MapFailure } from './MapFailure';
+
+interface PinPickerModalProps {
+  initialPoint: Coordinates;
+  onConfirm: (point: Coordinates) => void;
+  onClose: () => void;
+}
+
+const VIEW_RADIUS_KM = 0.8;
+
+/** The pin stays at the centre of the screen, and the user moves the map beneath it. */
+export function PinPickerModal({
+  initialPoint,
+  onConfirm,
+  onClose,
+}: PinPickerModalProps): ReactElement {
+  const { t } = useTranslation();
+  const [point, setPoint] = useState<Coordinates>({ lat: initialPoint.lat, lng: initialPoint.lng });
+  const [isMapLoaded, setIsMapLoaded] = useState(false);
+
+  return (
+    <Modal
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <Screen background="surface">
+        <StackHeader title={t('map.picker.title')} backIcon="close" onBack={onClose} />
+        <View style={styles.map}>
+          <GuardedMap
+            initialRegion={getRegionAround(initialPoint, VIEW_RADIUS_KM)}
+            isInteractive
+            onLoad={() => setIsMapLoaded(true)}
+            onRegionChange={({ lat, lng }) => setPoint({ lat, lng })}
+            overlay={
+              <View style={styles.pinLayer}>
+                <LocationPin />
+              </View>
+            }
+            renderFallback={(onRetry) => (
+              <MapFailure
+                message={t('map.picker.failureMessage')}
+                action={{ label: t('common.back'), onPress: onClose }}
+                onRetry={onRetry}
+              />
+            )}
+          />
+        </View>
+        <ActionBar note={t('map.picker.instructions')}>
+          <Button
+            label={t('map.picker.confirm')}
+            isDisabled={!isMapLoaded}
+            onPress={() => onConfirm(point)}
+          />
+        </ActionBar>
+      </Screen>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, marginTop: spacing.xs },
+  pinLayer: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});

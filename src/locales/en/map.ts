@@ -1,0 +1,32 @@
+export const map = {
+  jobCount_one: '{{count}} job',
+  jobCount_other: '{{count}} jobs',
+  jobsHere: '{{count}} jobs here',
+  clusterLabel: '{{count}} jobs, zoom in',
+  recentre: 'Center the map',
+  searchArea: 'Search this area',
+  loading: 'Looking for jobs…',
+  empty: 'No matching jobs within {{radiusKm}} km.',
+  viewJob: 'View job',
+  showMore: 'Show more',
+  noLongerOpen: 'These jobs are no longer open.',
+  failure: {
+    title: "The map didn't load.",
+    message: 'The same jobs are in the list.',
+    openList: 'See the list',
+  },
+  picker: {
+    label: 'Exact spot (optional)',
+    privacy:
+      'Workers see only the area, to about 1 km. They get the address and the pin once you hire them.',
+    setPin: 'Set pin',
+    movePin: 'Move pin',
+    removePin: 'Remove pin',
+    useDevice: "I'm there now",
+    title: 'Set the exact spot',
+    instructions: 'Move the map until the pin is on the entrance.',
+    confirm: 'Use this spot',
+    failureMessage: 'You can publish without a pin. Workers you hire still get the address.',
+  },
+  exactLocation: 'Exact location',
+};

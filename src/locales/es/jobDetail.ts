@@ -1,0 +1,76 @@
+import type { jobDetail as english } from '../en/jobDetail';
+
+export const jobDetail: typeof english = {
+  hourlyTotal: '{{amount}} por {{duration}}',
+  fixedTotal: 'Pago fijo por {{duration}}',
+  workersNeeded_one: 'Se necesita {{count}} persona',
+  workersNeeded_other: 'Se necesitan {{count}} personas',
+  spotsLeft_one: 'Queda {{count}} puesto',
+  spotsLeft_other: 'Quedan {{count}} puestos',
+  hiredCount_zero: 'No se contrató a nadie',
+  hiredCount_one: '{{count}} persona contratada',
+  hiredCount_other: '{{count}} personas contratadas',
+  paidAsAgreed: 'Pagó lo acordado {{paidCount}} de {{answerCount}}',
+  addressHidden: 'Verás la dirección si te contratan',
+  approximateArea: 'Zona aproximada',
+  hired: 'Te contrataron',
+  arrivalNotes: 'Al llegar',
+  directions: 'Cómo llegar',
+  call: 'Llamar',
+  apply: 'Solicitar',
+  applyAgain: 'Solicitar de nuevo',
+  applied: 'Solicitado',
+  applyOffline: 'Sin conexión. Conéctate para solicitar.',
+  browse: 'Ver otros trabajos',
+  message: 'Mensaje',
+  confirm: 'Ahí estaré',
+  confirmed: 'Confirmado',
+  rate: 'Calificar',
+  unavailable: 'Este trabajo ya no está disponible.',
+  goBack: 'Volver',
+  status: {
+    invited: {
+      title: 'Tienes una invitación',
+      message: '{{name}} te pidió que solicites este trabajo.',
+    },
+    applied: {
+      title: 'Esperando respuesta',
+      message: 'Aún no te contratan. Te avisaremos cuando {{name}} decida.',
+    },
+    position_filled: {
+      title: 'Puesto cubierto',
+      message: 'Por ahora todos los puestos están ocupados.',
+    },
+    declined: { title: 'No te eligieron', message: '{{name}} no te eligió esta vez.' },
+    withdrawn: { title: 'Te retiraste', message: 'Ya no te tendrán en cuenta para este trabajo.' },
+    cancelled: {
+      title: 'Este trabajo se canceló',
+      message: 'Ya no se hará. No hace falta que vayas.',
+    },
+    expired: { title: 'Este trabajo venció', message: 'Su fecha ya pasó.' },
+    ended_early: {
+      title: 'Terminó antes',
+      message: '{{name}} terminó tu contratación con el trabajo ya empezado.',
+    },
+    done: { title: 'Este trabajo terminó', message: 'El trabajo se marcó como terminado.' },
+  },
+  ownStatus: { open: 'Abierto', filled: 'Cubierto', done: 'Terminado', cancelled: 'Cancelado' },
+  note: {
+    title: 'Nota para el empleador',
+    label: 'Tu nota',
+    placeholder: 'Tengo mis guantes y puedo empezar temprano.',
+    add: 'Agregar nota',
+    edit: 'Editar nota',
+  },
+  withdraw: {
+    action: 'Retirarme',
+    appliedTitle: '¿Retirar tu solicitud?',
+    appliedMessage:
+      '{{name}} no podrá contratarte. Puedes solicitar de nuevo mientras el trabajo siga abierto.',
+    appliedCancel: 'Mantener mi solicitud',
+    hiredTitle: '¿Dejar este trabajo?',
+    hiredMessage:
+      'Le avisaremos a {{name}} que no irás. Tu puesto queda libre para otra persona y ya no verás la dirección.',
+    hiredCancel: 'Conservar el trabajo',
+  },
+};
