@@ -6,7 +6,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
 const SCREEN_LAYER = ['./src/App.tsx', './src/screens'];
 const REACT_LAYER = ['./src/components', './src/context', './src/lib/hooks'];
-const IO_LAYER = ['./src/lib/api', './src/lib/chat', './src/lib/services'];
+const IO_LAYER = ['./src/lib/api', './src/lib/chat', './src/lib/services', './src/lib/session'];
 const PURE_LAYER = ['./src/lib/utils', './src/constants'];
 
 // Each zone forbids files in `target` to import from `from`.

@@ -4,6 +4,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
+import { initializeI18n } from '../../src/lib/i18n';
+
 // The default of 1 s is too short when other test workers compete for the CPU.
 configure({ asyncUtilTimeout: 10_000 });
 
@@ -31,6 +33,7 @@ beforeEach(async () => {
   jest.spyOn(console, 'error').mockImplementation(recordConsoleMessage);
   jest.spyOn(console, 'warn').mockImplementation(recordConsoleMessage);
   onlineManager.setOnline(true);
+  initializeI18n();
   await AsyncStorage.clear();
 });
 

@@ -29,7 +29,6 @@ export type Me = Schemas['Me'];
 export type MeUpdate = Schemas['MeUpdate'];
 export type Message = Schemas['Message'];
 export type MessagePage = Schemas['MessagePage'];
-export type MessageSendFrame = Schemas['MessageSendFrame'];
 export type NoteInput = Schemas['NoteInput'];
 export type Notification = Schemas['Notification'];
 export type NotificationKind = Schemas['NotificationKind'];

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useServices } from '../../context/ServicesContext';
+import { useSocialSignIn } from '../../lib/hooks/useAuth';
+import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
+import { AppText } from '../ui/AppText';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Divider } from '../ui/Divider';
+
+export function SocialSignInButtons(): ReactElement | null {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const { providers } = useServices().socialSignIn;
+  const {
+    mutate: signInWithProvider,
+    isPending,
+    variables: selectedProvider,
+    error,
+  } = useSocialSignIn();
+
+  if (providers.length === 0) return null;
+
+  return (
+    <>
+      <View style={styles.separator}>
+        <Divider style={styles.line} />
+        <AppText variant="caption" color="textMuted">
+          {t('auth.signIn.or')}
+        </AppText>
+        <Divider style={styles.line} />
+      </View>
+      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+      {providers.map((provider) => (
+        <Button
+          key={provider}
+          variant={provider === 'apple' ? 'inverse' : 'outline'}
+          icon={`logo-${provider}`}
+          label={t(`auth.signIn.${provider}`)}
+          isLoading={isPending && provider === selectedProvider}
+          isDisabled={isPending && provider !== selectedProvider}
+          onPress={() => signInWithProvider(provider)}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  separator: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  line: { flex: 1 },
+});

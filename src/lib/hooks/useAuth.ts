@@ -1,0 +1,60 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { useApi } from '../../context/ApiContext';
+import { useServices } from '../../context/ServicesContext';
+import { useOnboardingSession, useSession } from '../../context/SessionContext';
+import { unwrapData } from '../api/client';
+import type { OnboardingInput } from '../api/models';
+import { playSuccessHaptic } from '../haptics';
+import type { SocialProvider } from '../services/socialSignIn';
+import { savePendingSignIn, type PendingSignIn } from '../session/pendingSignIn';
+import { useLanguage } from './useLanguage';
+
+export function useRequestCode(): UseMutationResult<PendingSignIn, Error, string> {
+  const api = useApi();
+  const { language } = useLanguage();
+  return useMutation({
+    async mutationFn(email: string) {
+      await api.POST('/auth/code', { body: { email, locale: language } });
+      const pendingSignIn = { email, sentAtMs: Date.now() };
+      void savePendingSignIn(pendingSignIn);
+      return pendingSignIn;
+    },
+  });
+}
+
+export function useVerifyCode(email: string): UseMutationResult<void, Error, string> {
+  const api = useApi();
+  const { signIn } = useSession();
+  return useMutation({
+    async mutationFn(code: string) {
+      await signIn(await unwrapData(api.POST('/auth/verify', { body: { email, code } })));
+    },
+    onSuccess: playSuccessHaptic,
+  });
+}
+
+export function useSocialSignIn(): UseMutationResult<void, Error, SocialProvider> {
+  const api = useApi();
+  const { socialSignIn } = useServices();
+  const { signIn } = useSession();
+  return useMutation({
+    async mutationFn(provider: SocialProvider) {
+      const body = await socialSignIn.requestCredential(provider);
+      if (body) await signIn(await unwrapData(api.POST('/auth/social', { body })));
+    },
+  });
+}
+
+export function useCompleteOnboarding(): UseMutationResult<void, Error, OnboardingInput> {
+  const api = useApi();
+  const { signIn } = useSession();
+  const { token } = useOnboardingSession();
+  return useMutation({
+    async mutationFn(body: OnboardingInput) {
+      const user = await unwrapData(api.PUT('/me', { body }));
+      await signIn({ token, user, suggestedDisplayName: null });
+    },
+    onSuccess: playSuccessHaptic,
+  });
+}

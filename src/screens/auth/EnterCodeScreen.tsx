@@ -1,0 +1,87 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { CODE_LENGTH, CodeInput } from '../../components/auth/CodeInput';
+import { ResendCode } from '../../components/auth/ResendCode';
+import { AppText } from '../../components/ui/AppText';
+import { Banner } from '../../components/ui/Banner';
+import { FormScreen } from '../../components/ui/FormScreen';
+import { IconCircle } from '../../components/ui/IconCircle';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { spacing } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { hasErrorCode } from '../../lib/api/apiError';
+import { useVerifyCode } from '../../lib/hooks/useAuth';
+import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
+import { clearPendingSignIn } from '../../lib/session/pendingSignIn';
+import type { RootScreenProps } from '../../navigation/types';
+
+export function EnterCodeScreen({ route, navigation }: RootScreenProps<'EnterCode'>): ReactElement {
+  const { email, sentAtMs } = route.params;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const getErrorMessage = useErrorMessage();
+  const { mutate: verifyCode, reset: resetVerification, isPending, error } = useVerifyCode(email);
+  const [code, setCode] = useState('');
+  const isCodeRejected =
+    hasErrorCode(error, 'code_incorrect') || hasErrorCode(error, 'code_expired');
+  const retryAction = { label: t('common.retry'), onPress: () => verifyCode(code) };
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => void clearPendingSignIn()),
+    [navigation],
+  );
+
+  function handleCodeChange(nextCode: string): void {
+    // Autofill can report the same text twice, and each attempt counts against the code.
+    if (isPending || nextCode === code) return;
+    setCode(nextCode);
+    if (nextCode.length === CODE_LENGTH) verifyCode(nextCode);
+    else resetVerification();
+  }
+
+  return (
+    <FormScreen background="surface" header={<StackHeader />}>
+      <View style={styles.introduction}>
+        <IconCircle icon="mail-open-outline" size={96} />
+        <AppText role="heading" variant="display" align="center" style={styles.title}>
+          {t('auth.code.title')}
+        </AppText>
+        <AppText color="textMuted" align="center">
+          {t('auth.code.sentTo')}
+        </AppText>
+        <AppText variant="bodyStrong" align="center" style={styles.email}>
+          {email}
+        </AppText>
+      </View>
+      <CodeInput value={code} isInvalid={isCodeRejected} onChange={handleCodeChange} />
+      {error && (
+        <Banner
+          tone="danger"
+          message={getErrorMessage(error)}
+          action={isCodeRejected ? undefined : retryAction}
+        />
+      )}
+      {isPending && (
+        <ActivityIndicator aria-label={t('auth.code.verifying')} color={colors.primary} />
+      )}
+      <ResendCode
+        // Restarts the countdown.
+        key={sentAtMs}
+        email={email}
+        sentAtMs={sentAtMs}
+        onCodeSent={(pendingSignIn) => {
+          handleCodeChange('');
+          navigation.setParams(pendingSignIn);
+        }}
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { alignItems: 'center', paddingVertical: spacing.md },
+  title: { marginTop: spacing.xl, marginBottom: spacing.sm },
+  email: { maxWidth: '100%' },
+});

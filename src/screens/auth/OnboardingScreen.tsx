@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AreaStep } from '../../components/onboarding/AreaStep';
+import { DetailsStep } from '../../components/onboarding/DetailsStep';
+import { RoleStep } from '../../components/onboarding/RoleStep';
+import { StepHeader } from '../../components/onboarding/StepHeader';
+import { AppText } from '../../components/ui/AppText';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import { FormScreen } from '../../components/ui/FormScreen';
+import { spacing } from '../../constants/theme';
+import { useSession } from '../../context/SessionContext';
+import { useBackHandler } from '../../lib/hooks/useBackHandler';
+import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
+import { useOnboardingForm } from '../../lib/hooks/useOnboardingForm';
+import { ONBOARDING_STEPS } from '../../lib/utils/onboarding';
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { signOut } = useSession();
+  const getErrorMessage = useErrorMessage();
+  const {
+    control,
+    step,
+    stepIndex,
+    isSubmitting,
+    submitError,
+    submitStep,
+    openPreviousStep,
+    focusPhone,
+  } = useOnboardingForm();
+  const [isLeaveDialogVisible, setIsLeaveDialogVisible] = useState(false);
+  const isFirstStep = stepIndex === 0;
+  useBackHandler(!isFirstStep, openPreviousStep);
+
+  return (
+    <FormScreen
+      // Each step starts scrolled to the top.
+      key={step.name}
+      background="surface"
+      header={
+        <StepHeader
+          stepNumber={stepIndex + 1}
+          stepCount={ONBOARDING_STEPS.length}
+          onBack={isFirstStep ? () => setIsLeaveDialogVisible(true) : openPreviousStep}
+        />
+      }
+      footer={
+        <>
+          {submitError && <Banner tone="danger" message={getErrorMessage(submitError)} />}
+          <Button
+            label={step.name === 'area' ? t('auth.area.finish') : t('common.continue')}
+            isLoading={isSubmitting}
+            onPress={() => void submitStep()}
+          />
+        </>
+      }
+    >
+      <View style={styles.introduction}>
+        <AppText role="heading" variant="display">
+          {t(`auth.${step.name}.title`)}
+        </AppText>
+        <AppText color="textMuted">{t(`auth.${step.name}.subtitle`)}</AppText>
+      </View>
+      {step.name === 'role' && <RoleStep control={control} />}
+      {step.name === 'details' && <DetailsStep control={control} onNameSubmit={focusPhone} />}
+      {step.name === 'area' && <AreaStep control={control} />}
+      <ConfirmDialog
+        isVisible={isLeaveDialogVisible}
+        title={t('auth.leave.title')}
+        message={t('auth.leave.message')}
+        confirmLabel={t('auth.leave.confirm')}
+        onConfirm={() => void signOut()}
+        onCancel={() => setIsLeaveDialogVisible(false)}
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.xs, paddingVertical: spacing.md },
+});
