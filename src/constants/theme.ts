@@ -68,6 +68,8 @@ const lightColors = {
   danger: '#C02626',
   onDanger: '#FFFFFF',
   dangerTint: '#FDE8E8',
+  inverse: '#000000',
+  onInverse: '#FFFFFF',
   backdrop: 'rgba(13, 21, 28, 0.48)',
 };
 
@@ -93,6 +95,8 @@ const darkColors: Record<ColorName, string> = {
   danger: '#FF8F8F',
   onDanger: '#3A0A0A',
   dangerTint: '#431C1C',
+  inverse: '#FFFFFF',
+  onInverse: '#000000',
   backdrop: 'rgba(0, 0, 0, 0.64)',
 };
 

@@ -31,7 +31,7 @@ export function ProfileOverview({ profile }: ProfileOverviewProps): ReactElement
         <PayTallyCard paidCount={profile.paidAsAgreedCount} answerCount={profile.payAnswerCount} />
       )}
       <AboutCard profile={profile} />
-      <RatingBreakdown starCounts={profile.starCounts} />
+      <RatingBreakdown starCounts={profile.starCounts} ratingCount={profile.ratingCount} />
     </View>
   );
 }

@@ -14,6 +14,7 @@ const VARIANT_COLORS = {
   text: { foreground: 'primary', background: 'transparent' },
   danger: { foreground: 'onDanger', background: 'danger' },
   dangerTinted: tones.danger,
+  inverse: { foreground: 'onInverse', background: 'inverse' },
   onBrand: { foreground: 'brand', background: 'onBrand' },
   onBrandMuted: { foreground: 'onBrand', background: 'onBrandMuted' },
 } satisfies Record<string, ColorPair>;

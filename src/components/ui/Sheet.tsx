@@ -1,17 +1,12 @@
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View, useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '../../lib/hooks/useBackHandler';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SHEET_ANIMATION_MS, SheetFrame } from './SheetFrame';
 
-/** Space below the status bar for the drag handle and a strip of the backdrop. */
-const TOP_CLEARANCE = 44;
-
-interface SheetProps extends Omit<SheetContentProps, 'maxHeight'> {
+interface SheetProps extends SheetContentProps {
   isVisible: boolean;
   /** A request to close. The sheet stays open until `isVisible` is false. */
   onClose: () => void;
@@ -22,7 +17,8 @@ interface SheetProps extends Omit<SheetContentProps, 'maxHeight'> {
  * state of a controlled text input must live in a component inside the sheet.
  */
 export function Sheet({ isVisible, onClose, ...contentProps }: SheetProps): ReactElement | null {
-  const isMounted = useDelayedUnmount(isVisible);
+  const [isPanelOpen, setIsPanelOpen] = useState(false);
+  const isClosing = isPanelOpen && !isVisible;
   useBackHandler(isVisible, onClose);
 
   // A layout effect runs before the portal mounts, so an `autoFocus` field inside keeps its focus.
@@ -30,50 +26,37 @@ export function Sheet({ isVisible, onClose, ...contentProps }: SheetProps): Reac
     if (isVisible) Keyboard.dismiss();
   }, [isVisible]);
 
-  if (!isMounted) return null;
+  // The panel reports no change if a layout change interrupts its closing animation.
+  useEffect(() => {
+    if (!isClosing) return undefined;
+
+    const timer = setTimeout(() => setIsPanelOpen(false), SHEET_ANIMATION_MS);
+    return () => clearTimeout(timer);
+  }, [isClosing]);
+
+  if (!isVisible && !isClosing) return null;
 
   return (
     <Portal>
-      <SheetOverlay isVisible={isVisible} onClose={onClose} {...contentProps} />
+      <View
+        role="dialog"
+        aria-label={contentProps.title}
+        aria-modal={isVisible}
+        aria-hidden={isClosing}
+        onAccessibilityEscape={onClose}
+        style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
+      >
+        <SheetFrame
+          isVisible={isVisible}
+          isPanelOpen={isPanelOpen}
+          onPanelOpenChange={setIsPanelOpen}
+          onClose={onClose}
+        >
+          <SheetContent {...contentProps} />
+        </SheetFrame>
+      </View>
     </Portal>
   );
-}
-
-/** Covers the part of the window above the keyboard. */
-function SheetOverlay({ isVisible, onClose, ...contentProps }: SheetProps): ReactElement {
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const maxHeight =
-    useWindowDimensions().height - useSafeAreaInsets().top - TOP_CLEARANCE - keyboardHeight;
-
-  return (
-    <View
-      role="dialog"
-      aria-label={contentProps.title}
-      aria-modal={isVisible}
-      aria-hidden={!isVisible}
-      onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, { bottom: keyboardHeight }, !isVisible && styles.closing]}
-    >
-      <SheetFrame isVisible={isVisible} onClose={onClose}>
-        <SheetContent {...contentProps} maxHeight={maxHeight} />
-      </SheetFrame>
-    </View>
-  );
-}
-
-/** Stays true after `isVisible` turns false, until the closing animation has ended. */
-function useDelayedUnmount(isVisible: boolean): boolean {
-  const [isMounted, setIsMounted] = useState(isVisible);
-  if (isVisible && !isMounted) setIsMounted(true);
-
-  useEffect(() => {
-    if (isVisible || !isMounted) return undefined;
-
-    const timer = setTimeout(() => setIsMounted(false), SHEET_ANIMATION_MS);
-    return () => clearTimeout(timer);
-  }, [isVisible, isMounted]);
-
-  return isMounted;
 }
 
 const styles = StyleSheet.create({

@@ -1,22 +1,25 @@
 import { BottomSheetView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 // Gesture Handler's ScrollView takes precedence over the sheet's drag gesture while it scrolls.
 import { ScrollView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
 import { useBottomOffset } from '../../lib/hooks/useBottomInset';
 import { AppText } from './AppText';
+
+/** Space below the status bar for the drag handle and a strip of the backdrop. */
+const TOP_CLEARANCE = 44;
 
 export interface SheetContentProps {
   title: string;
   headerAction?: ReactNode;
   /** Fixed below the scrolling children. */
   footer?: ReactNode;
-  /** Keeps the sheet at `maxHeight` while its content changes, as search results do. */
+  /** Keeps the sheet at its maximum height while its content changes, as search results do. */
   isFullHeight?: boolean;
-  maxHeight: number;
   children: ReactNode;
 }
 
@@ -25,12 +28,13 @@ export function SheetContent({
   headerAction,
   footer,
   isFullHeight = false,
-  maxHeight,
   children,
 }: SheetContentProps): ReactElement {
   const bottomOffset = useBottomOffset();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const paddingBottom = isKeyboardVisible ? spacing.md : bottomOffset;
+  const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - TOP_CLEARANCE;
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  // Padding lifts the content over the keyboard for any TextInput, not only BottomSheetTextInput.
+  const paddingBottom = Math.max(keyboardHeight + spacing.md, bottomOffset);
 
   return (
     <BottomSheetView>

@@ -1,5 +1,5 @@
 import BottomSheet, { useBottomSheetTimingConfigs } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -9,35 +9,44 @@ import { createThemedStyles } from '../../context/ThemeContext';
 
 export const SHEET_ANIMATION_MS = 250;
 
+const CLOSED_INDEX = -1;
+
 /** Vertical travel before a touch drags the sheet, so that taps and sideways scrolls still work. */
 const DRAG_THRESHOLD = 12;
 
 interface SheetFrameProps {
   isVisible: boolean;
+  /** Where the panel last came to rest. It follows `isVisible` after the animation. */
+  isPanelOpen: boolean;
+  onPanelOpenChange: (isPanelOpen: boolean) => void;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** The backdrop and the draggable panel of a Sheet. */
-export function SheetFrame({ isVisible, onClose, children }: SheetFrameProps): ReactElement {
+export function SheetFrame({
+  isVisible,
+  isPanelOpen,
+  onPanelOpenChange,
+  onClose,
+  children,
+}: SheetFrameProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
-  const [dismissCount, setDismissCount] = useState(0);
   const animationConfigs = useBottomSheetTimingConfigs({ duration: SHEET_ANIMATION_MS });
-  const animatedIndex = useSharedValue(-1);
+  const animatedIndex = useSharedValue(CLOSED_INDEX);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
-  // `dismissCount` reopens a panel that was dragged away while the parent kept `isVisible` true.
+  // `isPanelOpen` reopens a panel that was dragged away while the parent kept `isVisible` true.
   useEffect(() => {
     if (isVisible) sheetRef.current?.expand();
     else sheetRef.current?.close();
-  }, [isVisible, dismissCount]);
+  }, [isVisible, isPanelOpen]);
 
-  function handlePanelClose(): void {
-    if (!isVisible) return;
-    onClose();
-    setDismissCount((count) => count + 1);
+  function handleIndexChange(index: number): void {
+    onPanelOpenChange(index !== CLOSED_INDEX);
+    if (index === CLOSED_INDEX && isVisible) onClose();
   }
 
   return (
@@ -63,7 +72,7 @@ export function SheetFrame({ isVisible, onClose, children }: SheetFrameProps): R
         animationConfigs={animationConfigs}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        onClose={handlePanelClose}
+        onChange={handleIndexChange}
       >
         {children}
       </BottomSheet>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import type { DimensionValue } from 'react-native';
+import type { DimensionValue, ViewStyle } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { radii } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 
-const PULSE_ANIMATION: CSSAnimationProperties = {
+const PULSE_ANIMATION: CSSAnimationProperties<ViewStyle> = {
   animationName: { from: { opacity: 0.8 }, to: { opacity: 0.4 } },
   animationDuration: '900ms',
   animationDirection: 'alternate',

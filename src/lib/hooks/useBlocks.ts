@@ -8,9 +8,10 @@ import {
 
 import { useApi } from '../../context/ApiContext';
 import { unwrapData } from '../api/client';
+import { cursorPagination } from '../api/cursorPagination';
 import type { UserSummary } from '../api/models';
 import { invalidateResources, type Resource } from '../api/queryClient';
-import { cursorPagination, flattenPages } from '../utils/pagination';
+import { flattenPages } from '../utils/pagination';
 
 const blockKeys = { list: ['blocks'] as const };
 
@@ -30,11 +31,9 @@ export function useBlockedUsers(): UseInfiniteQueryResult<UserSummary[]> {
   return useInfiniteQuery({
     queryKey: blockKeys.list,
     queryFn: ({ pageParam, signal }) =>
-      unwrapData(
-        api.GET('/me/blocks', { params: { query: { cursor: pageParam ?? undefined } }, signal }),
-      ),
+      unwrapData(api.GET('/me/blocks', { params: { query: { cursor: pageParam } }, signal })),
     ...cursorPagination,
-    select: flattenPages<UserSummary>,
+    select: (data) => flattenPages(data),
   });
 }
 

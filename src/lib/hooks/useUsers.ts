@@ -7,8 +7,9 @@ import {
 
 import { useApi } from '../../context/ApiContext';
 import { unwrapData } from '../api/client';
+import { cursorPagination } from '../api/cursorPagination';
 import type { Review, UserProfile } from '../api/models';
-import { cursorPagination, flattenPages } from '../utils/pagination';
+import { flattenPages } from '../utils/pagination';
 
 const userKeys = {
   profile: (userId: string) => ['users', 'profile', userId] as const,
@@ -34,10 +35,10 @@ export function useReviews(userId: string): UseInfiniteQueryResult<Review[]> {
     queryFn: ({ pageParam, signal }) =>
       unwrapData(
         api.GET('/users/{id}/ratings', {
-          params: { path: { id: userId }, query: { cursor: pageParam ?? undefined } },
+          params: { path: { id: userId }, query: { cursor: pageParam } },
           signal,
         }),
       ),
-    select: flattenPages<Review>,
+    select: (data) => flattenPages(data),
   });
 }

@@ -19,7 +19,7 @@ export const common = {
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
   loadFailed: "We couldn't load this",
-  linkFailed: "We couldn't open that page.",
+  linkFailed: "We couldn't open that on this phone.",
   offline: "You're offline.",
   offlineAction: "You're offline. Connect to do this.",
   offlineSavedAt: "You're offline. Saved at {{time}}.",

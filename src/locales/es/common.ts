@@ -21,7 +21,7 @@ export const common: typeof english = {
   stars_one: '{{count}} estrella',
   stars_other: '{{count}} estrellas',
   loadFailed: 'No pudimos cargar esto',
-  linkFailed: 'No pudimos abrir esa página.',
+  linkFailed: 'No pudimos abrirlo en este teléfono.',
   offline: 'Sin conexión.',
   offlineAction: 'Sin conexión. Conéctate para hacer esto.',
   offlineSavedAt: 'Sin conexión. Guardado hoy, {{time}}',

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ProfileActionBar } from '../../components/profile/ProfileActionBar';
 import { ProfileOverview } from '../../components/profile/ProfileOverview';
@@ -7,7 +6,6 @@ import { ProfileSkeleton } from '../../components/profile/ProfileSkeleton';
 import { ReviewCard } from '../../components/profile/ReviewCard';
 import { QueryList } from '../../components/query/QueryList';
 import { SafetyMenu } from '../../components/safety/SafetyMenu';
-import { Banner } from '../../components/ui/Banner';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { useTheme } from '../../context/ThemeContext';
@@ -15,7 +13,6 @@ import { useReviews, useUserProfile } from '../../lib/hooks/useUsers';
 import type { RootScreenProps } from '../../navigation/types';
 
 export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const profileQuery = useUserProfile(route.params.userId);
   const reviewsQuery = useReviews(route.params.userId);
@@ -28,7 +25,6 @@ export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>): Re
     error: profileQuery.error ?? reviewsQuery.error,
     refetch: () => Promise.all([profileQuery.refetch(), reviewsQuery.refetch()]),
   };
-  const hasRatings = profile !== undefined && profile.ratingCount > 0;
 
   return (
     <Screen background={profile ? 'primaryTint' : 'background'}>
@@ -51,10 +47,7 @@ export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>): Re
         renderItem={({ item }) => <ReviewCard review={item} />}
         ListHeaderComponent={profile && <ProfileOverview profile={profile} />}
         skeleton={<ProfileSkeleton />}
-        empty={
-          reviewsQuery.isSuccess &&
-          hasRatings && <Banner tone="neutral" message={t('profile.reviews.unpublished')} />
-        }
+        empty={null}
         style={{ backgroundColor: colors.background }}
       />
       {profile && <ProfileActionBar profile={profile} />}

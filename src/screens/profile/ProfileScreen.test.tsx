@@ -1,0 +1,107 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { buildMe } from '../../../test/builders';
+import { getDialog } from '../../../test/dialogs';
+import { createFakeApi } from '../../../test/fakes/api';
+import { renderScreen } from '../../../test/renderScreen';
+import { saveOutboxEntries } from '../../lib/chat/outboxStorage';
+import { ProfileScreen } from './ProfileScreen';
+
+describe('header', () => {
+  it.each([
+    [{ ratingAvg: 5, ratingCount: 4, jobsCompleted: 6 }, '5.0 (4) · 6 jobs done'],
+    [{ ratingAvg: 0, ratingCount: 0, jobsCompleted: 1 }, 'New · 1 job done'],
+  ])('summarizes %j', async (fields, expectedText) => {
+    await renderScreen(ProfileScreen, { me: buildMe(fields) });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('links', () => {
+  it.each([
+    ['Edit profile', 'EditProfile'],
+    ['See my public profile', 'UserProfile'],
+    ['Work record', 'WorkRecord'],
+    ['Notifications', 'NotificationSettings'],
+    ['Language', 'Language'],
+    ['Privacy and account', 'PrivacySettings'],
+    ['Help and safety', 'Help'],
+    ['About Sunup', 'About'],
+  ])('navigates from "%s" to %s', async (label, expectedRoute) => {
+    const { getCurrentRoute } = await renderScreen(ProfileScreen);
+
+    await userEvent.press(screen.getByRole('button', { name: label }));
+
+    expect(getCurrentRoute().name).toBe(expectedRoute);
+  });
+});
+
+describe('role toggle', () => {
+  it('sends the selected role as activeRole', async () => {
+    const api = createFakeApi();
+    api.on('PATCH /me', buildMe({ activeRole: 'employer' }));
+    await renderScreen(ProfileScreen, { api });
+
+    await userEvent.press(screen.getByRole('radio', { name: 'Hire help' }));
+
+    await waitFor(() =>
+      expect(api.getRequests('PATCH /me')[0]?.body).toEqual({ activeRole: 'employer' }),
+    );
+  });
+
+  it('rolls back the selection when the update fails', async () => {
+    const api = createFakeApi();
+    api.fail('PATCH /me', { status: 500, code: 'internal_error' });
+    await renderScreen(ProfileScreen, { api });
+
+    await userEvent.press(screen.getByRole('radio', { name: 'Hire help' }));
+
+    expect(
+      await screen.findByText('Something went wrong on our side. Try again.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Find work' })).toBeChecked();
+  });
+
+  it('is disabled, with the reason, while offline', async () => {
+    await renderScreen(ProfileScreen, { isOffline: true });
+
+    expect(screen.getByRole('radio', { name: 'Hire help' })).toBeDisabled();
+    expect(screen.getByText("You're offline. Connect to switch.")).toBeOnTheScreen();
+  });
+});
+
+describe('sign-out', () => {
+  it('ends the session after confirmation', async () => {
+    const { signOut } = await renderScreen(ProfileScreen);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+    await userEvent.press(getDialog('Sign out?').getByRole('button', { name: 'Sign out' }));
+
+    expect(signOut).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the session when the dialog is cancelled', async () => {
+    const { signOut } = await renderScreen(ProfileScreen);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+    expect(signOut).not.toHaveBeenCalled();
+  });
+
+  it('warns when the outbox is not empty', async () => {
+    const me = buildMe();
+    const message = { conversationId: 'conversation-1', clientId: 'client-1', body: 'On my way' };
+    await saveOutboxEntries(me.id, [
+      { message, createdAt: me.createdAt, status: 'failed', timeoutCount: 0 },
+    ]);
+    await renderScreen(ProfileScreen, { me, isOffline: true });
+
+    await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+
+    expect(
+      await screen.findByText("You have 1 message that hasn't been sent. Signing out deletes it."),
+    ).toBeOnTheScreen();
+  });
+});
