@@ -8,7 +8,7 @@ import { LIMITS } from '../../constants/limits';
 import type { Application } from '../../lib/api/models';
 import { useUpdateApplicationNote } from '../../lib/hooks/useApplications';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
-import { countCodePoints } from '../../lib/utils/text';
+import { createTextSchema } from '../../lib/utils/textSchema';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { FormTextField } from '../ui/FormTextField';
@@ -25,10 +25,6 @@ export function NoteSheet({ application, isVisible, onClose }: NoteSheetProps): 
   const getErrorMessage = useErrorMessage();
   const updateNote = useUpdateApplicationNote();
   const [isDiscardDialogVisible, setIsDiscardDialogVisible] = useState(false);
-  const noteSchema = z
-    .string()
-    .trim()
-    .refine((note) => countCodePoints(note) <= LIMITS.note.max, t('common.tooLong', LIMITS.note));
   const {
     control,
     handleSubmit,
@@ -36,7 +32,7 @@ export function NoteSheet({ application, isVisible, onClose }: NoteSheetProps): 
     setError,
     formState: { isDirty },
   } = useForm({
-    resolver: zodResolver(z.object({ note: noteSchema })),
+    resolver: zodResolver(z.object({ note: createTextSchema(t, LIMITS.note.max) })),
     values: { note: application.note ?? '' },
   });
 

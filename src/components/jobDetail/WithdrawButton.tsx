@@ -42,7 +42,7 @@ export function WithdrawButton({ application, employer }: WithdrawButtonProps): 
         isDestructive
         title={t(`jobDetail.withdraw.${status}Title`)}
         message={t(`jobDetail.withdraw.${status}Message`, { name })}
-        confirmLabel={t('jobDetail.withdraw.action')}
+        confirmLabel={t('jobDetail.withdraw.confirm')}
         cancelLabel={t(`jobDetail.withdraw.${status}Cancel`)}
         isLoading={withdrawal.isPending}
         error={withdrawal.error ? getErrorMessage(withdrawal.error) : undefined}

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useJobSearch } from '../../context/JobSearchContext';
-import { useCentreLabel } from '../../lib/hooks/useSearchLabels';
 import type { SearchArea } from '../../lib/utils/jobSearch';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
@@ -17,24 +15,29 @@ export const AREA_ICONS: Record<SearchArea['source'], IconName> = {
   mapPoint: 'map',
 };
 
+interface AreaButtonProps {
+  icon: IconName;
+  areaLabel: string;
+  radiusKm: number;
+  onPress: () => void;
+}
+
 /** Names the search centre and the radius that are in use. */
-export function AreaButton({ onPress }: { onPress: () => void }): ReactElement {
+export function AreaButton({ icon, areaLabel, radiusKm, onPress }: AreaButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { centre, filters } = useJobSearch();
-  const centreLabel = useCentreLabel();
 
   return (
     <ScalePressable
-      aria-label={t('jobs.area.change', { area: centreLabel, radiusKm: filters.radiusKm })}
+      aria-label={t('jobs.area.change', { area: areaLabel, radiusKm })}
       onPress={onPress}
       style={styles.button}
     >
-      <Icon name={AREA_ICONS[centre.source]} size={14} color="primary" />
+      <Icon name={icon} size={14} color="primary" />
       <AppText variant="label" color="primary" numberOfLines={1} style={styles.label}>
-        {centreLabel}
+        {areaLabel}
       </AppText>
       <AppText variant="label" color="primary">
-        {`· ${t('jobs.distance', { distanceKm: filters.radiusKm })}`}
+        {`· ${t('jobs.distance', { distanceKm: radiusKm })}`}
       </AppText>
       <Icon name="chevron-down" size={16} color="primary" />
     </ScalePressable>

@@ -35,7 +35,6 @@ export function AreaSheet({ isVisible, onClose }: AreaSheetProps): ReactElement 
 
   function handlePlaceSelect({ label, lat, lng, timeZone }: Place): void {
     setArea({ source: 'place', label, lat, lng, timeZone });
-    setIsPlaceSearchVisible(false);
     onClose();
   }
 

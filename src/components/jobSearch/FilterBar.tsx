@@ -2,16 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CATEGORIES } from '../../constants/categories';
 import { spacing } from '../../constants/theme';
 import { useJobSearch } from '../../context/JobSearchContext';
 import { useDateFilterLabel } from '../../lib/hooks/useSearchLabels';
 import { countActiveFilters } from '../../lib/utils/jobFilters';
-import { toggleItem } from '../../lib/utils/selection';
-import { CategoryChip } from '../categories/CategoryChip';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { CountBadge } from '../ui/CountBadge';
+import { CategoryFilterChips } from './CategoryFilterChips';
 import { FiltersSheet } from './FiltersSheet';
 
 /** The filter chips of the Jobs and Map tabs, which share one search. */
@@ -52,21 +50,10 @@ export function FilterBar(): ReactElement {
         {filters.dates !== 'anyDay' && (
           <Chip icon="calendar" label={dateLabel} isSelected onPress={openSheet} />
         )}
-        <Chip
-          role="checkbox"
-          label={t('jobs.allCategories')}
-          isSelected={filters.categories.length === 0}
-          onPress={() => updateFilters({ categories: [] })}
+        <CategoryFilterChips
+          value={filters.categories}
+          onChange={(categories) => updateFilters({ categories })}
         />
-        {CATEGORIES.map((category) => (
-          <CategoryChip
-            key={category}
-            role="checkbox"
-            category={category}
-            isSelected={filters.categories.includes(category)}
-            onPress={() => updateFilters({ categories: toggleItem(filters.categories, category) })}
-          />
-        ))}
       </ChipRow>
       <FiltersSheet
         isVisible={isSheetVisible}

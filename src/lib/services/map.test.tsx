@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import type * as ReactNative from 'react-native';
 import { Text } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 
@@ -7,6 +8,12 @@ import { MAP_STYLES } from '../../constants/mapStyles';
 import { createMapService, type MapViewHandle, type MapViewProps } from './map';
 
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
+// On iOS the library checks at import whether the Google Maps SDK is linked.
+jest.mock('react-native-maps', () => {
+  const { UIManager } = jest.requireActual<typeof ReactNative>('react-native');
+  jest.spyOn(UIManager, 'hasViewManagerConfig').mockReturnValue(true);
+  return jest.requireActual<object>('react-native-maps');
+});
 
 const REGION = { lat: 41.88, lng: -87.63, latDelta: 0.1, lngDelta: 0.2 };
 const NATIVE_REGION = {

@@ -59,6 +59,7 @@ export const jobDetail = {
   },
   withdraw: {
     action: 'Withdraw',
+    confirm: 'Yes, withdraw',
     appliedTitle: 'Withdraw your application?',
     appliedMessage:
       "{{name}} won't be able to hire you. You can apply again while the job is open.",

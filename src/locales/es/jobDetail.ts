@@ -64,6 +64,7 @@ export const jobDetail: typeof english = {
   },
   withdraw: {
     action: 'Retirarme',
+    confirm: 'Sí, retirarme',
     appliedTitle: '¿Retirar tu solicitud?',
     appliedMessage:
       '{{name}} no podrá contratarte. Puedes solicitar de nuevo mientras el trabajo siga abierto.',

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobCard } from '../../components/jobs/JobCard';
-import { AreaButton } from '../../components/jobSearch/AreaButton';
+import { AREA_ICONS, AreaButton } from '../../components/jobSearch/AreaButton';
 import { AreaSheet } from '../../components/jobSearch/AreaSheet';
 import { DateHeader } from '../../components/jobSearch/DateHeader';
 import { EmptyJobList } from '../../components/jobSearch/EmptyJobList';
@@ -15,6 +15,7 @@ import { SkeletonList } from '../../components/ui/SkeletonList';
 import { TabHeader } from '../../components/ui/TabHeader';
 import { useJobSearch } from '../../context/JobSearchContext';
 import { useJobList } from '../../lib/hooks/useJobs';
+import { useCentreLabel } from '../../lib/hooks/useSearchLabels';
 import { buildJobListRows, type JobListRow } from '../../lib/utils/jobListRows';
 import { flattenPages } from '../../lib/utils/pagination';
 
@@ -28,7 +29,8 @@ function renderRow({ item: row }: { item: JobListRow }): ReactElement {
 
 export function JobsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { area, filters } = useJobSearch();
+  const { area, centre, filters } = useJobSearch();
+  const centreLabel = useCentreLabel();
   const jobsQuery = useJobList();
   const rows = buildJobListRows(flattenPages(jobsQuery.data), filters);
   const [isAreaSheetVisible, setIsAreaSheetVisible] = useState(false);
@@ -37,7 +39,14 @@ export function JobsScreen(): ReactElement {
     <Screen>
       <TabHeader
         title={t('jobs.title')}
-        subtitle={<AreaButton onPress={() => setIsAreaSheetVisible(true)} />}
+        subtitle={
+          <AreaButton
+            icon={AREA_ICONS[centre.source]}
+            areaLabel={centreLabel}
+            radiusKm={filters.radiusKm}
+            onPress={() => setIsAreaSheetVisible(true)}
+          />
+        }
         right={<NotificationBell />}
       />
       <FilterBar />

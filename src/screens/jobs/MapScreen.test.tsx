@@ -1,0 +1,227 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildJob, buildJobPin, buildPage } from '../../../test/builders';
+import { createFakeApi } from '../../../test/fakes/api';
+import { createFakeMapService } from '../../../test/fakes/map';
+import { renderComponent, renderScreen } from '../../../test/renderScreen';
+import type { JobPin } from '../../lib/api/models';
+import { JobsScreen } from './JobsScreen';
+import { MapScreen } from './MapScreen';
+
+// The test renderer has no native view tags, and the card's scroll view warns without one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+const FAILURE_TITLE = "The map didn't load.";
+const PAINTING_PIN = buildJobPin({
+  lat: 41.8,
+  lng: -87.6,
+  category: 'painting',
+  payType: 'fixed',
+  payCents: 14_000,
+});
+
+async function renderMap(pins: JobPin[]) {
+  const api = createFakeApi();
+  api.on('GET /jobs/pins', buildPage(pins));
+  api.on('GET /jobs', buildPage([buildJob()]));
+  const map = createFakeMapService();
+  const controls = await renderScreen(MapScreen, { api, services: { map } });
+  await waitFor(() => expect(map.moveToRegion).toHaveBeenCalled());
+  return { api, map, ...controls };
+}
+
+function panMap(lat: number, lng: number, delta = 0.2): void {
+  fireEvent(screen.getByTestId('map'), 'regionChange', {
+    lat,
+    lng,
+    latDelta: delta,
+    lngDelta: delta,
+  });
+}
+
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-14T15:00:00Z') }));
+
+describe('pins', () => {
+  it('shows the category and pay at the approximate point', async () => {
+    await renderMap([buildJobPin(), PAINTING_PIN]);
+
+    expect(screen.getByTestId('marker:41.92,-87.7')).toHaveAccessibleName('Moving, $25/hr');
+    expect(screen.getByTestId('marker:41.8,-87.6')).toHaveAccessibleName('Painting, $140');
+  });
+
+  it('opens Job detail from the card of a pin', async () => {
+    const { getCurrentRoute } = await renderMap([buildJobPin()]);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Moving, $25/hr' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'View job' }));
+
+    expect(getCurrentRoute()).toEqual({ name: 'JobDetail', params: { jobId: 'job-1' } });
+  });
+
+  it('lists both jobs of a shared pin in its card', async () => {
+    const { api } = await renderMap([buildJobPin({ jobCount: 2 })]);
+    api.on(
+      'GET /jobs',
+      buildPage([
+        buildJob({ title: 'Move a sofa' }),
+        buildJob({ id: 'job-2', title: 'Move a piano' }),
+      ]),
+    );
+
+    fireEvent.press(screen.getByRole('button', { name: '2 jobs' }));
+
+    expect(await screen.findAllByRole('button', { name: /Move a (sofa|piano)/ })).toHaveLength(2);
+  });
+
+  it('requests the jobs of a pin with its point and the search', async () => {
+    const { api } = await renderMap([buildJobPin()]);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Moving, $25/hr' }));
+    await screen.findByRole('button', { name: 'View job' });
+
+    expect(api.getRequests('GET /jobs')[0]?.query).toEqual({
+      lat: '41.85',
+      lng: '-87.65',
+      radiusKm: '25',
+      pinLat: '41.92',
+      pinLng: '-87.7',
+    });
+  });
+
+  it('splits a cluster into its pins on press', async () => {
+    await renderMap([buildJobPin(), buildJobPin({ lng: -87.71 })]);
+
+    fireEvent.press(screen.getByRole('button', { name: '2 jobs, zoom in' }));
+
+    expect(screen.getAllByRole('button', { name: 'Moving, $25/hr' })).toHaveLength(2);
+  });
+
+  it('mounts at most 60 markers for 5,000 points', async () => {
+    await renderMap(
+      Array.from({ length: 5000 }, (_, index) =>
+        buildJobPin({ lat: 41.5 + (index % 71) / 100, lng: -88 + Math.floor(index / 71) / 100 }),
+      ),
+    );
+
+    panMap(41.85, -87.65, 0.5);
+
+    expect(screen.getAllByTestId(/^marker:/).length).toBeLessThanOrEqual(60);
+  });
+
+  it('renders only the selected marker again, and remounts none', async () => {
+    const { map } = await renderMap([buildJobPin(), PAINTING_PIN]);
+    map.onMarkerRender.mockClear();
+    map.onMarkerMount.mockClear();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Painting, $140' }));
+    await screen.findByRole('button', { name: 'View job' });
+
+    expect(map.onMarkerRender.mock.calls).toEqual([['Painting, $140']]);
+    expect(map.onMarkerMount).not.toHaveBeenCalled();
+  });
+
+  it('offers a wider radius when there is no pin', async () => {
+    await renderMap([]);
+
+    expect(screen.getByRole('button', { name: 'Search within 50 km' })).toBeOnTheScreen();
+  });
+});
+
+describe('search', () => {
+  it('centres the map on the home area', async () => {
+    const { map } = await renderMap([buildJobPin()]);
+
+    expect(map.moveToRegion.mock.calls).toMatchObject([[{ lat: 41.85, lng: -87.65 }]]);
+  });
+
+  it('shows no "Search this area" button before a pan', async () => {
+    await renderMap([buildJobPin()]);
+
+    expect(screen.queryByRole('button', { name: 'Search this area' })).toBeNull();
+  });
+
+  it('searches from the rounded centre of a panned map without moving the camera', async () => {
+    const { api, map } = await renderMap([]);
+    panMap(42.0412, -87.6877);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Search this area' }));
+    await screen.findByText('No matching jobs within 25 km.');
+
+    expect(api.getRequests('GET /jobs/pins').at(-1)?.query).toMatchObject({
+      lat: '42.04',
+      lng: '-87.69',
+    });
+    expect(map.moveToRegion).toHaveBeenCalledTimes(1);
+  });
+
+  it('returns from a searched area to the home area on recentre', async () => {
+    const { map } = await renderMap([buildJobPin()]);
+    panMap(42.04, -87.69);
+    fireEvent.press(screen.getByRole('button', { name: 'Search this area' }));
+    map.moveToRegion.mockClear();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Center the map' }));
+
+    await waitFor(() =>
+      expect(map.moveToRegion.mock.calls).toMatchObject([[{ lat: 41.85, lng: -87.65 }]]),
+    );
+  });
+
+  it('shares its filters with the list', async () => {
+    const api = createFakeApi();
+    api.on('GET /jobs', buildPage([]));
+    api.on('GET /jobs/pins', buildPage([buildJobPin()]));
+    await renderComponent(
+      <>
+        <JobsScreen />
+        <MapScreen />
+      </>,
+      { api },
+    );
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Search within 50 km' }));
+
+    await waitFor(() =>
+      expect(api.getRequests('GET /jobs/pins').at(-1)?.query).toMatchObject({ radiusKm: '50' }),
+    );
+  });
+});
+
+describe('load failure', () => {
+  it('offers the list at once when the build has no key', async () => {
+    const { getCurrentRoute } = await renderScreen(MapScreen, {
+      services: { map: createFakeMapService('missingKey') },
+    });
+
+    fireEvent.press(screen.getByRole('button', { name: 'See the list' }));
+
+    expect(getCurrentRoute()).toEqual({ name: 'Home', params: { screen: 'Jobs' } });
+  });
+
+  it.each([
+    [9_999, 0],
+    [10_000, 1],
+  ])('after %i ms without a load event shows %i messages', async (elapsedMs, expectedCount) => {
+    await renderScreen(MapScreen, { services: { map: createFakeMapService('neverLoads') } });
+
+    await act(() => jest.advanceTimersByTimeAsync(elapsedMs));
+
+    expect(screen.queryAllByText(FAILURE_TITLE)).toHaveLength(expectedCount);
+  });
+
+  it('keeps a loaded map past the timeout', async () => {
+    await renderMap([]);
+
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+    expect(screen.getByTestId('map')).toBeOnTheScreen();
+  });
+
+  it('shows the message when the map throws during render', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+
+    await renderScreen(MapScreen, { services: { map: createFakeMapService('renderError') } });
+
+    expect(screen.getByText(FAILURE_TITLE)).toBeOnTheScreen();
+  });
+});
