@@ -55,9 +55,21 @@ export function buildOpenApiDocument(
       description: 'The WebSocket at /socket exchanges the ClientFrame and ServerFrame schemas.',
     },
     paths,
+    // OpenAPI cannot describe a WebSocket, so its frames are declared as a webhook's bodies.
+    webhooks: {
+      socket: {
+        post: {
+          requestBody: { content: { 'application/json': { schema: clientFrameSchema } } },
+          responses: {
+            200: {
+              description: 'A frame from the server.',
+              content: { 'application/json': { schema: serverFrameSchema } },
+            },
+          },
+        },
+      },
+    },
     components: {
-      requestBodies: { ClientFrame: { content: { 'application/json': { schema: clientFrameSchema } } } },
-      responses: { ServerFrame: { description: 'A frame from the server.', content: { 'application/json': { schema: serverFrameSchema } } } },
       securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } },
     },
   });
