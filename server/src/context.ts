@@ -5,6 +5,7 @@ import type { Database } from './db/database.ts';
 import type { RateLimiter } from './http/rateLimiter.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { IdentityVerifier } from './modules/auth/identityVerifier.ts';
+import type { PushService } from './modules/notifications/push.ts';
 
 /** Everything that a route handler, frame handler or task depends on. */
 export interface AppContext {
@@ -13,6 +14,7 @@ export interface AppContext {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  pushService: PushService;
   rateLimiter: RateLimiter;
   identityVerifier: IdentityVerifier;
 }

@@ -2,25 +2,35 @@ import { once } from 'node:events';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
-import type { Runner } from 'graphile-worker';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { createApp } from './app.ts';
 import { systemClock, type Clock } from './clock.ts';
 import type { Config } from './config.ts';
 import type { AppContext } from './context.ts';
-import { createDatabase, createPool } from './db/database.ts';
+import {
+  closePool,
+  createDatabase,
+  createPool,
+  SERVER_TIMEOUTS,
+  type Database,
+} from './db/database.ts';
 import { createRateLimiter } from './http/rateLimiter.ts';
 import { createLogger } from './logger.ts';
 import { createMailer } from './mail/mailer.ts';
 import { createIdentityVerifier, type IdentityVerifier } from './modules/auth/identityVerifier.ts';
-import { startTaskRunner } from './tasks/runner.ts';
+import { createSocketPushService, type PushService } from './modules/notifications/push.ts';
+import { SocketServer } from './realtime/socketServer.ts';
+import { startTaskRunner, type TaskRunner } from './tasks/runner.ts';
+
+const IDLE_CHECK_INTERVAL_MS = 50;
 
 /** What an entry point may hand in. Each defaults to the production implementation. */
 export interface ServerOptions {
   clock?: Clock;
   logger?: Logger;
   identityVerifier?: IdentityVerifier;
+  createPushService?: (db: Database) => PushService;
   middleware?: RequestHandler[];
 }
 
@@ -31,18 +41,29 @@ export interface Server {
   /** Resolves to the port. */
   startListening(host?: string): Promise<number>;
   startTasks(): Promise<void>;
+  /** Finishes the requests, frames and tasks in flight, then releases every connection. */
   stop(): Promise<void>;
+}
+
+async function closeHttpServer(httpServer: http.Server): Promise<void> {
+  // close() ends only the keep-alive connections that are idle at that moment.
+  const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  await once(httpServer.close(), 'close');
+  clearInterval(timer);
 }
 
 export function createServer(config: Config, options: ServerOptions = {}): Server {
   const logger = options.logger ?? createLogger(config.LOG_LEVEL);
-  const pool = createPool(config.DATABASE_URL, logger);
+  const pool = createPool(config.DATABASE_URL, logger, SERVER_TIMEOUTS);
+  const db = createDatabase(pool);
+  const createPushService = options.createPushService ?? createSocketPushService;
   const context: AppContext = {
     config,
     logger,
-    db: createDatabase(pool),
+    db,
     clock: options.clock ?? systemClock,
     mailer: createMailer(config),
+    pushService: createPushService(db),
     rateLimiter: createRateLimiter(pool),
     identityVerifier:
       options.identityVerifier ??
@@ -52,13 +73,19 @@ export function createServer(config: Config, options: ServerOptions = {}): Serve
       }),
   };
   const httpServer = http.createServer(createApp(context, options.middleware ?? []));
-  let taskRunner: Runner | undefined;
+  const socketServer = new SocketServer(context);
+  httpServer.on(
+    'upgrade',
+    (request, _socket, head) => void socketServer.handleUpgrade(request, head),
+  );
+  let taskRunner: TaskRunner | undefined;
 
   return {
     context,
     pool,
     httpServer,
     async startListening(host) {
+      await socketServer.start();
       await once(httpServer.listen(config.PORT, host), 'listening');
       return (httpServer.address() as AddressInfo).port;
     },
@@ -66,8 +93,8 @@ export function createServer(config: Config, options: ServerOptions = {}): Serve
       taskRunner = await startTaskRunner(context, pool);
     },
     async stop() {
-      await Promise.all([once(httpServer.close(), 'close'), taskRunner?.stop()]);
-      await pool.end();
+      await Promise.all([closeHttpServer(httpServer), socketServer.stop(), taskRunner?.stop()]);
+      await closePool(pool);
     },
   };
 }

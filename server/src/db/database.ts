@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -6,19 +7,43 @@ import type { DB } from './schema.ts';
 /** A connection pool or an open transaction. */
 export type Database = Kysely<DB>;
 
-const POOL_SIZE = 10;
+const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 3_000;
+const STATEMENT_TIMEOUT_MS = 5_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 15_000;
+
+/** Bounds every wait of a running server. Migrations and commands run without these. */
+export const SERVER_TIMEOUTS: pg.ClientConfig = {
+  statement_timeout: STATEMENT_TIMEOUT_MS,
+  // Releases the locks of a process that PostgreSQL can no longer reach.
+  idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+  // For a PostgreSQL that stops answering. Only in pipeline mode does pg destroy the connection
+  // of a query that has timed out; otherwise it returns to the pool and blocks every later query.
+  query_timeout: STATEMENT_TIMEOUT_MS + 500,
+  pipeline: true,
+};
 
 // By default pg converts DATE to a local Date, which shifts the day, and bigint to a string.
 pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({
+export function buildConnectionConfig(
+  databaseUrl: string,
+  overrides?: pg.ClientConfig,
+): pg.ClientConfig {
+  return {
     connectionString: databaseUrl,
-    max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
+    ...overrides,
+  };
+}
+
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  overrides?: pg.ClientConfig,
+): pg.Pool {
+  const pool = new pg.Pool({ ...buildConnectionConfig(databaseUrl, overrides), max: POOL_SIZE });
   const logError = (error: Error): void => logger.warn({ err: error }, 'database connection error');
   pool.on('error', logError);
   // The pool's listener misses checked-out clients, whose unhandled errors end the process.
@@ -26,6 +51,15 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   return pool;
 }
 
+export async function closePool(pool: pg.Pool): Promise<void> {
+  // end() drops the statements that still wait for a connection, such as a task's completion.
+  while (pool.waitingCount > 0) await delay(10);
+  await pool.end();
+}
+
 export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  });
 }

@@ -1,29 +1,31 @@
 import { z } from 'zod';
 import { errorCodeSchema } from '../http/errors.ts';
-import { clientIdSchema, createTextSchema, idSchema } from '../http/schemas.ts';
-import { messageSchema, quickReplyKeySchema, sequenceNumberSchema } from '../modules/chat/schemas.ts';
-import { notificationSchema, pushKindSchema, pushPayloadSchema } from '../modules/notifications/schemas.ts';
+import { messageInputSchema, messageSchema, readReceiptSchema } from '../modules/chat/schemas.ts';
+import {
+  notificationSchema,
+  pushKindSchema,
+  pushPayloadSchema,
+} from '../modules/notifications/schemas.ts';
 
-const messageSendFrameSchema = z
-  .object({
-    type: z.literal('message:send'),
-    conversationId: idSchema,
-    clientId: clientIdSchema,
-    body: createTextSchema(1, 1000),
-    quickReplyKey: quickReplyKeySchema.optional(),
-  })
-  .meta({ id: 'MessageSendFrame' });
-
-export const clientFrameSchema = z.discriminatedUnion('type', [
-  messageSendFrameSchema,
-  z.object({ type: z.literal('message:read'), conversationId: idSchema, sequenceNumber: sequenceNumberSchema }),
-  z.object({ type: z.literal('ping') }),
-]).meta({ id: 'ClientFrame' });
+export const clientFrameSchema = z
+  .discriminatedUnion('type', [
+    z
+      .object({ type: z.literal('message:send'), ...messageInputSchema.shape })
+      .meta({ id: 'MessageSendFrame' }),
+    z.object({ type: z.literal('message:read'), ...readReceiptSchema.shape }),
+    z.object({ type: z.literal('ping') }),
+  ])
+  .meta({ id: 'ClientFrame' });
 export type ClientFrame = z.output<typeof clientFrameSchema>;
 
 export const serverFrameSchema = z
   .discriminatedUnion('type', [
-    z.object({ type: z.literal('message:ack'), clientId: z.string(), id: z.string(), sequenceNumber: z.int() }),
+    z.object({
+      type: z.literal('message:ack'),
+      clientId: z.string(),
+      id: z.string(),
+      sequenceNumber: z.int(),
+    }),
     z.object({
       type: z.literal('message:error'),
       clientId: z.string(),
@@ -43,3 +45,5 @@ export const serverFrameSchema = z
   ])
   .meta({ id: 'ServerFrame' });
 export type ServerFrame = z.input<typeof serverFrameSchema>;
+/** A ServerFrame as it is sent, with timestamps as strings. */
+export type ServerFrameJson = z.output<typeof serverFrameSchema>;

@@ -6,18 +6,48 @@ import type { Database } from '../db/database.ts';
 
 /** The payload of each queued task, by task name. */
 export interface TaskPayloads {
+  pushMessage: { messageId: string };
+  pushNotifications: { notificationIds: string[] };
+  emailUnreadMessage: { conversationId: string; recipientId: string };
+  emailUnreadNotification: { notificationId: string };
   emailReport: { reportId: string };
   sendJobAlerts: { jobId: string };
 }
 
-/** Adds a task in the caller's transaction, so that a rollback discards it. */
-export async function enqueueTask<Name extends keyof TaskPayloads>(
+export interface Task<Name extends keyof TaskPayloads = keyof TaskPayloads> {
+  name: Name;
+  payload: TaskPayloads[Name];
+  runAt: Date;
+  /** The task replaces a waiting one that has the same key. */
+  key?: string;
+  /** Of the tasks that are due, the lowest number runs first. The default is 0. */
+  priority?: number;
+}
+
+/** Adds tasks in the caller's transaction, so that a rollback discards them. */
+export async function enqueueTasks(db: Database, tasks: Task[]): Promise<void> {
+  if (tasks.length === 0) return;
+  const specs = tasks.map(({ name, payload, runAt, key, priority }) => ({
+    identifier: name,
+    payload,
+    run_at: runAt,
+    job_key: key,
+    priority,
+  }));
+  await sql`
+    SELECT FROM graphile_worker.add_jobs(ARRAY(
+      SELECT json_populate_recordset(NULL::graphile_worker.job_spec, ${JSON.stringify(specs)})
+    ))
+  `.execute(db);
+}
+
+export function enqueueTask<Name extends keyof TaskPayloads>(
   db: Database,
   name: Name,
   payload: TaskPayloads[Name],
   runAt: Date,
 ): Promise<void> {
-  await sql`SELECT graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, run_at => ${runAt})`.execute(db);
+  return enqueueTasks(db, [{ name, payload, runAt }]);
 }
 
 export function buildQueueOptions(pool: pg.Pool, logger: Logger): RunnerOptions {

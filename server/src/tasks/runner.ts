@@ -1,10 +1,17 @@
-import { parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
+import { millisecondsInHour } from 'date-fns/constants';
+import { parseCronItems, run, type CronItem, type TaskList } from 'graphile-worker';
 import type pg from 'pg';
 import type { AppContext } from '../context.ts';
+import { isConnectionError } from '../db/connectionErrors.ts';
 import { buildQueueOptions } from './queue.ts';
 import { queuedTasks, scheduledTasks } from './taskList.ts';
 
 const TASK_CONCURRENCY = 4;
+
+export interface TaskRunner {
+  /** Waits for the tasks that are running. */
+  stop(): Promise<void>;
+}
 
 export function buildTaskList(context: AppContext): TaskList {
   const taskList: TaskList = {};
@@ -18,13 +25,35 @@ export function buildTaskList(context: AppContext): TaskList {
   return taskList;
 }
 
-export function startTaskRunner(context: AppContext, pool: pg.Pool): Promise<Runner> {
-  return run({
+function buildCronItems(): CronItem[] {
+  return Object.entries(scheduledTasks).map(([task, { schedule }]) => ({
+    task,
+    match: schedule,
+    // The key merges the runs that were missed during downtime, and those that wait for a retry.
+    options: { backfillPeriod: millisecondsInHour, jobKey: task },
+  }));
+}
+
+export async function startTaskRunner(context: AppContext, pool: pg.Pool): Promise<TaskRunner> {
+  // graphile-worker does not await the statement that records a task's result, so a database
+  // outage at that moment would end the process. unlockAbandonedTasks recovers the task.
+  function handleRejection(reason: unknown): void {
+    if (!isConnectionError(reason)) throw reason;
+    context.logger.warn({ err: reason }, 'task result was not recorded');
+  }
+
+  const runner = await run({
     ...buildQueueOptions(pool, context.logger),
     concurrency: TASK_CONCURRENCY,
     taskList: buildTaskList(context),
-    parsedCronItems: parseCronItems(
-      Object.entries(scheduledTasks).map(([task, { schedule }]) => ({ task, match: schedule })),
-    ),
+    parsedCronItems: parseCronItems(buildCronItems()),
   });
+  process.on('unhandledRejection', handleRejection);
+
+  return {
+    async stop() {
+      await runner.stop();
+      process.off('unhandledRejection', handleRejection);
+    },
+  };
 }

@@ -1,6 +1,7 @@
 import { runOnce } from 'graphile-worker';
 import { afterAll, beforeEach, inject, vi } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
+import { createRecordingPushService, type RecordedPush } from '../../dev/recordingPushService.ts';
 import { buildDevSettings } from '../../dev/settings.ts';
 import { startSmtpInbox } from '../../dev/smtpInbox.ts';
 import { parseConfig } from '../../src/config.ts';
@@ -11,18 +12,24 @@ import { buildTaskList } from '../../src/tasks/runner.ts';
 import { START_TIME, TestClock } from './testClock.ts';
 
 // Importing this module gives the test file its own database, SMTP inbox and server.
-// The data, clock, inbox and log are reset before each test.
+// The data, clock, inbox, pushes and log are reset before each test.
 
 export const databaseUrl = await createTemporaryDatabase('test', inject('templateDatabaseUrl'));
 export const inbox = await startSmtpInbox();
 export const clock = new TestClock();
 export const logLines: string[] = [];
+export const pushes: RecordedPush[] = [];
 
 /** Starts a server on this file's database. Its tasks run only through runDueTasks. */
 export async function startServer(options: ServerOptions = {}, settings = {}) {
   const config = parseConfig({ ...buildDevSettings(databaseUrl, inbox.url), ...settings });
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
-  const instance = createServer(config, { clock, logger, ...options });
+  const instance = createServer(config, {
+    clock,
+    logger,
+    createPushService: (db) => createRecordingPushService(db, (push) => pushes.push(push)),
+    ...options,
+  });
   const port = await instance.startListening('127.0.0.1');
   return { ...instance, url: `http://127.0.0.1:${port}` };
 }
@@ -36,7 +43,12 @@ export async function runDueTasks() {
   // The task queue reads the time from Date.
   vi.setSystemTime(clock.now());
   try {
-    await runOnce(buildQueueOptions(server.pool, context.logger), buildTaskList(context));
+    // Only with batching does runOnce wait until each task's result is recorded.
+    const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+    await runOnce(
+      { ...buildQueueOptions(server.pool, context.logger), preset },
+      buildTaskList(context),
+    );
   } finally {
     vi.useRealTimers();
   }
@@ -58,7 +70,10 @@ beforeEach(async ({ onTestFailed }) => {
   clock.setTime(START_TIME);
   inbox.emails.length = 0;
   logLines.length = 0;
-  onTestFailed(() => console.error(logLines.filter((line) => line.includes('"level":50')).join('')));
+  pushes.length = 0;
+  onTestFailed(() =>
+    console.error(logLines.filter((line) => line.includes('"level":50')).join('')),
+  );
 });
 
 afterAll(async () => {

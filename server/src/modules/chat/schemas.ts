@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { timestampCursorSchema } from '../../http/pagination.ts';
-import { createQueryNumberSchema, timestampSchema } from '../../http/schemas.ts';
+import {
+  clientIdSchema,
+  createQueryNumberSchema,
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+} from '../../http/schemas.ts';
 import { displayStatusSchema } from '../applications/schemas.ts';
 import { jobSummarySchema } from '../jobs/schemas.ts';
 import { userSummarySchema } from '../users/schemas.ts';
@@ -17,8 +23,9 @@ export const quickReplyKeySchema = z
     'message_on_arrival',
   ])
   .meta({ id: 'QuickReplyKey' });
+export type QuickReplyKey = z.infer<typeof quickReplyKeySchema>;
 
-export const sequenceNumberSchema = z.int32().min(0);
+const sequenceNumberSchema = z.int32().min(0);
 
 export const messageSchema = z
   .object({
@@ -36,6 +43,20 @@ export const messageSchema = z
   .meta({ id: 'Message' });
 export type Message = z.input<typeof messageSchema>;
 
+export const messageInputSchema = z.object({
+  conversationId: idSchema,
+  clientId: clientIdSchema,
+  body: createTextSchema(1, 1000),
+  quickReplyKey: quickReplyKeySchema.optional(),
+});
+export type MessageInput = z.output<typeof messageInputSchema>;
+
+export const readReceiptSchema = z.object({
+  conversationId: idSchema,
+  sequenceNumber: sequenceNumberSchema,
+});
+export type ReadReceipt = z.output<typeof readReceiptSchema>;
+
 export const conversationSchema = z
   .object({
     id: z.string(),
@@ -46,7 +67,9 @@ export const conversationSchema = z
     otherUser: userSummarySchema,
     displayStatus: displayStatusSchema,
     lastMessageAt: timestampSchema.describe('The creation time until the first message.'),
-    lastMessagePreview: z.string().describe('Empty until the first message, and for a removed one.'),
+    lastMessagePreview: z
+      .string()
+      .describe('Empty until the first message, and for a removed one.'),
     lastMessageSenderId: z.string().nullable(),
     lastMessageQuickReplyKey: quickReplyKeySchema.nullable(),
     lastSequenceNumber: z.int(),
@@ -60,11 +83,13 @@ export const conversationQuerySchema = z.object({
   filter: z.enum(['all', 'unread']).default('all'),
   cursor: timestampCursorSchema,
 });
+export type ConversationQuery = z.output<typeof conversationQuerySchema>;
 
 export const messageQuerySchema = z.object({
   afterSequenceNumber: createQueryNumberSchema(sequenceNumberSchema).optional(),
   beforeSequenceNumber: createQueryNumberSchema(sequenceNumberSchema).optional(),
 });
+export type MessageQuery = z.output<typeof messageQuerySchema>;
 
 export const messagePageSchema = z
   .object({
@@ -72,6 +97,9 @@ export const messagePageSchema = z
     nextCursor: z
       .int()
       .nullable()
-      .describe('The next afterSequenceNumber if that was given, else the next beforeSequenceNumber.'),
+      .describe(
+        'The next afterSequenceNumber if that was given, else the next beforeSequenceNumber.',
+      ),
   })
   .meta({ id: 'MessagePage' });
+export type MessagePage = z.input<typeof messagePageSchema>;

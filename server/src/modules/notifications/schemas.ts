@@ -22,6 +22,14 @@ const notificationKindSchema = z
     'job_alert',
   ])
   .meta({ id: 'NotificationKind' });
+export type NotificationKind = z.infer<typeof notificationKindSchema>;
+
+export interface NotificationInput {
+  userId: string;
+  kind: NotificationKind;
+  jobId: string;
+  actorId: string | null;
+}
 
 export const notificationSchema = z
   .object({
@@ -33,10 +41,12 @@ export const notificationSchema = z
     readAt: timestampSchema.nullable(),
   })
   .meta({ id: 'Notification' });
+export type Notification = z.input<typeof notificationSchema>;
 
 export const pushKindSchema = z
   .enum([...notificationKindSchema.options, 'message_received'])
   .meta({ id: 'PushKind' });
+export type PushKind = z.input<typeof pushKindSchema>;
 
 export const pushPayloadSchema = z
   .object({
@@ -44,20 +54,27 @@ export const pushPayloadSchema = z
     actor: userSummarySchema.nullable(),
     notificationId: z.string().optional().describe('For every kind but message_received.'),
     message: z
-      .object({ conversationId: z.string(), preview: z.string(), quickReplyKey: quickReplyKeySchema.nullable() })
+      .object({
+        conversationId: z.string(),
+        preview: z.string(),
+        quickReplyKey: quickReplyKeySchema.nullable(),
+      })
       .optional()
       .describe('For message_received.'),
   })
   .meta({ id: 'PushPayload' });
+export type PushPayload = z.input<typeof pushPayloadSchema>;
 
 export const unreadCountsSchema = z
   .object({ messageCount: z.int(), notificationCount: z.int() })
   .meta({ id: 'UnreadCounts' });
+export type UnreadCounts = z.input<typeof unreadCountsSchema>;
 
 export const readFilterSchema = z.object({
   notificationId: idSchema.optional(),
   jobId: idSchema.optional(),
 });
+export type ReadFilter = z.output<typeof readFilterSchema>;
 
 export const pushTokenInputSchema = z.object({
   token: z.string().regex(/^[!-~]{1,1024}$/, 'must be 1 to 1024 printable ASCII characters'),

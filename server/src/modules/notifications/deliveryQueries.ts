@@ -1,0 +1,131 @@
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import type { Locale } from '../../http/schemas.ts';
+import type { DisplayStatus } from '../applications/schemas.ts';
+import { selectDisplayStatus } from '../applications/statusQueries.ts';
+import { messagePreview } from '../chat/messageQueries.ts';
+import { isReadOnly } from '../chat/queries.ts';
+import type { QuickReplyKey } from '../chat/schemas.ts';
+import type { JobSummary } from '../jobs/schemas.ts';
+import { selectJobSummary } from '../jobs/summaryQueries.ts';
+import type { NotificationTopic, UserSummary } from '../users/schemas.ts';
+import { selectUserSummary } from '../users/summaryQueries.ts';
+import { NOTIFICATION_COLUMNS } from './queries.ts';
+import type { Notification } from './schemas.ts';
+
+export interface Recipient {
+  id: string;
+  email: string | null;
+  locale: Locale;
+  timeZone: string;
+  isPushEnabled: boolean;
+  isEmailEnabled: boolean;
+  mutedTopics: NotificationTopic[];
+}
+
+export interface UnreadNotification extends Notification {
+  recipient: Recipient | null;
+  /** Of the recipient's application to the job, if there is one. */
+  displayStatus: DisplayStatus | null;
+  isJobOpen: boolean;
+}
+
+export interface UnreadMessage {
+  conversationId: string;
+  body: string;
+  preview: string;
+  quickReplyKey: QuickReplyKey | null;
+  job: JobSummary;
+  sender: UserSummary;
+  recipient: Recipient | null;
+}
+
+/** Null for a deleted or suspended user. */
+function selectRecipient(userIdRef: string): RawBuilder<Recipient | null> {
+  return sql`(
+    SELECT json_build_object(
+      'id', users.id,
+      'email', (SELECT email FROM accounts WHERE id = users.auth_id),
+      'locale', users.locale,
+      'timeZone', (SELECT time_zone FROM places WHERE id = users.home_place_id),
+      'isPushEnabled', users.is_push_enabled,
+      'isEmailEnabled', users.is_email_enabled,
+      'mutedTopics', users.muted_topics
+    )
+    FROM users
+    WHERE users.id = ${sql.ref(userIdRef)}
+      AND users.deleted_at IS NULL
+      AND users.suspended_at IS NULL
+  )`;
+}
+
+/** Whether workers can still find the job and apply to it. */
+export function buildIsJobOpen(jobId: string | Expression<string>, now: Date): RawBuilder<boolean> {
+  return sql`(
+    SELECT jobs.status = 'open' AND jobs.expires_at > ${now} AND users.suspended_at IS NULL
+    FROM jobs JOIN users ON users.id = jobs.employer_id
+    WHERE jobs.id = ${jobId}
+  )`;
+}
+
+export function findUnreadNotifications(
+  db: Database,
+  notificationIds: string[],
+  now: Date,
+): Promise<UnreadNotification[]> {
+  return db
+    .selectFrom('notifications')
+    .select([
+      ...NOTIFICATION_COLUMNS,
+      selectRecipient('notifications.userId').as('recipient'),
+      selectDisplayStatus('notifications.jobId', 'notifications.userId', now).as('displayStatus'),
+      buildIsJobOpen(sql.ref('notifications.jobId'), now).as('isJobOpen'),
+    ])
+    .where('id', 'in', notificationIds)
+    .where('readAt', 'is', null)
+    .execute();
+}
+
+/** Ignores a message that was removed, or whose conversation has become read-only. */
+function findUnreadMessageWhere(
+  db: Database,
+  condition: Expression<SqlBool>,
+): Promise<UnreadMessage | undefined> {
+  return db
+    .selectFrom('messages')
+    .innerJoin('conversations', 'conversations.id', 'messages.conversationId')
+    .select([
+      'messages.conversationId',
+      'messages.body',
+      messagePreview.as('preview'),
+      'messages.quickReplyKey',
+      selectJobSummary('conversations.jobId').as('job'),
+      selectUserSummary('messages.senderId').as('sender'),
+      selectRecipient('messages.recipientId').as('recipient'),
+    ])
+    .where(condition)
+    .where('messages.readAt', 'is', null)
+    .where('messages.isRemoved', '=', false)
+    .where((eb) => eb.not(isReadOnly))
+    .orderBy('messages.sequenceNumber')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+export function findUnreadMessage(
+  db: Database,
+  messageId: string,
+): Promise<UnreadMessage | undefined> {
+  return findUnreadMessageWhere(db, sql`messages.id = ${messageId}`);
+}
+
+export function findFirstUnreadMessage(
+  db: Database,
+  conversationId: string,
+  recipientId: string,
+): Promise<UnreadMessage | undefined> {
+  return findUnreadMessageWhere(
+    db,
+    sql`messages.conversation_id = ${conversationId} AND messages.recipient_id = ${recipientId}`,
+  );
+}

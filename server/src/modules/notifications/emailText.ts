@@ -1,0 +1,116 @@
+import type { Category, Locale } from '../../http/schemas.ts';
+import type { QuickReplyKey } from '../chat/schemas.ts';
+import type { JobSummary } from '../jobs/schemas.ts';
+import type { EmailedKind } from './deliveryRules.ts';
+
+interface EmailText {
+  languageTag: string;
+  headings: Record<EmailedKind | 'message_received', (name: string) => string>;
+  bodies: Record<EmailedKind, string>;
+  /** These two repeat the app's text, so that an email and the screen that it opens agree. */
+  templateTitles: Record<Category, string>;
+  quickReplies: Record<QuickReplyKey, string>;
+  payTypes: Record<JobSummary['payType'], string>;
+  formerUser: string;
+  openJob: string;
+  openChat: string;
+  footer: string;
+}
+
+const english: EmailText = {
+  languageTag: 'en-US',
+  headings: {
+    message_received: (name) => `${name} sent you a message`,
+    application_received: (name) => `${name} applied`,
+    application_hired: (name) => `${name} hired you`,
+    hire_undone: (name) => `${name} took you off this job`,
+    job_cancelled: () => 'This job was cancelled',
+    job_changed: (name) => `${name} changed the job details`,
+    invitation_received: (name) => `${name} invited you to a job`,
+  },
+  bodies: {
+    application_received:
+      'Your job has its first applicant. See their profile, chat and hire in Sunup.',
+    application_hired: 'The job is yours. Open Sunup to see the address.',
+    hire_undone: "You're no longer hired for this job, so there's no need to go.",
+    job_cancelled: "This job won't take place, so there's no need to go.",
+    job_changed: 'Check that the day, time, pay and place still work for you.',
+    invitation_received: "If you'd like this job, you can apply with one tap.",
+  },
+  templateTitles: {
+    landscaping: 'Yard cleanup',
+    moving: 'Help with a move',
+    cleaning: 'Deep cleaning',
+    construction: 'Construction helper',
+    painting: 'Help with painting',
+    hauling: 'Haul away junk',
+    loading: 'Load or unload a truck',
+    general_labor: 'An extra pair of hands',
+  },
+  quickReplies: {
+    on_my_way: 'On my way',
+    arrived: "I'm here",
+    running_late: 'Running late',
+    thank_you: 'Thank you',
+    are_you_available: 'Are you still available?',
+    see_you_there: 'See you there',
+    where_are_you: 'Where are you?',
+    message_on_arrival: 'Message me when you arrive',
+  },
+  payTypes: { hourly: 'an hour', fixed: 'for the job' },
+  formerUser: 'Former user',
+  openJob: 'See the job',
+  openChat: 'Reply in Sunup',
+  footer:
+    "We email you when there's something you haven't seen in Sunup. You can turn this off in the app, under Profile, Notifications.",
+};
+
+const spanish: EmailText = {
+  languageTag: 'es-US',
+  headings: {
+    message_received: (name) => `${name} te envió un mensaje`,
+    application_received: (name) => `${name} envió una solicitud`,
+    application_hired: (name) => `${name} te contrató`,
+    hire_undone: (name) => `${name} te quitó de este trabajo`,
+    job_cancelled: () => 'Este trabajo se canceló',
+    job_changed: (name) => `${name} cambió los detalles del trabajo`,
+    invitation_received: (name) => `${name} te invitó a un trabajo`,
+  },
+  bodies: {
+    application_received:
+      'Tu trabajo recibió su primera solicitud. Revisa el perfil, conversa y contrata en Sunup.',
+    application_hired: 'El trabajo es tuyo. Abre Sunup para ver la dirección.',
+    hire_undone: 'Ya no tienes este trabajo, así que no hace falta que vayas.',
+    job_cancelled: 'Este trabajo ya no se hará, así que no hace falta que vayas.',
+    job_changed: 'Revisa si el día, la hora, el pago y el lugar todavía te convienen.',
+    invitation_received: 'Si te interesa, puedes solicitarlo con un toque.',
+  },
+  templateTitles: {
+    landscaping: 'Limpieza de jardín',
+    moving: 'Ayuda con una mudanza',
+    cleaning: 'Limpieza profunda',
+    construction: 'Ayudante de construcción',
+    painting: 'Ayuda para pintar',
+    hauling: 'Retiro de escombros',
+    loading: 'Cargar o descargar un camión',
+    general_labor: 'Una mano extra',
+  },
+  quickReplies: {
+    on_my_way: 'Voy en camino',
+    arrived: 'Ya llegué',
+    running_late: 'Voy con retraso',
+    thank_you: 'Gracias',
+    are_you_available: '¿Sigues disponible?',
+    see_you_there: 'Nos vemos allá',
+    where_are_you: '¿Dónde estás?',
+    message_on_arrival: 'Escríbeme cuando llegues',
+  },
+  payTypes: { hourly: 'por hora', fixed: 'por el trabajo' },
+  formerUser: 'Exusuario',
+  openJob: 'Ver el trabajo',
+  openChat: 'Responder en Sunup',
+  footer:
+    'Te escribimos cuando hay algo que no has visto en Sunup. Puedes desactivarlo en la app, en Perfil, Notificaciones.',
+};
+
+export const EMAIL_TEXT: Record<Locale, EmailText> = { en: english, es: spanish };

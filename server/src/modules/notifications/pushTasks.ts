@@ -1,0 +1,44 @@
+import { min } from 'date-fns';
+import type { AppContext } from '../../context.ts';
+import { enqueueTasks, type TaskPayloads } from '../../tasks/queue.ts';
+import { findUnreadMessage, findUnreadNotifications } from './deliveryQueries.ts';
+import { buildPushTasks } from './deliveryQueue.ts';
+import { acceptsPush, getQuietHoursEnd, isObsolete } from './deliveryRules.ts';
+import type { Notification } from './schemas.ts';
+
+export async function pushMessage(
+  { db, pushService }: AppContext,
+  { messageId }: TaskPayloads['pushMessage'],
+): Promise<void> {
+  const message = await findUnreadMessage(db, messageId);
+  if (!message?.recipient || !acceptsPush(message.recipient, 'message_received')) return;
+
+  const { recipient, job, sender, conversationId, preview, quickReplyKey } = message;
+  await pushService.send(recipient.id, 'message_received', {
+    job,
+    actor: sender,
+    message: { conversationId, preview, quickReplyKey },
+  });
+}
+
+export async function pushNotifications(
+  { db, clock, pushService }: AppContext,
+  { notificationIds }: TaskPayloads['pushNotifications'],
+): Promise<void> {
+  const now = clock.now();
+  const deferredAlerts: (Notification & { quietHoursEnd: Date })[] = [];
+
+  for (const notification of await findUnreadNotifications(db, notificationIds, now)) {
+    const { id, kind, job, actor, recipient } = notification;
+    if (!recipient || !acceptsPush(recipient, kind) || isObsolete(notification)) continue;
+
+    const quietHoursEnd = kind === 'job_alert' ? getQuietHoursEnd(now, recipient.timeZone) : null;
+    if (quietHoursEnd) deferredAlerts.push({ ...notification, quietHoursEnd });
+    else await pushService.send(recipient.id, kind, { job, actor, notificationId: id });
+  }
+
+  if (deferredAlerts.length === 0) return;
+  // An alert whose time zone reaches the morning later is deferred again by that run.
+  const runAt = min(deferredAlerts.map(({ quietHoursEnd }) => quietHoursEnd));
+  await enqueueTasks(db, buildPushTasks(deferredAlerts, runAt));
+}
