@@ -1,0 +1,77 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Job } from '../api/models';
+import { addClockHours, getToday } from '../utils/calendarDate';
+import {
+  getJobDescription,
+  getJobTitle,
+  type DescribedJob,
+  type TitledJob,
+} from '../utils/jobText';
+import { getWorkerTotalCents } from '../utils/money';
+import { useFormat } from './useFormat';
+
+type JobPay = Pick<Job, 'payCents' | 'payType' | 'currency'>;
+type JobStart = Pick<Job, 'date' | 'startTime'>;
+
+export interface JobText {
+  getTitle: (job: TitledJob) => string;
+  getDescription: (job: DescribedJob) => string;
+  /** "Help with a move · Jan 15" */
+  formatDatedTitle: (job: TitledJob & Pick<Job, 'date'>) => string;
+  /** "$25" */
+  formatPayAmount: (job: JobPay) => string;
+  /** "/hr", or an empty string for fixed pay */
+  getPaySuffix: (job: Pick<Job, 'payType'>) => string;
+  /** "$25/hr" or "$140" */
+  formatPay: (job: JobPay) => string;
+  /** "$100 total", or "per person" for fixed pay */
+  formatPayTotal: (job: JobPay & Pick<Job, 'durationHours'>) => string;
+  /** "4 hours" */
+  formatDuration: (job: Pick<Job, 'durationHours'>) => string;
+  /** "Tomorrow, Fri, Jan 15" or "Mon, Jan 18" */
+  formatDay: (job: Pick<Job, 'date' | 'timeZone'>) => string;
+  /** "8:00 AM to 12:00 PM" */
+  formatTimeRange: (job: Pick<Job, 'startTime' | 'durationHours'>) => string;
+  /** "Fri, Jan 15 · 8:00 AM" */
+  formatSchedule: (job: JobStart) => string;
+  /** "Fri, Jan 15 · 8:00 AM · $25/hr" */
+  formatSummary: (job: JobStart & JobPay) => string;
+}
+
+/** Returns functions that describe a job in the reader's language. */
+export function useJobText(): JobText {
+  const { t } = useTranslation();
+  const { formatDate, formatTime, formatRelativeDay, formatMoney } = useFormat();
+
+  return useMemo(() => {
+    const jobText: JobText = {
+      getTitle: (job) => getJobTitle(t, job),
+      getDescription: (job) => getJobDescription(t, job),
+      formatDatedTitle: (job) => `${getJobTitle(t, job)} · ${formatDate(job.date, 'monthDay')}`,
+      formatPayAmount: (job) => formatMoney(job.payCents, job.currency),
+      getPaySuffix: (job) => (job.payType === 'hourly' ? t('format.hourlySuffix') : ''),
+      formatPay: (job) => jobText.formatPayAmount(job) + jobText.getPaySuffix(job),
+      formatPayTotal: (job) =>
+        job.payType === 'hourly'
+          ? t('format.total', { amount: formatMoney(getWorkerTotalCents(job), job.currency) })
+          : t('format.perPerson'),
+      formatDuration: (job) => t('format.hours', { count: job.durationHours }),
+      formatDay: (job) => {
+        const relativeDay = formatRelativeDay(job.date, getToday(job.timeZone));
+        const date = formatDate(job.date, 'weekdayMonthDay');
+        return relativeDay ? `${relativeDay}, ${date}` : date;
+      },
+      formatTimeRange: (job) =>
+        t('format.timeRange', {
+          start: formatTime(job.startTime),
+          end: formatTime(addClockHours(job.startTime, job.durationHours)),
+        }),
+      formatSchedule: (job) =>
+        `${formatDate(job.date, 'weekdayMonthDay')} · ${formatTime(job.startTime)}`,
+      formatSummary: (job) => `${jobText.formatSchedule(job)} · ${jobText.formatPay(job)}`,
+    };
+    return jobText;
+  }, [t, formatDate, formatTime, formatRelativeDay, formatMoney]);
+}
