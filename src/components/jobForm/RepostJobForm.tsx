@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMe } from '../../lib/hooks/useAccount';
+import { useApplicants } from '../../lib/hooks/useApplicants';
+import { usePublishJob } from '../../lib/hooks/useEmployerJobs';
+import { useJob } from '../../lib/hooks/useJobs';
+import { getRepostValues } from '../../lib/utils/jobFormValues';
+import { flattenPages } from '../../lib/utils/pagination';
+import { JobForm } from './JobForm';
+import { JobFormFallback } from './JobFormFallback';
+import { useFinishPublishing } from './useFinishPublishing';
+
+export function RepostJobForm({ jobId }: { jobId: string }): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const jobQuery = useJob(jobId);
+  const applicantsQuery = useApplicants(jobId);
+  const publishJob = usePublishJob();
+  const finishPublishing = useFinishPublishing();
+
+  if (!jobQuery.data) return <JobFormFallback mode="repost" query={jobQuery} />;
+  if (!applicantsQuery.data) return <JobFormFallback mode="repost" query={applicantsQuery} />;
+
+  const hiredWorkers = flattenPages(applicantsQuery.data)
+    .filter(({ status, worker }) => status === 'hired' && !worker.isDeleted)
+    .map(({ worker }) => worker);
+
+  return (
+    <JobForm
+      mode="repost"
+      category={jobQuery.data.category}
+      initialValues={getRepostValues(t, me, jobQuery.data)}
+      invitees={hiredWorkers}
+      mutation={publishJob}
+      onSaved={finishPublishing}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Category } from '../../lib/api/models';
+import { CategoryIcon } from '../categories/CategoryIcon';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+
+interface TemplateCardProps {
+  category: Category;
+  onPress: () => void;
+}
+
+export function TemplateCard({ category, onPress }: TemplateCardProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <CategoryIcon category={category} size={52} />
+      <View>
+        <AppText variant="heading">{t(`categories.${category}`)}</AppText>
+        <AppText variant="small" color="textMuted">
+          {t(`templates.${category}.hint`)}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexBasis: '40%' },
+});

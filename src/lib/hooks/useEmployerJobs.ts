@@ -1,0 +1,116 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
+
+import { useApi } from '../../context/ApiContext';
+import { unwrapData } from '../api/client';
+import { cursorPagination } from '../api/cursorPagination';
+import { jobKeys } from '../api/jobCache';
+import type { EmployerOverview, Job, JobStatus, Page } from '../api/models';
+import { invalidateResources } from '../api/queryClient';
+import type { JobFields } from '../utils/jobFormValues';
+
+const employerJobKeys = {
+  overview: ['jobs', 'employer', 'overview'] as const,
+  list: (status: JobStatus) => ['jobs', 'employer', 'list', status] as const,
+};
+
+export interface JobSubmission {
+  fields: JobFields;
+  invitedWorkerIds: string[];
+}
+
+export type JobMutation<Variables> = UseMutationResult<Job, Error, Variables>;
+
+export function useEmployerOverview(): UseQueryResult<EmployerOverview> {
+  const api = useApi();
+  return useQuery({
+    queryKey: employerJobKeys.overview,
+    queryFn: () => unwrapData(api.GET('/me/jobs/overview')),
+    meta: { isPersisted: true },
+  });
+}
+
+export function useEmployerJobs(
+  status: JobStatus,
+): UseInfiniteQueryResult<InfiniteData<Page<Job>>> {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...cursorPagination,
+    queryKey: employerJobKeys.list(status),
+    queryFn: ({ pageParam }) =>
+      unwrapData(
+        api.GET('/me/jobs', { params: { query: { status, cursor: pageParam ?? undefined } } }),
+      ),
+    meta: { isPersisted: true },
+  });
+}
+
+/** Returns a function that refetches everything on My jobs: the list, its badges and its prompts. */
+export function useRefreshEmployerJobs(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => invalidateResources(queryClient, ['jobs', 'ratings']);
+}
+
+function useJobMutation<Variables>(
+  sendRequest: (variables: Variables) => Promise<{ data?: Job }>,
+): JobMutation<Variables> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (variables) => unwrapData(sendRequest(variables)),
+    onSuccess: (job) => queryClient.setQueryData(jobKeys.detail(job.id), job),
+    // A refusal means that the job has changed, so it causes a refetch too.
+    onSettled: () =>
+      void invalidateResources(queryClient, [
+        'jobs',
+        'applications',
+        'conversations',
+        'ratings',
+        'me',
+      ]),
+  });
+}
+
+/** Every attempt of one mounted form sends the same `clientId`, so a retry publishes no second job. */
+export function usePublishJob(): JobMutation<JobSubmission> {
+  const api = useApi();
+  const [clientId] = useState(randomUUID);
+  const attemptedFields = useRef(new Set<string>());
+
+  return useJobMutation(async ({ fields, invitedWorkerIds }) => {
+    attemptedFields.current.add(JSON.stringify(fields));
+    const job = await unwrapData(
+      api.POST('/jobs', { body: { ...fields, clientId, invitedWorkerIds } }),
+    );
+    if (attemptedFields.current.size === 1) return { data: job };
+
+    // The job may come from an earlier attempt whose response was lost, without the later edits.
+    return api.PATCH('/jobs/{id}', { params: { path: { id: job.id } }, body: fields });
+  });
+}
+
+export function useUpdateJob(id: string): JobMutation<JobSubmission> {
+  const api = useApi();
+  return useJobMutation(({ fields }) =>
+    api.PATCH('/jobs/{id}', { params: { path: { id } }, body: fields }),
+  );
+}
+
+export function useCancelJob(id: string): JobMutation<void> {
+  const api = useApi();
+  return useJobMutation(() => api.POST('/jobs/{id}/cancel', { params: { path: { id } } }));
+}
+
+export function useMarkJobDone(id: string): JobMutation<void> {
+  const api = useApi();
+  return useJobMutation(() => api.POST('/jobs/{id}/done', { params: { path: { id } } }));
+}
