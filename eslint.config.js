@@ -22,7 +22,7 @@ module.exports = defineConfig([
   globalIgnores(['server', '**/dist', '**/.expo', 'coverage', 'src/lib/api/schema.ts']),
   expoConfig,
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     extends: [typescriptConfigs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
     rules: {

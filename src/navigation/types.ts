@@ -22,10 +22,12 @@ export type RootStackParamList = {
   Home: NavigatorScreenParams<TabParamList> | undefined;
   JobDetail: { jobId: string };
   JobAlerts: undefined;
-  JobForm: { mode: 'create'; category: Category } | { mode: 'edit' | 'repost'; jobId: string };
+  JobForm:
+    | { mode: 'create'; category: Category; invitee?: { id: string; displayName: string } }
+    | { mode: 'edit' | 'repost'; jobId: string };
   Applicants: { jobId: string };
   InviteWorkers: { jobId: string };
-  Rate: { jobId: string };
+  Rate: { jobId: string; rateeId?: string };
   Chat: { conversationId: string };
   Notifications: undefined;
   WorkRecord: undefined;

@@ -22,10 +22,14 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   clearInterval: (timer) => clearInterval(timer),
 });
 
+// FlashList renders again from its own timers, which no test can await.
+const FLASH_LIST_ACT_WARNING = /^An update to (ViewHolderCollection|ForwardRef\(FlashList\)) /;
+
 let consoleMessages: string[] = [];
 
 function recordConsoleMessage(...args: unknown[]): void {
-  consoleMessages.push(format(...args));
+  const message = format(...args);
+  if (!FLASH_LIST_ACT_WARNING.test(message)) consoleMessages.push(message);
 }
 
 beforeEach(async () => {

@@ -35,3 +35,6 @@ jest.mock('expo-crypto', () => {
     randomUUID,
   };
 });
+
+// An icon whose font is not loaded yet would render again later, outside act().
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
