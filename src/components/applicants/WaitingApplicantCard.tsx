@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { radii, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+import type { Applicant } from '../../lib/api/models';
+import type { ApplicantDecision } from '../../lib/hooks/useApplicants';
+import { useIsOffline } from '../../lib/hooks/useIsOffline';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Tag } from '../ui/Tag';
+import { TextLink } from '../ui/TextLink';
+import { WorkerHeading } from '../workers/WorkerHeading';
+
+const DECISION_BUTTONS = [
+  { action: 'decline', variant: 'outline' },
+  { action: 'hire', variant: 'primary' },
+] as const;
+
+export interface ApplicantCardProps {
+  applicant: Applicant;
+  /** Requests confirmation of a decision. */
+  onDecide: (decision: ApplicantDecision) => void;
+}
+
+export const WaitingApplicantCard = memo(function WaitingApplicantCard({
+  applicant,
+  onDecide,
+}: ApplicantCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const isOffline = useIsOffline();
+  const { worker, allowedActions, conversationId } = applicant;
+  const name = worker.displayName;
+
+  return (
+    <Card>
+      <WorkerHeading
+        worker={worker}
+        actions={
+          <TextLink
+            label={t('applicants.viewProfile')}
+            onPress={() => navigation.navigate('UserProfile', { userId: worker.id })}
+          />
+        }
+      />
+      {(applicant.isNew || applicant.hasScheduleConflict) && (
+        <View style={styles.row}>
+          {applicant.isNew && <Tag tone="warning" label={t('applicants.new')} />}
+          {applicant.hasScheduleConflict && (
+            <Tag tone="danger" icon="alert-circle" label={t('applicants.scheduleConflict')} />
+          )}
+        </View>
+      )}
+      {applicant.note !== null && (
+        <View style={styles.note}>
+          <AppText>{applicant.note}</AppText>
+        </View>
+      )}
+      <View style={styles.row}>
+        {allowedActions.includes('message') && (
+          <IconButton
+            icon="chatbubble-outline"
+            variant="outline"
+            shape="square"
+            label={t('applicants.message', { name })}
+            onPress={() => navigation.navigate('Chat', { conversationId })}
+          />
+        )}
+        {DECISION_BUTTONS.filter(({ action }) => allowedActions.includes(action)).map(
+          ({ action, variant }) => (
+            <Button
+              key={action}
+              label={t(`applicants.${action}.action`)}
+              aria-label={t(`applicants.${action}.namedAction`, { name })}
+              variant={variant}
+              isCompact
+              isDisabled={isOffline}
+              onPress={() => onDecide({ action, applicant })}
+              style={styles.button}
+            />
+          ),
+        )}
+      </View>
+    </Card>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  note: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.background,
+  },
+  button: { flexGrow: 1, minWidth: '36%' },
+}));

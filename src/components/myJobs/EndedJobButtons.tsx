@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Job } from '../../lib/api/models';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+
+/** Post again and Rate, as far as a done or cancelled job allows them. */
+export function EndedJobButtons({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <ButtonRow>
+      {job.allowedActions.includes('repost') && (
+        <Button
+          label={t('myJobs.actions.repost')}
+          icon="repeat"
+          variant="tinted"
+          isCompact
+          onPress={() => navigation.navigate('JobForm', { mode: 'repost', jobId: job.id })}
+        />
+      )}
+      {job.allowedActions.includes('rate') && (
+        <Button
+          label={t('myJobs.actions.rate')}
+          icon="star"
+          isCompact
+          onPress={() => navigation.navigate('Rate', { jobId: job.id })}
+        />
+      )}
+    </ButtonRow>
+  );
+}

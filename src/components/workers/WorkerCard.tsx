@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import type { DirectoryWorker } from '../../lib/api/models';
+import { CategoryGlyph } from '../categories/CategoryGlyph';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { Icon } from '../ui/Icon';
+import { Tag } from '../ui/Tag';
+import { WorkerHeading } from './WorkerHeading';
+
+interface WorkerCardProps {
+  worker: DirectoryWorker;
+  action: ReactNode;
+}
+
+export function WorkerCard({ worker, action }: WorkerCardProps): ReactElement {
+  const { t } = useTranslation();
+  const distance = t('jobs.distance', { distanceKm: Math.max(worker.distanceKm, 1) });
+
+  return (
+    <Card>
+      <WorkerHeading worker={worker} actions={action} />
+      {worker.skills.length > 0 && (
+        <View style={styles.skills}>
+          {worker.skills.map((skill) => (
+            <Tag
+              key={skill}
+              tone="neutral"
+              label={t(`categories.${skill}`)}
+              leading={<CategoryGlyph category={skill} size={14} />}
+            />
+          ))}
+        </View>
+      )}
+      <Divider />
+      <View style={styles.footer}>
+        <View style={styles.area}>
+          <Icon name="location-outline" size={16} color="textMuted" />
+          <AppText variant="small" color="textMuted" style={styles.areaText}>
+            {`${worker.homeLabel} · ${distance}`}
+          </AppText>
+        </View>
+        {worker.yearsExperience ? (
+          <AppText variant="small" color="textMuted">
+            {t('workers.experience', { count: worker.yearsExperience })}
+          </AppText>
+        ) : null}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  skills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + spacing.xxs },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  area: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  areaText: { flexShrink: 1 },
+});

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import type { UserSummary } from '../../lib/api/models';
+import { useDisplayName } from '../../lib/hooks/useDisplayName';
+import { RatingSummary } from '../profile/RatingSummary';
+import { AppText } from '../ui/AppText';
+import { Avatar } from '../ui/Avatar';
+import { ScalePressable } from '../ui/ScalePressable';
+
+interface WorkerHeadingProps {
+  worker: UserSummary;
+  /** Replaces the rating and the job count. */
+  subtitle?: ReactNode;
+  /** Placed at the end of the row, or below it when the row is too narrow. */
+  actions: ReactNode;
+}
+
+/** A worker's photo, name, rating and job count. Pressing them opens the worker's profile. */
+export function WorkerHeading({ worker, subtitle, actions }: WorkerHeadingProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getDisplayName = useDisplayName();
+  const name = getDisplayName(worker);
+
+  return (
+    <View style={styles.row}>
+      <ScalePressable
+        disabled={worker.isDeleted}
+        onPress={() => navigation.navigate('UserProfile', { userId: worker.id })}
+        style={styles.identity}
+      >
+        <Avatar name={name} photoUrl={worker.photoUrl} />
+        <View style={styles.text}>
+          <AppText variant="heading" numberOfLines={2}>
+            {name}
+          </AppText>
+          {subtitle ?? (
+            <RatingSummary
+              ratingAvg={worker.ratingAvg}
+              ratingCount={worker.ratingCount}
+              detail={
+                worker.jobsCompleted > 0
+                  ? t('workers.jobCount', { count: worker.jobsCompleted })
+                  : undefined
+              }
+            />
+          )}
+        </View>
+      </ScalePressable>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  identity: {
+    flexGrow: 1,
+    flexBasis: 190,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,48 @@
+import type { applicants as english } from '../en/applicants';
+
+export const applicants: typeof english = {
+  title: 'Solicitudes',
+  sections: { hired: 'Contratados', waiting: 'Esperan tu respuesta', notHired: 'No contratados' },
+  statuses: {
+    applied: 'Se postuló',
+    confirmed: 'Confirmó',
+    unconfirmed: 'Sin confirmar',
+    done: 'Terminó',
+    declined: 'Solicitud rechazada',
+    withdrawn: 'Se retiró',
+    cancelled: 'Trabajo cancelado',
+    ended_early: 'Terminó antes',
+  },
+  new: 'Solicitud nueva',
+  scheduleConflict: 'Tiene otro trabajo a esa hora',
+  viewProfile: 'Ver perfil',
+  message: 'Enviar mensaje a {{name}}',
+  call: 'Llamar',
+  moreOptions: 'Más opciones para {{name}}',
+  hire: {
+    action: 'Contratar',
+    namedAction: 'Contratar a {{name}}',
+    title: '¿Contratar a {{name}}?',
+    message:
+      'Verá la dirección exacta, tus indicaciones para llegar y tu teléfono, si lo agregaste.',
+    conflictMessage:
+      'Ya tiene otro trabajo a esa hora, así que pregúntale primero. Al contratar, verá la dirección exacta y tu teléfono, si lo agregaste.',
+  },
+  decline: {
+    action: 'Rechazar',
+    namedAction: 'Rechazar a {{name}}',
+    title: '¿Rechazar a {{name}}?',
+    message: 'Le avisaremos. No podrá volver a postularse a este trabajo.',
+  },
+  undo_hire: {
+    action: 'Deshacer contratación',
+    title: '¿Deshacer la contratación de {{name}}?',
+    message:
+      'Pierde el trabajo y le avisaremos. Si el trabajo ya empezó, todavía podrán calificarse.',
+  },
+  empty: {
+    title: 'Aún no hay solicitudes',
+    message: 'Te avisamos cuando alguien se postule. También puedes invitar gente.',
+    closedTitle: 'Este trabajo no tiene solicitudes.',
+  },
+};

@@ -1,0 +1,22 @@
+import type { invitations as english } from '../en/invitations';
+
+export const invitations: typeof english = {
+  title: 'Invitar gente',
+  hiredBefore: 'Ya trabajaron contigo',
+  nearby: 'Cerca de este trabajo',
+  invite: 'Invitar',
+  invited: 'Enviada',
+  inviteWorker: 'Invitar a {{name}}',
+  inviteTo: 'Invitar a {{title}}',
+  inviteToJob: 'Invitar a un trabajo',
+  chooseJob: 'Elige un trabajo. Le avisamos y puede postularse con un toque.',
+  moreJobs: 'Ver más trabajos',
+  noOpenJobs:
+    'No tienes trabajos abiertos. Elige el tipo de trabajo y enviaremos la invitación cuando lo publiques.',
+  sent: '{{name}} ya tiene tu invitación.',
+  empty: {
+    title: 'Aún no hay a quién invitar',
+    message:
+      'No hay perfiles cerca de este trabajo. La gente de la zona igual puede verlo y postularse.',
+  },
+};

@@ -1,0 +1,17 @@
+import type { workers as english } from '../en/workers';
+
+export const workers: typeof english = {
+  title: 'Trabajadores',
+  jobCount_one: '{{count}} trabajo',
+  jobCount_other: '{{count}} trabajos',
+  experience_one: '{{count}} año de oficio',
+  experience_other: '{{count}} años de oficio',
+  area: { title: 'Dónde buscar', place: 'Cerca de', submit: 'Ver trabajadores' },
+  empty: {
+    title: 'No hay trabajadores aquí',
+    message: 'Amplía la zona. La gente cercana igual puede postularse a tus trabajos.',
+    widen: 'Buscar a {{radiusKm}} km',
+    clearSkills: 'Ver todos los oficios',
+    changeArea: 'Cambiar de zona',
+  },
+};

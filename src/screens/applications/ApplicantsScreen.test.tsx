@@ -1,0 +1,166 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildApplicant, buildPage } from '../../../test/builders';
+import { getDialog } from '../../../test/dialogs';
+import { buildEmployerJob } from '../../../test/employerJobs';
+import { createFakeApi, type FakeApi } from '../../../test/fakes/api';
+import { renderScreen } from '../../../test/renderScreen';
+import type { Applicant } from '../../lib/api/models';
+import { ApplicantsScreen } from './ApplicantsScreen';
+
+const HIRED_APPLICANT = buildApplicant({
+  status: 'hired',
+  displayStatus: 'hired',
+  allowedActions: ['message', 'undo_hire'],
+});
+
+async function renderApplicants(applicants: Applicant[]) {
+  const api = createFakeApi();
+  api.on('GET /jobs/{id}', buildEmployerJob());
+  api.on('GET /jobs/{id}/applications', buildPage(applicants));
+  api.on('POST /jobs/{id}/applications/seen');
+  const controls = await renderScreen(ApplicantsScreen, { api, params: { jobId: 'job-1' } });
+  await screen.findByText('0 of 2 hired');
+  return { ...controls, api };
+}
+
+/** Makes the decision's route succeed, and the list return `result` from then on. */
+function stubDecision(
+  api: FakeApi,
+  decision: 'hire' | 'decline' | 'undo-hire',
+  result: Applicant,
+): void {
+  api.on(`POST /applications/{id}/${decision}`, () => {
+    api.on('GET /jobs/{id}/applications', buildPage([result]));
+    return result;
+  });
+}
+
+describe('ApplicantsScreen', () => {
+  it.each(['Marco R.', '4.9 (23) · 31 jobs', 'I have my own straps.'])(
+    'shows "%s" on the card',
+    async (expectedText) => {
+      await renderApplicants([buildApplicant({ note: 'I have my own straps.' })]);
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  it('states before a hire that the worker will see the address', async () => {
+    await renderApplicants([buildApplicant()]);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Hire Marco R.' }));
+
+    expect(getDialog('Hire Marco R.?').getByText(/see the exact address/)).toBeOnTheScreen();
+  });
+
+  it('moves an applicant to Hired after confirmation', async () => {
+    const { api } = await renderApplicants([buildApplicant()]);
+    stubDecision(api, 'hire', HIRED_APPLICANT);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Hire Marco R.' }));
+    await userEvent.press(getDialog('Hire Marco R.?').getByRole('button', { name: 'Hire' }));
+
+    expect(await screen.findByRole('heading', { name: 'Hired' })).toBeOnTheScreen();
+  });
+
+  it('shows the reason in the dialog when the hire returns 409', async () => {
+    const { api } = await renderApplicants([buildApplicant()]);
+    api.fail('POST /applications/{id}/hire', { status: 409, code: 'job_filled' });
+
+    await userEvent.press(screen.getByRole('button', { name: 'Hire Marco R.' }));
+    await userEvent.press(getDialog('Hire Marco R.?').getByRole('button', { name: 'Hire' }));
+
+    expect(await screen.findByText('This job is full.')).toBeOnTheScreen();
+  });
+
+  it('marks an applicant as declined after confirmation', async () => {
+    const { api } = await renderApplicants([buildApplicant()]);
+    stubDecision(api, 'decline', buildApplicant({ status: 'declined', displayStatus: 'declined' }));
+
+    await userEvent.press(screen.getByRole('button', { name: 'Decline Marco R.' }));
+    await userEvent.press(getDialog('Decline Marco R.?').getByRole('button', { name: 'Decline' }));
+
+    expect(await screen.findByText('Declined')).toBeOnTheScreen();
+  });
+
+  it('undoes a hire from the menu after confirmation', async () => {
+    const { api } = await renderApplicants([HIRED_APPLICANT]);
+    stubDecision(api, 'undo-hire', buildApplicant());
+
+    await userEvent.press(screen.getByRole('button', { name: 'More options for Marco R.' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Undo hire' }));
+    await userEvent.press(
+      getDialog('Undo hiring Marco R.?').getByRole('button', { name: 'Undo hire' }),
+    );
+
+    expect(await screen.findByRole('heading', { name: 'Waiting for you' })).toBeOnTheScreen();
+  });
+
+  it('flags a schedule conflict without disabling Hire', async () => {
+    await renderApplicants([buildApplicant({ hasScheduleConflict: true })]);
+
+    expect(screen.getByText('Hired elsewhere at this time')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Hire Marco R.' })).toBeEnabled();
+  });
+
+  it('omits Hire when allowedActions does not include it', async () => {
+    await renderApplicants([buildApplicant({ allowedActions: ['message', 'decline'] })]);
+
+    expect(screen.queryByRole('button', { name: 'Hire Marco R.' })).not.toBeOnTheScreen();
+  });
+
+  it('disables Hire while offline', async () => {
+    const { setOffline } = await renderApplicants([buildApplicant()]);
+
+    setOffline(true);
+
+    expect(screen.getByRole('button', { name: 'Hire Marco R.' })).toBeDisabled();
+  });
+
+  it.each([
+    [true, 'Confirmed'],
+    [false, 'Not confirmed yet'],
+  ])('labels a hired worker with isConfirmed %p', async (isConfirmed, expectedLabel) => {
+    await renderApplicants([{ ...HIRED_APPLICANT, isConfirmed }]);
+
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it("dials a hired worker's phone number", async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await renderApplicants([{ ...HIRED_APPLICANT, workerPhone: '+13125550123' }]);
+
+    await userEvent.press(screen.getByRole('button', { name: 'More options for Marco R.' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Call' }));
+
+    expect(openUrl).toHaveBeenCalledWith('tel:+13125550123');
+  });
+
+  it.each([
+    ['Message Marco R.', { name: 'Chat', params: { conversationId: 'conversation-1' } }],
+    ['View profile', { name: 'UserProfile', params: { userId: 'worker-1' } }],
+    ['Invite workers', { name: 'InviteWorkers', params: { jobId: 'job-1' } }],
+  ])('navigates from "%s"', async (name, expectedRoute) => {
+    const { getCurrentRoute } = await renderApplicants([buildApplicant()]);
+
+    await userEvent.press(screen.getByRole('button', { name }));
+
+    expect(getCurrentRoute()).toEqual(expectedRoute);
+  });
+
+  it('marks new applicants as seen', async () => {
+    const { api } = await renderApplicants([buildApplicant({ isNew: true })]);
+
+    await waitFor(() =>
+      expect(api.getRequests('POST /jobs/{id}/applications/seen')).toHaveLength(1),
+    );
+  });
+
+  it('shows the empty state without applicants', async () => {
+    await renderApplicants([]);
+
+    expect(screen.getByText('No applicants yet')).toBeOnTheScreen();
+  });
+});

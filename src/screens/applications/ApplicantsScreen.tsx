@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ApplicantSectionHeader } from '../../components/applicants/ApplicantSectionHeader';
+import { ApplicantsSummary } from '../../components/applicants/ApplicantsSummary';
+import { DecidedApplicantCard } from '../../components/applicants/DecidedApplicantCard';
+import { DecisionDialog } from '../../components/applicants/DecisionDialog';
+import { WaitingApplicantCard } from '../../components/applicants/WaitingApplicantCard';
+import { QueryList } from '../../components/query/QueryList';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
+import { StackHeader } from '../../components/ui/StackHeader';
+import {
+  useApplicants,
+  useMarkApplicantsSeen,
+  type ApplicantDecision,
+} from '../../lib/hooks/useApplicants';
+import { useJob } from '../../lib/hooks/useJobs';
+import { useMarkJobSeen } from '../../lib/hooks/useMarkJobSeen';
+import { buildApplicantRows, type ApplicantRow } from '../../lib/utils/applicantRows';
+import { flattenPages } from '../../lib/utils/pagination';
+import type { RootScreenProps } from '../../navigation/types';
+
+export function ApplicantsScreen({
+  route,
+  navigation,
+}: RootScreenProps<'Applicants'>): ReactElement {
+  const { t } = useTranslation();
+  const { jobId } = route.params;
+  const { data: job } = useJob(jobId);
+  const applicantsQuery = useApplicants(jobId);
+  const applicants = flattenPages(applicantsQuery.data);
+  const [decision, setDecision] = useState<ApplicantDecision | null>(null);
+  useMarkApplicantsSeen(jobId, applicants);
+  useMarkJobSeen(jobId);
+
+  const canInvite = job?.allowedActions.includes('invite') ?? false;
+  const inviteButtonProps = {
+    icon: 'person-add-outline',
+    label: t('myJobs.actions.invite'),
+    onPress: () => navigation.navigate('InviteWorkers', { jobId }),
+  } as const;
+
+  function renderRow({ item: row }: { item: ApplicantRow }): ReactElement {
+    switch (row.type) {
+      case 'header':
+        return <ApplicantSectionHeader section={row.section} count={row.count} job={job} />;
+      case 'waiting':
+        return <WaitingApplicantCard applicant={row.applicant} onDecide={setDecision} />;
+      case 'decided':
+        return <DecidedApplicantCard applicant={row.applicant} onDecide={setDecision} />;
+    }
+  }
+
+  return (
+    <Screen>
+      <StackHeader
+        title={t('applicants.title')}
+        right={canInvite && <IconButton {...inviteButtonProps} />}
+      />
+      <QueryList
+        query={applicantsQuery}
+        items={buildApplicantRows(applicants)}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={renderRow}
+        ListHeaderComponent={job && <ApplicantsSummary job={job} />}
+        empty={
+          canInvite ? (
+            <EmptyState
+              icon="people-outline"
+              title={t('applicants.empty.title')}
+              message={t('applicants.empty.message')}
+            >
+              <Button {...inviteButtonProps} />
+            </EmptyState>
+          ) : (
+            <EmptyState icon="people-outline" title={t('applicants.empty.closedTitle')} />
+          )
+        }
+      />
+      {decision && <DecisionDialog decision={decision} onClose={() => setDecision(null)} />}
+    </Screen>
+  );
+}
