@@ -20,6 +20,8 @@ CREATE TABLE jobs (
   -- The instants of start_time on date, and of the midnight that ends date, in time_zone.
   starts_at timestamptz(3) NOT NULL,
   expires_at timestamptz(3) NOT NULL,
+  -- 18:00 on the day before date. NULL once the reminder has been sent, or if it was never due.
+  reminder_at timestamptz(3),
   duration_hours float8 NOT NULL CHECK (duration_hours BETWEEN 1 AND 12),
   pay_cents integer NOT NULL CHECK (pay_cents BETWEEN 1 AND 10000000),
   pay_type pay_type NOT NULL,
@@ -40,21 +42,31 @@ CREATE TABLE jobs (
   created_at timestamptz(3) NOT NULL,
   updated_at timestamptz(3) NOT NULL,
   UNIQUE (employer_id, client_id),
+  UNIQUE (id, employer_id),
   CONSTRAINT hired_count_in_range CHECK (hired_count BETWEEN 0 AND workers_needed),
   CONSTRAINT open_job_has_free_slot CHECK (status <> 'open' OR hired_count < workers_needed),
   CONSTRAINT filled_or_done_job_has_hire CHECK (status NOT IN ('filled', 'done') OR hired_count > 0),
   CONSTRAINT cancelled_job_has_reason CHECK ((status = 'cancelled') = (cancel_reason IS NOT NULL)),
-  CONSTRAINT exact_point_is_complete CHECK ((lat IS NULL) = (lng IS NULL))
+  CONSTRAINT exact_point_is_complete CHECK ((lat IS NULL) = (lng IS NULL)),
+  CONSTRAINT approximate_point_is_rounded CHECK (
+    approx_lat = round(approx_lat::numeric, 2) AND approx_lng = round(approx_lng::numeric, 2)
+  )
 );
 CREATE INDEX jobs_search_index ON jobs (date, approx_lat, approx_lng)
   INCLUDE (id, employer_id, category, expires_at, pay_cents, pay_type, currency)
   WHERE status = 'open';
 CREATE INDEX jobs_employer_index ON jobs (employer_id, status, starts_at, id);
+CREATE INDEX jobs_posted_index ON jobs (employer_id, created_at, id);
 CREATE INDEX jobs_expiry_index ON jobs (status, expires_at) WHERE status IN ('open', 'filled');
+CREATE INDEX jobs_reminder_index ON jobs (reminder_at) WHERE reminder_at IS NOT NULL;
+
+-- The job search excludes suspended employers.
+CREATE INDEX users_suspended_index ON users (id) WHERE suspended_at IS NOT NULL;
 
 CREATE TABLE applications (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  job_id uuid NOT NULL REFERENCES jobs,
+  job_id uuid NOT NULL,
+  employer_id uuid NOT NULL,
   worker_id uuid NOT NULL REFERENCES users,
   note text CHECK (char_length(note) <= 200),
   status application_status NOT NULL DEFAULT 'applied',
@@ -65,9 +77,17 @@ CREATE TABLE applications (
   rating_deadline timestamptz(3),
   created_at timestamptz(3) NOT NULL,
   UNIQUE (job_id, worker_id),
-  CONSTRAINT hire_has_time CHECK (status <> 'hired' OR hired_at IS NOT NULL)
+  FOREIGN KEY (job_id, employer_id) REFERENCES jobs (id, employer_id),
+  CONSTRAINT worker_is_not_employer CHECK (worker_id <> employer_id),
+  CONSTRAINT hire_has_time CHECK ((status = 'hired') = (hired_at IS NOT NULL)),
+  CONSTRAINT only_hire_is_confirmed CHECK (status = 'hired' OR confirmed_at IS NULL)
 );
-CREATE INDEX applications_worker_index ON applications (worker_id);
+CREATE INDEX applications_worker_index ON applications (worker_id, rating_deadline);
+CREATE INDEX applications_employer_rating_index ON applications (employer_id, rating_deadline)
+  WHERE rating_deadline IS NOT NULL;
+CREATE INDEX applications_employer_hire_index ON applications (employer_id, worker_id)
+  INCLUDE (job_id, hired_at)
+  WHERE status = 'hired';
 
 CREATE TABLE invitations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -92,3 +112,4 @@ CREATE TABLE ratings (
   UNIQUE (job_id, rater_id, ratee_id)
 );
 CREATE INDEX ratings_ratee_index ON ratings (ratee_id, published_at, id) INCLUDE (stars);
+CREATE INDEX ratings_unpublished_index ON ratings (job_id) WHERE published_at IS NULL;

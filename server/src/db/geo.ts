@@ -1,4 +1,5 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Database } from './database.ts';
 
 export interface Point {
   lat: number;
@@ -18,7 +19,20 @@ export function buildDistanceKm(columns: PointColumns, centre: Point): RawBuilde
   return sql`haversine_km(${centre.lat}, ${centre.lng}, ${sql.ref(columns.lat)}, ${sql.ref(columns.lng)})`;
 }
 
-function buildLongitudeFilter(column: string, centre: Point, latDelta: number): RawBuilder<SqlBool> {
+export async function computeDistanceKm(db: Database, from: Point, to: Point): Promise<number> {
+  const { distanceKm } = await db
+    .selectNoFrom(
+      sql<number>`haversine_km(${from.lat}, ${from.lng}, ${to.lat}, ${to.lng})`.as('distanceKm'),
+    )
+    .executeTakeFirstOrThrow();
+  return distanceKm;
+}
+
+function buildLongitudeFilter(
+  column: string,
+  centre: Point,
+  latDelta: number,
+): RawBuilder<SqlBool> {
   const maxAbsoluteLat = Math.min(90, Math.abs(centre.lat) + latDelta);
   const lngDelta = latDelta / Math.cos((maxAbsoluteLat * Math.PI) / 180);
   if (lngDelta >= 180) return sql`true`;

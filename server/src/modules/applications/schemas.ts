@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createOptionalTextSchema, createPublicTextSchema, timestampSchema } from '../../http/schemas.ts';
+import { createCursorSchema, cursorTimestampSchema } from '../../http/pagination.ts';
+import {
+  createOptionalTextSchema,
+  createPublicTextSchema,
+  idSchema,
+  timestampSchema,
+} from '../../http/schemas.ts';
 import { userSummarySchema } from '../users/schemas.ts';
 
 export const displayStatusSchema = z
@@ -20,6 +26,12 @@ export const displayStatusSchema = z
       "The application's status combined with its job's. ended_early is a hire that the employer ended after work began.",
   });
 export type DisplayStatus = z.infer<typeof displayStatusSchema>;
+
+export const applicationGroupSchema = z.enum(['hired', 'waiting', 'done', 'closed']).meta({
+  id: 'ApplicationGroup',
+  description: 'waiting includes position_filled until the job date passes; closed is the rest.',
+});
+export type ApplicationGroup = z.infer<typeof applicationGroupSchema>;
 
 const applicationActionSchema = z
   .enum(['message', 'edit_note', 'withdraw', 'confirm', 'hire', 'decline', 'undo_hire', 'rate'])
@@ -45,12 +57,20 @@ export type Application = z.input<typeof applicationSchema>;
 export const applicantSchema = applicationSchema
   .extend({
     worker: userSummarySchema,
-    workerPhone: z.string().optional().describe('Only while the worker is hired and the job has not ended.'),
+    workerPhone: z
+      .string()
+      .optional()
+      .describe('Only while the worker is hired and the job has not ended.'),
     hasScheduleConflict: z.boolean().describe('The worker is hired elsewhere at that time.'),
     isNew: z.boolean(),
   })
   .meta({ id: 'Applicant' });
 export type Applicant = z.input<typeof applicantSchema>;
+
+export const applicantCursorSchema = createCursorSchema(
+  z.tuple([z.int32(), cursorTimestampSchema, idSchema]),
+);
+export type ApplicantCursor = z.output<typeof applicantCursorSchema>;
 
 export const noteInputSchema = z
   .object({ note: createOptionalTextSchema(createPublicTextSchema(0, 200)) })

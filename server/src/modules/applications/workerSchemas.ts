@@ -1,13 +1,8 @@
 import { z } from 'zod';
-import { createCursorSchema, createPageSchema, cursorTimestampSchema } from '../../http/pagination.ts';
+import { createCursorSchema, createPageSchema } from '../../http/pagination.ts';
 import { idSchema } from '../../http/schemas.ts';
 import { jobSchema } from '../jobs/schemas.ts';
-import { applicationSchema } from './schemas.ts';
-
-const applicationGroupSchema = z.enum(['hired', 'waiting', 'done', 'closed']).meta({
-  id: 'ApplicationGroup',
-  description: 'waiting includes position_filled until the job date passes; closed is the rest.',
-});
+import { applicationGroupSchema, applicationSchema } from './schemas.ts';
 
 const workerApplicationSchema = applicationSchema
   .extend({ group: applicationGroupSchema, job: jobSchema })
@@ -18,8 +13,10 @@ export const workerApplicationPageSchema = createPageSchema(workerApplicationSch
     groupCounts: z.object({ hired: z.int(), waiting: z.int(), done: z.int(), closed: z.int() }),
   })
   .meta({ id: 'WorkerApplicationPage' });
+export type WorkerApplicationPage = z.input<typeof workerApplicationPageSchema>;
 
 export const workerApplicationQuerySchema = z.object({
   group: applicationGroupSchema.optional(),
-  cursor: createCursorSchema(z.tuple([applicationGroupSchema, cursorTimestampSchema, idSchema])),
+  cursor: createCursorSchema(z.tuple([z.int32(), z.number(), idSchema])),
 });
+export type WorkerApplicationQuery = z.output<typeof workerApplicationQuerySchema>;

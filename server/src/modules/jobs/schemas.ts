@@ -32,7 +32,9 @@ export const jobSummarySchema = z
     id: z.string(),
     category: categorySchema,
     title: z.string(),
-    isTemplateTitle: z.boolean().describe("The app shows the template's title in the reader's language."),
+    isTemplateTitle: z
+      .boolean()
+      .describe("The app shows the template's title in the reader's language."),
     date: calendarDateSchema,
     startTime: z.string(),
     timeZone: z.string(),
@@ -82,14 +84,24 @@ export type Job = z.input<typeof jobSchema>;
 export const jobPinSchema = jobSummarySchema
   .pick({ category: true, payCents: true, payType: true, currency: true })
   .extend({ lat: z.number(), lng: z.number(), jobCount: z.int() })
-  .meta({ id: 'JobPin', description: 'One rounded point, with the category and pay of its soonest job.' });
+  .meta({
+    id: 'JobPin',
+    description: 'One rounded point, with the category and pay of its soonest job.',
+  });
 export type JobPin = z.input<typeof jobPinSchema>;
 
 export const employerOverviewSchema = z
   .object({
     hasJobs: z.boolean(),
-    applicantCounts: z.object({ open: z.int(), filled: z.int(), done: z.int(), cancelled: z.int() }),
-    jobsAwaitingDone: z.array(jobSchema).describe('The oldest jobs whose hours are over and that can be marked done.'),
+    applicantCounts: z.object({
+      open: z.int(),
+      filled: z.int(),
+      done: z.int(),
+      cancelled: z.int(),
+    }),
+    jobsAwaitingDone: z
+      .array(jobSchema)
+      .describe('The oldest jobs whose hours are over and that can be marked done.'),
     lastPostedJob: jobSchema.nullable().describe("Its address is the form's default."),
   })
   .meta({ id: 'EmployerOverview' });
@@ -113,6 +125,7 @@ const jobFieldsSchema = z.object({
   lng: longitudeSchema.nullish(),
   arrivalNotes: createOptionalTextSchema(createTextSchema(0, 300)),
 });
+export type JobFields = z.output<typeof jobFieldsSchema>;
 
 export const jobInputSchema = jobFieldsSchema
   .extend({
@@ -137,7 +150,9 @@ export const jobFiltersSchema = searchAreaSchema.extend({
 export type JobFilters = z.output<typeof jobFiltersSchema>;
 
 export const jobSearchSchema = jobFiltersSchema.extend({
-  pinLat: createQueryNumberSchema(latitudeSchema).optional().describe('With pinLng: only the jobs of that pin.'),
+  pinLat: createQueryNumberSchema(latitudeSchema)
+    .optional()
+    .describe('With pinLng: only the jobs of that pin.'),
   pinLng: createQueryNumberSchema(longitudeSchema).optional(),
   cursor: createCursorSchema(z.tuple([calendarDateSchema, z.number(), idSchema])),
 });
@@ -147,3 +162,4 @@ export const employerJobQuerySchema = z.object({
   status: jobStatusSchema.optional(),
   cursor: timestampCursorSchema,
 });
+export type EmployerJobQuery = z.output<typeof employerJobQuerySchema>;

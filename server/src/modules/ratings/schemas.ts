@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { timestampCursorSchema } from '../../http/pagination.ts';
 import {
   categorySchema,
   createOptionalTextSchema,
@@ -22,6 +23,7 @@ export const ratingSchema = z
     createdAt: timestampSchema,
   })
   .meta({ id: 'Rating' });
+export type Rating = z.input<typeof ratingSchema>;
 
 export const reviewSchema = ratingSchema
   .pick({ id: true, stars: true, comment: true, wasPaidAsAgreed: true })
@@ -32,6 +34,7 @@ export const reviewSchema = ratingSchema
     month: z.string().describe('YYYY-MM'),
   })
   .meta({ id: 'Review', description: 'A published rating, without its job.' });
+export type Review = z.input<typeof reviewSchema>;
 
 export const pendingRatingSchema = z
   .object({
@@ -41,6 +44,13 @@ export const pendingRatingSchema = z
     deadline: timestampSchema,
   })
   .meta({ id: 'PendingRating' });
+export type PendingRating = z.input<typeof pendingRatingSchema>;
+
+export const pendingRatingQuerySchema = z.object({
+  jobId: idSchema.optional(),
+  cursor: timestampCursorSchema,
+});
+export type PendingRatingQuery = z.output<typeof pendingRatingQuerySchema>;
 
 export const ratingInputSchema = z
   .object({
@@ -50,3 +60,4 @@ export const ratingInputSchema = z
     wasPaidAsAgreed: z.boolean().optional(),
   })
   .meta({ id: 'RatingInput' });
+export type RatingInput = z.output<typeof ratingInputSchema>;

@@ -1,0 +1,46 @@
+import type { Database } from '../../db/database.ts';
+import type { NotificationKind } from '../../db/schema.ts';
+import { createNotifications } from '../notifications/service.ts';
+import type { ApplicationParties } from './queries.ts';
+import type { WithdrawnApplication } from './writeQueries.ts';
+
+export function notifyWorkers(
+  transaction: Database,
+  kind: NotificationKind,
+  applications: ApplicationParties[],
+  now: Date,
+): Promise<void> {
+  const notifications = applications.map(({ jobId, workerId, employerId }) => ({
+    userId: workerId,
+    kind,
+    jobId,
+    actorId: employerId,
+  }));
+  return createNotifications(transaction, notifications, now);
+}
+
+export function notifyEmployers(
+  transaction: Database,
+  kind: NotificationKind,
+  applications: ApplicationParties[],
+  now: Date,
+): Promise<void> {
+  const notifications = applications.map(({ jobId, workerId, employerId }) => ({
+    userId: employerId,
+    kind,
+    jobId,
+    actorId: workerId,
+  }));
+  return createNotifications(transaction, notifications, now);
+}
+
+export async function notifyOfWithdrawals(
+  transaction: Database,
+  applications: WithdrawnApplication[],
+  now: Date,
+): Promise<void> {
+  const hires = applications.filter((application) => application.wasHired);
+  const waitingApplications = applications.filter((application) => !application.wasHired);
+  await notifyEmployers(transaction, 'hire_withdrawn', hires, now);
+  await notifyEmployers(transaction, 'application_withdrawn', waitingApplications, now);
+}

@@ -1,0 +1,108 @@
+import { sql, type Updateable } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import type { Applications } from '../../db/schema.ts';
+import { getRatingDeadline } from '../jobs/schedule.ts';
+import type { ApplicationParties } from './queries.ts';
+import { buildIsHireInProgress } from './statusQueries.ts';
+
+const PARTY_COLUMNS = [
+  'applications.jobId',
+  'applications.workerId',
+  'applications.employerId',
+] as const;
+
+export interface WithdrawnApplication extends ApplicationParties {
+  wasHired: boolean;
+}
+
+/** Inserts the application, or returns the worker's withdrawn one to applied. Returns its id. */
+export async function upsertApplication(
+  db: Database,
+  parties: ApplicationParties,
+  now: Date,
+): Promise<string> {
+  const { id } = await db
+    .insertInto('applications')
+    .values({ ...parties, createdAt: now })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['jobId', 'workerId'])
+        .doUpdateSet({ status: 'applied', isSeenByEmployer: false }),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function updateApplication(
+  db: Database,
+  applicationId: string,
+  changes: Updateable<Applications>,
+): Promise<void> {
+  await db.updateTable('applications').set(changes).where('id', '=', applicationId).execute();
+}
+
+/** Withdraws the applied and hired applications of these workers to these jobs. */
+export function withdrawApplications(
+  db: Database,
+  jobIds: string[],
+  workerIds: string[],
+): Promise<WithdrawnApplication[]> {
+  return (
+    db
+      .updateTable('applications')
+      // RETURNING gives only new values, so a self-join supplies the previous status.
+      .from('applications as previous')
+      .set({ status: 'withdrawn', hiredAt: null, confirmedAt: null })
+      .whereRef('previous.id', '=', 'applications.id')
+      .where('applications.jobId', '=', db.fn.any(sql.val(jobIds)))
+      .where('applications.workerId', 'in', workerIds)
+      .where('applications.status', 'in', ['applied', 'hired'])
+      .returning([...PARTY_COLUMNS, sql<boolean>`previous.status = 'hired'`.as('wasHired')])
+      .execute()
+  );
+}
+
+export function openRatingWindows(
+  db: Database,
+  jobIds: string[],
+  scope: 'all_hires' | 'hires_in_progress',
+  now: Date,
+): Promise<ApplicationParties[]> {
+  return db
+    .updateTable('applications')
+    .from('jobs')
+    .set({ ratingDeadline: getRatingDeadline(now) })
+    .whereRef('jobs.id', '=', 'applications.jobId')
+    .where('jobs.id', '=', db.fn.any(sql.val(jobIds)))
+    .where('applications.status', '=', 'hired')
+    .$if(scope === 'hires_in_progress', (query) => query.where(buildIsHireInProgress(now)))
+    .returning(PARTY_COLUMNS)
+    .execute();
+}
+
+export async function clearConfirmations(db: Database, jobId: string): Promise<void> {
+  await db
+    .updateTable('applications')
+    .set({ confirmedAt: null })
+    .where('jobId', '=', jobId)
+    .where('confirmedAt', 'is not', null)
+    .execute();
+}
+
+export async function markApplicationsSeen(db: Database, jobId: string): Promise<void> {
+  await db
+    .updateTable('applications')
+    .set({ isSeenByEmployer: true })
+    .where('jobId', '=', jobId)
+    .where('isSeenByEmployer', '=', false)
+    .execute();
+}
+
+export async function eraseApplicationNotes(db: Database, workerId: string): Promise<void> {
+  await db
+    .updateTable('applications')
+    .set({ note: null })
+    .where('workerId', '=', workerId)
+    .execute();
+}

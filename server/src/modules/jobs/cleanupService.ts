@@ -1,0 +1,85 @@
+import type { Database } from '../../db/database.ts';
+import {
+  notifyEmployers,
+  notifyOfWithdrawals,
+  notifyWorkers,
+} from '../applications/notificationService.ts';
+import { eraseApplicationNotes } from '../applications/writeQueries.ts';
+import { deleteWorkerInvitations } from '../invitations/queries.ts';
+import { cancelJobs, withdrawFromJobs } from './lifecycleService.ts';
+import { lockJob, lockJobsBetweenUsers, lockJobsOfUser, lockUsers } from './lockQueries.ts';
+import { hasJobStarted, isJobActive } from './preconditions.ts';
+import type { JobRecord } from './queries.ts';
+import { createJobNotFoundError } from './state.ts';
+import { eraseJobLocations, eraseJobText } from './writeQueries.ts';
+
+// Each exported function takes its own locks, so it must come first in the caller's transaction.
+
+function isJobUpcoming(job: JobRecord, now: Date): boolean {
+  return isJobActive(job) && !hasJobStarted(job, now);
+}
+
+function getUpcomingJobIds(jobs: JobRecord[], now: Date): string[] {
+  return jobs.filter((job) => isJobUpcoming(job, now)).map((job) => job.id);
+}
+
+/** The blocked user is told only of an ended hire, since they would otherwise count on it. */
+export async function endApplicationsBetween(
+  transaction: Database,
+  blockerId: string,
+  blockedId: string,
+  now: Date,
+): Promise<void> {
+  const userIds = [blockerId, blockedId];
+  await lockUsers(transaction, userIds);
+  const jobs = await lockJobsBetweenUsers(transaction, userIds, now);
+
+  const applications = await withdrawFromJobs(
+    transaction,
+    getUpcomingJobIds(jobs, now),
+    userIds,
+    now,
+  );
+  const hires = applications.filter((application) => application.wasHired);
+  const undoneHires = hires.filter((hire) => hire.employerId === blockerId);
+  const withdrawnHires = hires.filter((hire) => hire.workerId === blockerId);
+  await notifyWorkers(transaction, 'hire_undone', undoneHires, now);
+  await notifyEmployers(transaction, 'hire_withdrawn', withdrawnHires, now);
+}
+
+export async function closeUserJobsAndApplications(
+  transaction: Database,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await lockUsers(transaction, [userId]);
+  const jobs = await lockJobsOfUser(transaction, userId, now);
+
+  const cancelledJobIds = jobs
+    .filter(
+      (job) => job.employerId === userId && (job.status === 'open' || isJobUpcoming(job, now)),
+    )
+    .map((job) => job.id);
+  await cancelJobs(transaction, cancelledJobIds, 'account_deleted', now);
+
+  const applications = await withdrawFromJobs(
+    transaction,
+    getUpcomingJobIds(jobs, now),
+    [userId],
+    now,
+  );
+  await notifyOfWithdrawals(transaction, applications, now);
+
+  await eraseJobLocations(transaction, userId);
+  await eraseApplicationNotes(transaction, userId);
+  await deleteWorkerInvitations(transaction, userId);
+}
+
+/** Erases a job's text for an operator. A done job stays done, for its workers' records. */
+export async function removeJob(transaction: Database, jobId: string, now: Date): Promise<void> {
+  const job = await lockJob(transaction, jobId, now);
+  if (!job) throw createJobNotFoundError(jobId);
+
+  await eraseJobText(transaction, jobId, now);
+  if (isJobActive(job)) await cancelJobs(transaction, [jobId], 'removed', now);
+}

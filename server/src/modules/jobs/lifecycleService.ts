@@ -1,0 +1,72 @@
+import type { Database } from '../../db/database.ts';
+import type { CancelReason } from '../../db/schema.ts';
+import { notifyWorkers } from '../applications/notificationService.ts';
+import { findParties, type ApplicationParties } from '../applications/queries.ts';
+import {
+  openRatingWindows,
+  withdrawApplications,
+  type WithdrawnApplication,
+} from '../applications/writeQueries.ts';
+import { incrementUserCounters } from '../ratings/counterQueries.ts';
+import { closeJobs, updateStaffing } from './writeQueries.ts';
+
+// The caller has locked the jobs, and has checked that each is open or filled.
+
+export async function cancelJobs(
+  transaction: Database,
+  jobIds: string[],
+  cancelReason: CancelReason,
+  now: Date,
+): Promise<void> {
+  if (jobIds.length === 0) return;
+  await closeJobs(transaction, jobIds, { status: 'cancelled', cancelReason }, now);
+  const applications = await findParties(transaction, jobIds, ['applied', 'hired']);
+  await notifyWorkers(transaction, 'job_cancelled', applications, now);
+
+  const endedHires = await openRatingWindows(transaction, jobIds, 'hires_in_progress', now);
+  await notifyWorkers(transaction, 'rating_requested', endedHires, now);
+}
+
+/** Returns the hires of the jobs. */
+export async function completeJobs(
+  transaction: Database,
+  jobIds: string[],
+  now: Date,
+): Promise<ApplicationParties[]> {
+  const jobs = await closeJobs(transaction, jobIds, { status: 'done' }, now);
+  const hires = await openRatingWindows(transaction, jobIds, 'all_hires', now);
+  await notifyWorkers(transaction, 'rating_requested', hires, now);
+
+  const userIds = [...jobs.map((job) => job.employerId), ...hires.map((hire) => hire.workerId)];
+  await incrementUserCounters(
+    transaction,
+    userIds.map((userId) => ({ userId, jobsCompleted: 1 })),
+  );
+  return hires;
+}
+
+/** Withdraws the workers' applications to the jobs, and frees the slots of those who were hired. */
+export async function withdrawFromJobs(
+  transaction: Database,
+  jobIds: string[],
+  workerIds: string[],
+  now: Date,
+): Promise<WithdrawnApplication[]> {
+  const applications = await withdrawApplications(transaction, jobIds, workerIds);
+  const hires = applications.filter((application) => application.wasHired);
+  const jobs = await updateStaffing(
+    transaction,
+    hires.map((hire) => hire.jobId),
+    now,
+  );
+
+  // A job that had started when its employer's account was deleted must not return to the list.
+  const orphanedJobs = jobs.filter((job) => job.status === 'open' && job.isEmployerDeleted);
+  await cancelJobs(
+    transaction,
+    orphanedJobs.map((job) => job.id),
+    'account_deleted',
+    now,
+  );
+  return applications;
+}

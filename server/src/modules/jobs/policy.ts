@@ -1,0 +1,83 @@
+import {
+  createActionPolicy,
+  DATE_HAS_NOT_PASSED,
+  hasJobStarted,
+  isJobActive,
+  JOB_HAS_FREE_SLOT,
+  JOB_IS_ACTIVE,
+  VIEWER_IS_EMPLOYER,
+  type JobState,
+  type Precondition,
+} from './preconditions.ts';
+import type { JobRow } from './queries.ts';
+import { getLocalDate } from './schedule.ts';
+import type { JobAction } from './schemas.ts';
+
+type JobPrecondition = Precondition<JobState<JobRow>>;
+
+const VIEWER_IS_NOT_EMPLOYER: JobPrecondition = {
+  isMet: ({ job, viewerId }) => job.employerId !== viewerId,
+  code: 'own_job',
+  message: "the user must not be the job's employer",
+};
+
+const EMPLOYER_IS_AVAILABLE: JobPrecondition = {
+  isMet: ({ job }) => job.canInteract,
+  code: 'user_unavailable',
+  message: 'the employer must not be blocked, suspended or deleted',
+};
+
+const VIEWER_HAS_NOT_APPLIED: JobPrecondition = {
+  isMet: ({ job }) => job.application === null || job.application.status === 'withdrawn',
+  code: 'application_status_conflict',
+  message: "the user's application must be absent or withdrawn",
+};
+
+const TERMS_ARE_NOT_FINAL: JobPrecondition = {
+  // A hire that was ended after work began is in the worker's record, so it also fixes the terms.
+  isMet: ({ job, now }) => !job.hasFinishedHire && !(job.hiredCount > 0 && hasJobStarted(job, now)),
+  code: 'job_started',
+  message: 'a job with a hire cannot be edited after its start',
+};
+
+const DATE_HAS_BEGUN: JobPrecondition = {
+  isMet: ({ job, now }) => getLocalDate(now, job.timeZone) >= job.date,
+  code: 'job_not_due',
+  message: "the job's date must be today or earlier in its timeZone",
+};
+
+const JOB_HAS_HIRE: JobPrecondition = {
+  isMet: ({ job }) => job.hiredCount > 0,
+  code: 'job_has_no_hire',
+  message: 'hiredCount must be at least 1',
+};
+
+const VIEWER_HAS_PENDING_RATING: JobPrecondition = {
+  isMet: ({ job }) => job.hasPendingRating,
+  code: 'rating_window_closed',
+  message: 'the user must have an open rating window on the job',
+};
+
+const JOB_IS_REPEATABLE: JobPrecondition = {
+  isMet: ({ job }) => !isJobActive(job) && job.cancelReason !== 'removed',
+  code: 'forbidden',
+  message: 'the job must be done or cancelled, and not removed by an operator',
+};
+
+export const jobPolicy = createActionPolicy<JobAction, JobState<JobRow>>({
+  apply: [
+    VIEWER_IS_NOT_EMPLOYER,
+    VIEWER_HAS_NOT_APPLIED,
+    DATE_HAS_NOT_PASSED,
+    JOB_IS_ACTIVE,
+    EMPLOYER_IS_AVAILABLE,
+    JOB_HAS_FREE_SLOT,
+  ],
+  edit: [VIEWER_IS_EMPLOYER, JOB_IS_ACTIVE, TERMS_ARE_NOT_FINAL],
+  cancel: [VIEWER_IS_EMPLOYER, JOB_IS_ACTIVE],
+  view_applicants: [VIEWER_IS_EMPLOYER],
+  invite: [VIEWER_IS_EMPLOYER, DATE_HAS_NOT_PASSED, JOB_IS_ACTIVE, JOB_HAS_FREE_SLOT],
+  mark_done: [VIEWER_IS_EMPLOYER, JOB_IS_ACTIVE, JOB_HAS_HIRE, DATE_HAS_BEGUN],
+  rate: [VIEWER_HAS_PENDING_RATING],
+  repost: [VIEWER_IS_EMPLOYER, JOB_IS_REPEATABLE],
+});

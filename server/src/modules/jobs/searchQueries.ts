@@ -1,0 +1,94 @@
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import { buildDistanceKm, buildRadiusFilter } from '../../db/geo.ts';
+import type { DB } from '../../db/schema.ts';
+import { PAGE_SIZE } from '../../http/pagination.ts';
+import { selectJobRows, type JobRow } from './queries.ts';
+import { listBookableDates } from './schedule.ts';
+import type { JobFilters, JobPin, JobSearch } from './schemas.ts';
+
+// Exact distances from three centres would locate the address, so no search reads lat or lng.
+const APPROXIMATE_POINT = { lat: 'jobs.approxLat', lng: 'jobs.approxLng' };
+
+/** Uncorrelated, so that PostgreSQL hashes it once instead of probing it for each job. */
+function selectHiddenEmployerIds(viewerId: string): RawBuilder<string> {
+  return sql`(
+    SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
+    UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}
+    UNION ALL SELECT id FROM users WHERE suspended_at IS NOT NULL
+  )`;
+}
+
+/** Reads only the columns of jobs_search_index. */
+function selectMatchingJobs(
+  db: Database,
+  viewerId: string,
+  filters: JobFilters,
+  now: Date,
+): SelectQueryBuilder<DB, 'jobs', object> {
+  const dates = listBookableDates(now).filter(
+    (date) => date >= (filters.dateFrom ?? date) && date <= (filters.dateTo ?? date),
+  );
+  const query = db
+    .selectFrom('jobs')
+    .where('jobs.status', '=', 'open')
+    // Unlike BETWEEN, ANY descends the index once per date and then seeks by latitude.
+    .where('jobs.date', '=', db.fn.any(sql.val(dates)))
+    .where(buildRadiusFilter(APPROXIMATE_POINT, filters, filters.radiusKm))
+    .where('jobs.expiresAt', '>', now)
+    .where('jobs.employerId', 'not in', selectHiddenEmployerIds(viewerId));
+  return filters.category ? query.where('jobs.category', 'in', filters.category) : query;
+}
+
+export function findNearbyJobs(
+  db: Database,
+  viewerId: string,
+  search: JobSearch,
+  now: Date,
+): Promise<(JobRow & { distanceKm: number })[]> {
+  const distanceKm = buildDistanceKm(APPROXIMATE_POINT, search);
+  let page = selectMatchingJobs(db, viewerId, search, now)
+    .select(['jobs.id', 'jobs.date', distanceKm.as('distanceKm')])
+    .orderBy('jobs.date')
+    .orderBy('distanceKm')
+    .orderBy('jobs.id')
+    .limit(PAGE_SIZE + 1);
+  if (search.pinLat !== undefined) page = page.where('jobs.approxLat', '=', search.pinLat);
+  if (search.pinLng !== undefined) page = page.where('jobs.approxLng', '=', search.pinLng);
+  if (search.cursor) {
+    const [cursorDate] = search.cursor;
+    page = page
+      .where('jobs.date', '>=', cursorDate)
+      .where(sql<boolean>`(jobs.date, ${distanceKm}, jobs.id) > (${sql.join(search.cursor)})`);
+  }
+
+  return selectJobRows(db, viewerId, now)
+    .innerJoin(page.as('page'), 'page.id', 'jobs.id')
+    .select('page.distanceKm')
+    .orderBy('page.date')
+    .orderBy('page.distanceKm')
+    .orderBy('page.id')
+    .execute();
+}
+
+export function findJobPins(
+  db: Database,
+  viewerId: string,
+  filters: JobFilters,
+  now: Date,
+): Promise<JobPin[]> {
+  return selectMatchingJobs(db, viewerId, filters, now)
+    .distinctOn(['approxLat', 'approxLng'])
+    .select(['approxLat as lat', 'approxLng as lng', 'category', 'payCents', 'payType', 'currency'])
+    .select((eb) =>
+      eb.fn
+        .countAll<number>()
+        .over((over) => over.partitionBy(['approxLat', 'approxLng']))
+        .as('jobCount'),
+    )
+    .orderBy('approxLat')
+    .orderBy('approxLng')
+    .orderBy('date')
+    .orderBy('id')
+    .execute();
+}

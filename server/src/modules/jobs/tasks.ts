@@ -1,0 +1,64 @@
+import { subHours } from 'date-fns';
+import type { AppContext } from '../../context.ts';
+import { notifyEmployers, notifyWorkers } from '../applications/notificationService.ts';
+import { findParties } from '../applications/queries.ts';
+import { createNotifications } from '../notifications/service.ts';
+import { completeJobs } from './lifecycleService.ts';
+import { processJobsInBatches } from './lockQueries.ts';
+import { hasJobStarted } from './preconditions.ts';
+import { clearReminders, updateStaffing } from './writeQueries.ts';
+
+// Counted from the end of the job's date, so a job of the 15th is completed as the 18th begins.
+const COMPLETION_DELAY_HOURS = 48;
+
+export function expireJobs({ db, clock }: AppContext): Promise<void> {
+  const now = clock.now();
+  return processJobsInBatches(
+    db,
+    (eb) => eb('status', '=', 'open').and('expiresAt', '<=', now),
+    async (transaction, jobIds) => {
+      const jobs = await updateStaffing(transaction, jobIds, now);
+      const expiredJobs = jobs.filter((job) => job.status === 'cancelled');
+      await createNotifications(
+        transaction,
+        expiredJobs.map((job) => ({
+          userId: job.employerId,
+          kind: 'job_expired',
+          jobId: job.id,
+          actorId: null,
+        })),
+        now,
+      );
+    },
+  );
+}
+
+export function completeOverdueJobs({ db, clock }: AppContext): Promise<void> {
+  const now = clock.now();
+  return processJobsInBatches(
+    db,
+    (eb) =>
+      eb('status', 'in', ['open', 'filled'])
+        .and('hiredCount', '>', 0)
+        .and('expiresAt', '<=', subHours(now, COMPLETION_DELAY_HOURS)),
+    async (transaction, jobIds) => {
+      const hires = await completeJobs(transaction, jobIds, now);
+      const hireByJobId = new Map(hires.map((hire) => [hire.jobId, hire]));
+      await notifyEmployers(transaction, 'rating_requested', [...hireByJobId.values()], now);
+    },
+  );
+}
+
+export function sendConfirmationReminders({ db, clock }: AppContext): Promise<void> {
+  const now = clock.now();
+  return processJobsInBatches(
+    db,
+    (eb) => eb('reminderAt', '<=', now),
+    async (transaction, jobIds) => {
+      const jobs = await clearReminders(transaction, jobIds);
+      const upcomingJobIds = jobs.filter((job) => !hasJobStarted(job, now)).map((job) => job.id);
+      const hires = await findParties(transaction, upcomingJobIds, ['hired']);
+      await notifyWorkers(transaction, 'confirmation_requested', hires, now);
+    },
+  );
+}

@@ -1,0 +1,236 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import {
+  buildJobInput,
+  countNotifications,
+  createApplication,
+  createDoneJob,
+  createHire,
+  createJob,
+  JOB_EXPIRY_TIME,
+  LOS_ANGELES_PLACE_ID,
+  type TestJob,
+} from '../support/jobs.ts';
+import { runOperatorCommand } from '../support/moderation.ts';
+import { fetchAllItems } from '../support/pagination.ts';
+import { clock, context } from '../support/testServer.ts';
+import {
+  createEmployer,
+  createWorker,
+  LOGAN_SQUARE_PLACE_ID,
+  type TestUser,
+} from '../support/users.ts';
+
+function inviteWorker(employer: TestUser, job: TestJob, workerId: string) {
+  return employer.post(`/jobs/${job.id}/invitations`, { workerId });
+}
+
+async function createInvitation() {
+  const { employer, job } = await createJob();
+  const worker = await createWorker();
+  const response = await inviteWorker(employer, job, worker.id).expect(201);
+  return { employer, job, worker, invitation: response.body };
+}
+
+type Fixture = Awaited<ReturnType<typeof createInvitation>>;
+
+function listCandidates(employer: TestUser, job: TestJob) {
+  return fetchAllItems<{ id: string }>(employer, `/jobs/${job.id}/invitation-candidates`);
+}
+
+describe('POST /jobs/{id}/invitations', () => {
+  it('shows the worker the job, ready to apply', async () => {
+    const { job, worker, invitation } = await createInvitation();
+    await createInvitation();
+
+    expect(await fetchAllItems(worker, '/me/invitations')).toMatchObject([
+      { id: invitation.id, job: { id: job.id, isInvited: true, allowedActions: ['apply'] } },
+    ]);
+  });
+
+  it('returns the same invitation and notifies once when repeated', async () => {
+    const { employer, job, worker, invitation } = await createInvitation();
+
+    await inviteWorker(employer, job, worker.id).expect(201, invitation);
+
+    expect(await countNotifications(worker, 'invitation_received')).toBe(1);
+  });
+
+  it('creates no conversation', async () => {
+    const { worker } = await createInvitation();
+
+    expect(await fetchAllItems(worker, '/conversations')).toEqual([]);
+  });
+
+  it('returns 403 for anyone but the employer', async () => {
+    const { job, worker } = await createInvitation();
+
+    await inviteWorker(await createEmployer(), job, worker.id).expect(403);
+  });
+
+  it("returns 403 for the employer's own id", async () => {
+    const { employer, job } = await createJob();
+
+    await inviteWorker(employer, job, employer.id).expect(403);
+  });
+
+  it('returns 403 for a suspended worker', async () => {
+    const { employer, job } = await createJob();
+    const worker = await createWorker();
+    await runOperatorCommand('suspend', worker.id);
+
+    await inviteWorker(employer, job, worker.id).expect(403);
+  });
+
+  it('returns 409 for a worker who has applied', async () => {
+    const { employer, job, worker } = await createApplication();
+
+    await inviteWorker(employer, job, worker.id).expect(409);
+  });
+
+  it('returns 409 for a filled job', async () => {
+    const { employer, job } = await createHire();
+    const worker = await createWorker();
+
+    const response = await inviteWorker(employer, job, worker.id);
+
+    expect(response.body).toMatchObject({ status: 409, code: 'job_filled' });
+  });
+
+  it('returns 429 for the 101st invitation of a day', async () => {
+    const { employer, job } = await createInvitation();
+    await context.rateLimiter.consumePoints('invitations', employer.id, 99);
+    const worker = await createWorker();
+
+    await inviteWorker(employer, job, worker.id).expect(429);
+  });
+});
+
+describe('invitedWorkerIds of POST /jobs', () => {
+  it('invites once for concurrent retries, and skips an unknown id', async () => {
+    const { employer, worker } = await createDoneJob();
+    const input = buildJobInput({ invitedWorkerIds: [worker.id, randomUUID()] });
+
+    await Promise.all([1, 2].map(() => employer.post('/jobs', input).expect(201)));
+
+    expect(await countNotifications(worker, 'invitation_received')).toBe(1);
+  });
+
+  it('counts each worker towards the daily limit', async () => {
+    const employer = await createEmployer();
+    await context.rateLimiter.consumePoints('invitations', employer.id, 99);
+
+    await employer
+      .post('/jobs', buildJobInput({ invitedWorkerIds: [randomUUID(), randomUUID()] }))
+      .expect(429);
+  });
+});
+
+describe('GET /me/invitations', () => {
+  it.each<[string, (fixture: Fixture) => unknown]>([
+    [
+      'the worker dismisses it',
+      ({ worker, invitation }) => worker.delete(`/invitations/${invitation.id}`).expect(204),
+    ],
+    ['the worker applies', createApplication],
+    [
+      'the worker blocks the employer',
+      ({ employer, worker }) => worker.put(`/me/blocks/${employer.id}`).expect(204),
+    ],
+    ['the job fills', ({ employer, job }) => createHire({ employer, job })],
+    ['the date passes', () => clock.setTime(JOB_EXPIRY_TIME)],
+  ])('omits an invitation after %s', async (_name, runStep) => {
+    const fixture = await createInvitation();
+
+    await runStep(fixture);
+
+    expect(await fetchAllItems(fixture.worker, '/me/invitations')).toEqual([]);
+  });
+
+  it('omits an invitation after the worker applies and withdraws', async () => {
+    const { worker, application } = await createApplication(await createInvitation());
+
+    await worker.post(`/applications/${application.id}/withdraw`).expect(200);
+
+    expect(await fetchAllItems(worker, '/me/invitations')).toEqual([]);
+  });
+});
+
+describe('DELETE /invitations/{id}', () => {
+  it('returns 204 when repeated', async () => {
+    const { worker, invitation } = await createInvitation();
+    await worker.delete(`/invitations/${invitation.id}`).expect(204);
+
+    await worker.delete(`/invitations/${invitation.id}`).expect(204);
+  });
+
+  it('returns 404 for anyone but the invited worker', async () => {
+    const { employer, invitation } = await createInvitation();
+
+    await employer.delete(`/invitations/${invitation.id}`).expect(404);
+  });
+});
+
+describe('GET /jobs/{id}/invitation-candidates', () => {
+  it('lists earlier hires, latest first, and then the directory by distance', async () => {
+    const { employer, job } = await createJob();
+    const fartherWorker = await createWorker();
+    const nearerWorker = await createWorker({ homePlaceId: LOGAN_SQUARE_PLACE_ID });
+    const firstHire = await createDoneJob({ employer });
+    clock.advanceTime({ minutes: 1 });
+    const lastHire = await createDoneJob({ employer });
+    await createDoneJob({ worker: fartherWorker });
+
+    expect(await listCandidates(employer, job)).toMatchObject([
+      { id: lastHire.worker.id, wasHiredBefore: true },
+      { id: firstHire.worker.id, wasHiredBefore: true },
+      { id: nearerWorker.id, wasHiredBefore: false },
+      { id: fartherWorker.id, wasHiredBefore: false },
+    ]);
+  });
+
+  it.each([{ isListedInDirectory: false }, { homePlaceId: LOS_ANGELES_PLACE_ID }])(
+    'lists a worker with %o only if hired before',
+    async (profile) => {
+      const { employer, job } = await createJob();
+      await createWorker(profile);
+      const { worker } = await createDoneJob({ employer, worker: await createWorker(profile) });
+
+      expect(await listCandidates(employer, job)).toMatchObject([{ id: worker.id }]);
+    },
+  );
+
+  it('omits an earlier hire after a block', async () => {
+    const { employer, job } = await createJob();
+    const { worker } = await createDoneJob({ employer });
+
+    await worker.put(`/me/blocks/${employer.id}`).expect(204);
+
+    expect(await listCandidates(employer, job)).toEqual([]);
+  });
+
+  it.each([
+    [{ isInvited: true, hasApplied: false }, createInvitation],
+    [{ isInvited: false, hasApplied: true }, createApplication],
+  ])('marks a worker with %o', async (expectedFlags, createFixture) => {
+    const { employer, job } = await createFixture();
+
+    expect(await listCandidates(employer, job)).toMatchObject([expectedFlags]);
+  });
+
+  it('pages through both sections without a repeat', async () => {
+    const { employer, job } = await createJob();
+    await Promise.all(Array.from({ length: 21 }, () => createHire({ employer })));
+    await Promise.all(Array.from({ length: 21 }, () => createWorker()));
+
+    const candidates = await listCandidates(employer, job);
+
+    expect([candidates.length, new Set(candidates.map(({ id }) => id)).size]).toEqual([42, 42]);
+  });
+
+  it('returns 403 for anyone but the employer', async () => {
+    const { job, worker } = await createHire();
+
+    await worker.get(`/jobs/${job.id}/invitation-candidates`).expect(403);
+  });
+});

@@ -1,0 +1,323 @@
+import { describe, expect, it } from 'vitest';
+import { publishUnansweredRatings } from '../../src/modules/ratings/service.ts';
+import {
+  countNotifications,
+  createApplication,
+  createDoneJob,
+  createHire,
+  createJob,
+  getJob,
+  HIRE_IN_PROGRESS_TIME,
+} from '../support/jobs.ts';
+import { fetchAllItems } from '../support/pagination.ts';
+import { clock, context } from '../support/testServer.ts';
+import { createEmployer, createWorker, type TestUser } from '../support/users.ts';
+
+type Hire = Awaited<ReturnType<typeof createHire>>;
+
+function rateEmployer({ employer, job, worker }: Hire, fields: object = {}) {
+  return worker.post(`/jobs/${job.id}/ratings`, { rateeId: employer.id, stars: 4, ...fields });
+}
+
+function rateWorker({ employer, job, worker }: Hire, fields: object = {}) {
+  return employer.post(`/jobs/${job.id}/ratings`, { rateeId: worker.id, stars: 5, ...fields });
+}
+
+async function getProfile(user: TestUser) {
+  const response = await user.get(`/users/${user.id}`).expect(200);
+  return response.body;
+}
+
+function listReviews(ratee: TestUser, viewer = ratee) {
+  return fetchAllItems(viewer, `/users/${ratee.id}/ratings`);
+}
+
+async function createDoneJobWithTwoHires() {
+  const first = await createHire({ date: '2027-01-14', workersNeeded: 2 });
+  const second = await createDoneJob({ employer: first.employer, job: first.job });
+  return { first, second };
+}
+
+describe('POST /jobs/{id}/ratings', () => {
+  it('enters ratingCount and ratingAvg at once', async () => {
+    const hire = await createDoneJob();
+
+    await rateEmployer(hire, { stars: 4 }).expect(201);
+
+    expect(await getProfile(hire.employer)).toMatchObject({ ratingCount: 1, ratingAvg: 4 });
+  });
+
+  it('rounds an average of 4.25 up to 4.3', async () => {
+    const worker = await createWorker();
+
+    for (const stars of [4, 4, 4, 5])
+      await rateWorker(await createDoneJob({ worker }), { stars }).expect(201);
+
+    expect(await getProfile(worker)).toMatchObject({ ratingCount: 4, ratingAvg: 4.3 });
+  });
+
+  it('counts concurrent repeats once', async () => {
+    const hire = await createDoneJob();
+
+    await Promise.all([1, 2].map(() => rateEmployer(hire).expect(201)));
+
+    expect(await getProfile(hire.employer)).toMatchObject({ ratingCount: 1 });
+  });
+
+  it('returns the first rating unchanged for a different second one', async () => {
+    const hire = await createDoneJob();
+    const first = await rateEmployer(hire, { stars: 4 }).expect(201);
+
+    await rateEmployer(hire, { stars: 1, comment: 'I changed my mind.' }).expect(201, first.body);
+  });
+
+  it.each([
+    [{ days: 14, seconds: -1 }, 201],
+    [{ days: 14 }, 409],
+  ])('%o after the job is done returns %i', async (delay, expectedStatus) => {
+    const hire = await createDoneJob();
+    clock.advanceTime(delay);
+
+    await rateEmployer(hire).expect(expectedStatus);
+  });
+
+  it('returns 409 before the job is done', async () => {
+    const hire = await createHire();
+    clock.setTime(HIRE_IN_PROGRESS_TIME);
+
+    const response = await rateWorker(hire);
+
+    expect(response.body).toMatchObject({ status: 409, code: 'rating_window_closed' });
+  });
+
+  it('returns 409 for an applicant who was not hired', async () => {
+    const applicant = await createApplication({ date: '2027-01-14' });
+    await createDoneJob({ employer: applicant.employer, job: applicant.job });
+
+    await rateEmployer(applicant).expect(409);
+  });
+
+  it('returns 403 for a stranger', async () => {
+    const hire = await createDoneJob();
+
+    await rateEmployer({ ...hire, worker: await createWorker() }).expect(403);
+  });
+
+  it('returns 403 for a worker who rates a co-worker', async () => {
+    const { first, second } = await createDoneJobWithTwoHires();
+
+    await rateEmployer(first, { rateeId: second.worker.id }).expect(403);
+  });
+
+  it('returns 403 for a user who rates themselves', async () => {
+    const hire = await createDoneJob();
+
+    await rateEmployer(hire, { rateeId: hire.worker.id }).expect(403);
+  });
+
+  it.each([
+    ['stars', 0],
+    ['stars', 6],
+    ['stars', 4.5],
+    ['comment', 'a'.repeat(501)],
+    ['wasPaidAsAgreed', true],
+  ])("returns 400 for an employer's invalid %s", async (field, value) => {
+    const response = await rateWorker(await createDoneJob(), { [field]: value }).expect(400);
+
+    expect(response.body.errors).toHaveProperty(field);
+  });
+});
+
+describe.each([
+  ['undoes the hire', ({ application }: Hire) => `/applications/${application.id}/undo-hire`],
+  ['cancels the job', ({ job }: Hire) => `/jobs/${job.id}/cancel`],
+])('when the employer %s', (_name, getPath) => {
+  async function createHireEndedAt(time: string) {
+    const hire = await createHire();
+    clock.setTime(time);
+    await hire.employer.post(getPath(hire)).expect(200);
+    return hire;
+  }
+
+  it('both sides can rate a hire in progress for 14 days', async () => {
+    const hire = await createHireEndedAt(HIRE_IN_PROGRESS_TIME);
+    clock.advanceTime({ days: 14, seconds: -1 });
+
+    await rateEmployer(hire).expect(201);
+    await rateWorker(hire).expect(201);
+  });
+
+  it('the worker of a hire in progress gets a rating request', async () => {
+    const { worker } = await createHireEndedAt(HIRE_IN_PROGRESS_TIME);
+
+    expect(await countNotifications(worker, 'rating_requested')).toBe(1);
+  });
+
+  it('a hire that was not yet in progress cannot be rated', async () => {
+    const hire = await createHireEndedAt('2027-01-15T08:14:59-06:00');
+
+    await rateEmployer(hire).expect(409);
+  });
+});
+
+it('keeps the rating window when an ended hire is hired and undone again', async () => {
+  const hire = await createHire();
+  clock.setTime(HIRE_IN_PROGRESS_TIME);
+
+  for (const action of ['undo-hire', 'hire', 'undo-hire']) {
+    await hire.employer.post(`/applications/${hire.application.id}/${action}`).expect(200);
+  }
+
+  await rateEmployer(hire).expect(201);
+});
+
+describe('publication', () => {
+  it('withholds the review and the pay answer while only one side has rated', async () => {
+    const hire = await createDoneJob();
+
+    await rateEmployer(hire, { wasPaidAsAgreed: false }).expect(201);
+
+    expect(await listReviews(hire.employer)).toEqual([]);
+    expect(await getProfile(hire.employer)).toMatchObject({ payAnswerCount: 0 });
+  });
+
+  it('publishes both reviews when both sides rate concurrently', async () => {
+    const hire = await createDoneJob();
+
+    await Promise.all([rateEmployer(hire).expect(201), rateWorker(hire).expect(201)]);
+
+    expect(await listReviews(hire.employer)).toMatchObject([{ stars: 4 }]);
+    expect(await listReviews(hire.worker)).toMatchObject([{ stars: 5 }]);
+  });
+
+  it("withholds a worker's review when the employer rates another worker", async () => {
+    const { first, second } = await createDoneJobWithTwoHires();
+    await rateEmployer(first).expect(201);
+
+    await rateWorker(second).expect(201);
+
+    expect(await listReviews(first.employer)).toEqual([]);
+  });
+
+  it.each([
+    [{ days: 14, seconds: -1 }, 0],
+    [{ days: 14 }, 1],
+  ])(
+    '%o after the job is done, two task runs publish %i unanswered ratings',
+    async (delay, expectedCount) => {
+      const hire = await createDoneJob();
+      await rateEmployer(hire, { wasPaidAsAgreed: false }).expect(201);
+      clock.advanceTime(delay);
+
+      await publishUnansweredRatings(context);
+      await publishUnansweredRatings(context);
+
+      expect(await listReviews(hire.employer)).toHaveLength(expectedCount);
+      expect(await getProfile(hire.employer)).toMatchObject({ payAnswerCount: expectedCount });
+    },
+  );
+
+  it("shows the tally of published pay answers on the employer's jobs", async () => {
+    const { employer, job } = await createJob();
+
+    for (const wasPaidAsAgreed of [true, true, false, undefined]) {
+      const hire = await createDoneJob({ employer });
+      await rateEmployer(hire, { wasPaidAsAgreed }).expect(201);
+      await rateWorker(hire).expect(201);
+    }
+
+    expect(await getJob(await createWorker(), job)).toMatchObject({
+      employer: { paidAsAgreedCount: 2, payAnswerCount: 3 },
+    });
+  });
+});
+
+describe('GET /users/{id}/ratings', () => {
+  async function createReviewOf(employer: TestUser, fields: object = {}) {
+    const hire = await createDoneJob({ employer });
+    await rateEmployer(hire, fields).expect(201);
+    await rateWorker(hire).expect(201);
+    return hire;
+  }
+
+  it("shows the rater's name, the category and the month, and nothing else of the job", async () => {
+    const { employer } = await createReviewOf(await createEmployer(), {
+      comment: 'Clear instructions.',
+      wasPaidAsAgreed: true,
+    });
+
+    expect(await listReviews(employer)).toEqual([
+      {
+        id: expect.any(String),
+        stars: 4,
+        comment: 'Clear instructions.',
+        wasPaidAsAgreed: true,
+        rater: { displayName: 'Marco R.', isDeleted: false },
+        isOwn: false,
+        category: 'moving',
+        month: '2027-01',
+      },
+    ]);
+  });
+
+  it("marks the viewer's own review", async () => {
+    const { employer, worker } = await createReviewOf(await createEmployer());
+
+    expect(await listReviews(employer, worker)).toMatchObject([{ isOwn: true }]);
+  });
+
+  it('pages from the latest review to the oldest', async () => {
+    const employer = await createEmployer();
+    await createReviewOf(employer, { stars: 1 });
+    clock.advanceTime({ minutes: 1 });
+    await Promise.all(Array.from({ length: 20 }, () => createReviewOf(employer, { stars: 5 })));
+
+    expect(await listReviews(employer)).toMatchObject([
+      ...Array(20).fill({ stars: 5 }),
+      { stars: 1 },
+    ]);
+  });
+});
+
+describe('GET /me/pending-ratings', () => {
+  it.each([
+    ['worker', 'employer'],
+    ['employer', 'worker'],
+  ] as const)('prompts the %s to rate the %s', async (raterRole, rateeRole) => {
+    const hire = await createDoneJob();
+    await createDoneJob();
+
+    expect(await fetchAllItems(hire[raterRole], '/me/pending-ratings')).toMatchObject([
+      {
+        job: { id: hire.job.id },
+        ratee: { id: hire[rateeRole].id },
+        raterRole,
+        deadline: '2027-01-28T15:00:00.000Z',
+      },
+    ]);
+  });
+
+  it('keeps only the workers whom the employer has not rated', async () => {
+    const { first, second } = await createDoneJobWithTwoHires();
+
+    await rateWorker(first).expect(201);
+
+    expect(await fetchAllItems(first.employer, '/me/pending-ratings')).toMatchObject([
+      { ratee: { id: second.worker.id } },
+    ]);
+  });
+
+  it('filters by jobId', async () => {
+    const { employer, job } = await createDoneJob();
+    await createDoneJob({ employer });
+
+    expect(await fetchAllItems(employer, '/me/pending-ratings', { jobId: job.id })).toHaveLength(1);
+  });
+
+  it('pages through ratings with one deadline', async () => {
+    const employer = await createEmployer();
+    await Promise.all(Array.from({ length: 21 }, () => createDoneJob({ employer })));
+
+    expect(await fetchAllItems(employer, '/me/pending-ratings')).toHaveLength(21);
+  });
+});
