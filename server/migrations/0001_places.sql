@@ -22,13 +22,10 @@ CREATE INDEX places_name_key_index ON places (name_key, population);
 CREATE INDEX places_alternate_name_keys_index ON places USING gin (alternate_name_keys)
   WITH (fastupdate = off)
   WHERE alternate_name_keys IS NOT NULL;
+-- Serves the worker directory, which finds workers through their home places.
+CREATE INDEX places_point_index ON places (lat, lng);
 
 -- One row: the SHA-256 of the gazetteer file that was loaded last.
 CREATE TABLE gazetteer_version (
   checksum text PRIMARY KEY
 );
-
--- Down Migration
-
-DROP TABLE gazetteer_version;
-DROP TABLE places;

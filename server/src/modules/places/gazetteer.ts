@@ -15,8 +15,6 @@ export async function loadGazetteer(db: Database): Promise<void> {
   const checksum = createHash('sha256').update(compressedFile).digest('hex');
 
   await db.transaction().execute(async (transaction) => {
-    // Serializes concurrent migrations; the second one then finds the checksum and skips the load.
-    await sql`LOCK TABLE gazetteer_version IN EXCLUSIVE MODE`.execute(transaction);
     const loadedVersion = await transaction
       .selectFrom('gazetteerVersion')
       .select('checksum')

@@ -2,8 +2,7 @@ import { toSearchWords } from './searchKey.ts';
 
 const MAX_REGION_WORD_COUNT = 6;
 const STREET_LINE_PATTERN = /^\d+\s[^,]*,/;
-/** A ZIP or ZIP+4 code that is not a house number, which would start a longer query. */
-const ZIP_CODE_PATTERN = /(?!^\d+\s)\b(\d{5})(?:-\d{4})?\D*$/;
+const ZIP_CODE_PATTERN = /^\d{5}$/;
 
 /** The readings of a query. A place matches if it fits any of them. */
 export interface SearchTerms {
@@ -15,12 +14,12 @@ export interface SearchTerms {
 
 /** Returns null when `query` has no letter or digit to search for. */
 export function parseSearchTerms(query: string): SearchTerms | null {
-  const zipCode = ZIP_CODE_PATTERN.exec(query.trim())?.[1];
-  if (zipCode) return { namePrefix: zipCode, qualifiedNames: [] };
-
   // The gazetteer has no streets, so a pasted address is searched by what follows its first line.
-  const words = toSearchWords(query.trim().replace(STREET_LINE_PATTERN, ''));
+  const words = toSearchWords(query.replace(STREET_LINE_PATTERN, ''));
   if (words.length === 0) return null;
+
+  const zipCode = words.findLast((word) => ZIP_CODE_PATTERN.test(word));
+  if (zipCode) return { namePrefix: zipCode, qualifiedNames: [] };
 
   const splitIndexes = [...words.keys()].slice(1).slice(-MAX_REGION_WORD_COUNT);
   return {
