@@ -53,7 +53,7 @@ CREATE INDEX sessions_account_index ON sessions (account_id);
 
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  auth_id uuid UNIQUE REFERENCES accounts,
+  auth_id uuid REFERENCES accounts,
   display_name text CHECK (char_length(display_name) BETWEEN 1 AND 60),
   phone text CHECK (phone ~ '^\+[1-9][0-9]{4,14}$'),
   photo_id uuid,
@@ -96,6 +96,11 @@ CREATE TABLE users (
     OR num_nonnulls(auth_id, display_name, phone, photo_id, bio, home_place_id, home_lat, home_lng) = 0
   )
 );
+-- Partial, because changing a column of a full unique index takes a FOR UPDATE lock, which would
+-- let account deletion deadlock with the foreign key checks of other transactions.
+CREATE UNIQUE INDEX users_account_index ON users (auth_id) WHERE auth_id IS NOT NULL;
+CREATE INDEX users_directory_index ON users (home_place_id, id) INCLUDE (skills)
+  WHERE is_listed_in_directory AND 'worker' = ANY (roles) AND suspended_at IS NULL;
 
 CREATE TABLE photos (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -52,7 +52,11 @@ export async function authenticateSession(
   if (!session) throw new ApiError('unauthenticated', 'bearer token is unknown or expired');
 
   if (differenceInHours(now, session.lastUsedAt) >= SESSION_TOUCH_INTERVAL_HOURS) {
-    await db.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', session.id).execute();
+    await db
+      .updateTable('sessions')
+      .set({ lastUsedAt: now })
+      .where('id', '=', session.id)
+      .execute();
   }
   return { id: session.id, accountId: session.accountId, userId: session.userId };
 }

@@ -5,7 +5,10 @@ import { isConnectionError } from '../db/connectionErrors.ts';
 import { ApiError, type Problem } from './errors.ts';
 
 // Express and its body parsers throw errors of this shape for a bad request.
-const clientErrorSchema = z.object({ status: z.int().min(400).max(499), limit: z.int().optional() });
+const clientErrorSchema = z.object({
+  status: z.int().min(400).max(499),
+  limit: z.int().optional(),
+});
 
 export function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
@@ -20,6 +23,21 @@ export function convertToApiError(error: unknown): ApiError {
   return new ApiError('internal_error', 'unexpected server error', { cause: error });
 }
 
+/** Sets the status and headers that describe `error`, and logs it if it is the server's fault. */
+export function prepareErrorResponse(
+  error: unknown,
+  request: Request,
+  response: Response,
+): ApiError {
+  const apiError = convertToApiError(error);
+  const { status, message, retryAfterSeconds, cause } = apiError;
+  if (status >= 500) request.log.error({ err: cause ?? error }, message);
+  if (retryAfterSeconds !== undefined) response.set('Retry-After', String(retryAfterSeconds));
+  if (status === 401) response.set('WWW-Authenticate', 'Bearer');
+  response.status(status);
+  return apiError;
+}
+
 export function handleError(
   error: unknown,
   request: Request,
@@ -28,11 +46,8 @@ export function handleError(
 ): void {
   if (response.headersSent) return next(error);
 
-  const { status, code, message, errors, retryAfterSeconds, cause } = convertToApiError(error);
-  if (status >= 500) request.log.error({ err: cause ?? error }, message);
-  if (retryAfterSeconds !== undefined) response.set('Retry-After', String(retryAfterSeconds));
-  if (status === 401) response.set('WWW-Authenticate', 'Bearer');
-
+  const apiError = prepareErrorResponse(error, request, response);
+  const { status, code, message, errors, retryAfterSeconds } = apiError;
   const problem: Problem = {
     type: 'about:blank',
     title: STATUS_CODES[status] ?? code,
@@ -42,5 +57,5 @@ export function handleError(
     errors,
     retryAfterSeconds,
   };
-  response.status(status).type('application/problem+json').json(problem);
+  response.type('application/problem+json').json(problem);
 }

@@ -23,8 +23,12 @@ export const localeSchema = z.enum(['en', 'es']).meta({ id: 'Locale' });
 export type Locale = z.infer<typeof localeSchema>;
 
 export const radiusKmSchema = z.literal([5, 10, 25, 50]).meta({ id: 'RadiusKm' });
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+export type RadiusKm = z.infer<typeof radiusKmSchema>;
+
+// Rounded, because a value such as 5e-324 underflows in PostgreSQL's trigonometric functions.
+const degreesSchema = z.number().overwrite((degrees) => Number(degrees.toFixed(12)));
+export const latitudeSchema = degreesSchema.min(-90).max(90);
+export const longitudeSchema = degreesSchema.min(-180).max(180);
 
 // Lower case, so that an id from a request compares equal to the same id from the database.
 export const idSchema = z.guid().toLowerCase();
@@ -87,10 +91,12 @@ export function createOptionalTextSchema(
 export function createQueryNumberSchema<Value extends number>(
   schema: z.ZodType<Value>,
 ): z.ZodType<Value> {
-  return z.preprocess(
-    (value) => (typeof value === 'string' && value.trim() !== '' ? Number(value) : value),
-    schema,
-  ).nonoptional();
+  return z
+    .preprocess(
+      (value) => (typeof value === 'string' && value.trim() !== '' ? Number(value) : value),
+      schema,
+    )
+    .nonoptional();
 }
 
 /** A repeatable query key, which Express gives as a string once and as an array when repeated. */

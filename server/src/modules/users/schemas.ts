@@ -25,9 +25,16 @@ const notificationTopicSchema = z
   .meta({ id: 'NotificationTopic' });
 export type NotificationTopic = z.infer<typeof notificationTopicSchema>;
 
+function createUniqueArraySchema<Item extends z.ZodType>(itemSchema: Item): z.ZodArray<Item> {
+  return z
+    .array(itemSchema)
+    .refine((items) => new Set(items).size === items.length, 'must not contain duplicates')
+    .meta({ uniqueItems: true });
+}
+
 const jobAlertSchema = z.object({
   radiusKm: radiusKmSchema,
-  categories: z.array(categorySchema).max(8).describe('Empty matches every category.'),
+  categories: createUniqueArraySchema(categorySchema).describe('Empty matches every category.'),
 });
 
 export const userSummarySchema = z
@@ -98,7 +105,7 @@ export const onboardingSchema = z
     displayName: displayNameSchema,
     phone: phoneSchema,
     homePlaceId: placeIdSchema,
-    roles: z.array(roleSchema).min(1).max(2).describe('The first becomes activeRole.'),
+    roles: createUniqueArraySchema(roleSchema).min(1).describe('The first becomes activeRole.'),
     hasAcceptedTerms: z.literal(true),
     locale: localeSchema.default('en'),
     isListedInDirectory: z.boolean().default(true),
@@ -111,16 +118,16 @@ export const meUpdateSchema = z
     displayName: displayNameSchema,
     phone: phoneSchema,
     bio: createOptionalTextSchema(createPublicTextSchema(0, 500)),
-    skills: z.array(categorySchema).max(8),
+    skills: createUniqueArraySchema(categorySchema),
     yearsExperience: z.int().min(0).max(70).nullable(),
-    languages: z.array(spokenLanguageSchema).max(12),
+    languages: createUniqueArraySchema(spokenLanguageSchema),
     homePlaceId: placeIdSchema,
     activeRole: roleSchema,
     locale: localeSchema,
     isListedInDirectory: z.boolean(),
     isPushEnabled: z.boolean(),
     isEmailEnabled: z.boolean(),
-    mutedTopics: z.array(notificationTopicSchema).max(4),
+    mutedTopics: createUniqueArraySchema(notificationTopicSchema),
     jobAlert: jobAlertSchema.nullable(),
   })
   .partial()

@@ -1,7 +1,7 @@
 import { SignJWT, UnsecuredJWT, createLocalJWKSet, errors, exportJWK, generateKeyPair } from 'jose';
 import type { CryptoKey, JWTPayload } from 'jose';
 import { describe, expect, it } from 'vitest';
-import { createIdentityVerifier, type Identity } from './identityVerifier.ts';
+import { createIdentityVerifier, type Identity } from '../../src/modules/auth/identityVerifier.ts';
 
 const NOW = new Date('2027-01-15T12:00:00Z');
 const NOW_SECONDS = NOW.getTime() / 1000;
@@ -88,7 +88,10 @@ describe('Google ID tokens', () => {
   });
 
   it('rejects a valid token when no client id is configured', async () => {
-    const appleOnlyVerifier = createIdentityVerifier({ ...CLIENT_IDS, googleClientIds: [] }, keySets);
+    const appleOnlyVerifier = createIdentityVerifier(
+      { ...CLIENT_IDS, googleClientIds: [] },
+      keySets,
+    );
     const idToken = await signToken(GOOGLE_CLAIMS);
 
     const identity = await appleOnlyVerifier.verifyCredential({ provider: 'google', idToken }, NOW);

@@ -1,0 +1,97 @@
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import { buildDistanceKm, buildRadiusFilter, type Point } from '../../db/geo.ts';
+import { PAGE_SIZE } from '../../http/pagination.ts';
+import type { Category } from '../../http/schemas.ts';
+import { buildBlockExists } from '../moderation/blockQueries.ts';
+import type { DirectoryWorker } from './schemas.ts';
+import { selectUserSummary } from './summaryQueries.ts';
+
+const PLACE_POINT = { lat: 'places.lat', lng: 'places.lng' };
+const MIN_UUID = '00000000-0000-0000-0000-000000000000';
+
+interface DirectorySearch {
+  viewerId: string;
+  centre: Point;
+  radiusKm: number;
+  /** Matches workers who have any of these skills. */
+  skills?: Category[];
+  /** A further condition on the `users` table. */
+  filter?: Expression<SqlBool>;
+  cursor?: [exactDistanceKm: number, userId: string];
+}
+
+export interface DirectoryRow {
+  worker: DirectoryWorker;
+  exactDistanceKm: number;
+}
+
+function buildWorkerFilter({ viewerId, skills, filter }: DirectorySearch): RawBuilder<SqlBool> {
+  // The first line repeats the predicate of users_directory_index.
+  return sql`
+    users.is_listed_in_directory AND 'worker' = ANY (users.roles) AND users.suspended_at IS NULL
+    AND users.id <> ${viewerId}
+    AND NOT ${buildBlockExists(viewerId, sql.ref('users.id'))}
+    AND ${skills ? sql`users.skills && ${skills}` : sql`true`}
+    AND (${filter ?? sql`true`})
+  `;
+}
+
+/**
+ * Selects one page plus one row, by distance and id. A home is a gazetteer place, so the query
+ * visits the places in range, nearest first, and reads at most a page of workers from each. Its
+ * cost does not grow with the number of workers.
+ */
+export async function findDirectoryWorkers(
+  db: Database,
+  search: DirectorySearch,
+): Promise<DirectoryRow[]> {
+  const [cursorDistanceKm, cursorUserId] = search.cursor ?? [0, MIN_UUID];
+  const distanceKm = buildDistanceKm(PLACE_POINT, search.centre);
+  const homes = db
+    .selectFrom('places')
+    .select(['id', 'label', distanceKm.as('distanceKm')])
+    .where(buildRadiusFilter(PLACE_POINT, search.centre, search.radiusKm))
+    .where(distanceKm, '>=', cursorDistanceKm)
+    .orderBy('distanceKm');
+  const afterUserId = sql<string>`
+    CASE WHEN homes.distance_km = ${cursorDistanceKm} THEN ${cursorUserId}::uuid ELSE ${MIN_UUID} END
+  `;
+
+  const page = db
+    .selectFrom(homes.as('homes'))
+    .crossJoinLateral((eb) =>
+      eb
+        .selectFrom('users')
+        .select('users.id')
+        .whereRef('users.homePlaceId', '=', 'homes.id')
+        .where('users.id', '>', afterUserId)
+        .where(buildWorkerFilter(search))
+        .orderBy('users.id')
+        .limit(PAGE_SIZE + 1)
+        .as('residents'),
+    )
+    .select(['residents.id', 'homes.label', 'homes.distanceKm'])
+    .orderBy('homes.distanceKm')
+    .orderBy('residents.id')
+    .limit(PAGE_SIZE + 1);
+
+  const rows = await db
+    .selectFrom(page.as('page'))
+    .innerJoin('users', 'users.id', 'page.id')
+    .select([
+      selectUserSummary('page.id').as('summary'),
+      'users.skills',
+      'users.yearsExperience',
+      'users.languages',
+      'page.label as homeLabel',
+      'page.distanceKm as exactDistanceKm',
+    ])
+    .orderBy('page.distanceKm')
+    .orderBy('page.id')
+    .execute();
+  return rows.map(({ summary, exactDistanceKm, ...fields }) => ({
+    worker: { ...summary, ...fields, distanceKm: Math.round(exactDistanceKm) },
+    exactDistanceKm,
+  }));
+}

@@ -1,0 +1,193 @@
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { deleteExpiredCredentials } from '../../src/modules/auth/service.ts';
+import { dumpDatabase } from '../support/databaseDump.ts';
+import { getIncorrectCode, requestCode, signIn, verifyCode } from '../support/signIn.ts';
+import { clock, context, db, inbox } from '../support/testServer.ts';
+import { createClient, createWorker } from '../support/users.ts';
+
+const EMAIL = 'maria@example.com';
+
+describe('POST /auth/code', () => {
+  it.each([
+    [undefined, /^\d{6} is your Sunup code$/],
+    ['es', /^\d{6} es tu código de Sunup$/],
+  ])('emails a six-digit code for locale %s', async (locale, expectedSubject) => {
+    await createClient().post('/auth/code', { email: EMAIL, locale }).expect(204);
+
+    expect(inbox.emails).toMatchObject([
+      { to: EMAIL, subject: expect.stringMatching(expectedSubject) },
+    ]);
+  });
+
+  it.each([EMAIL, 'unknown@example.com'])('returns an empty 204 for %s', async (email) => {
+    await createWorker({ email: EMAIL });
+
+    const response = await createClient().post('/auth/code', { email });
+
+    expect(response).toMatchObject({ status: 204, text: '' });
+  });
+
+  it.each([
+    '',
+    'maria',
+    'maria@example.com, ana@example.com',
+    'maria@example.com\nBcc: ana@example.com',
+  ])('returns 400 for the email %j', async (email) => {
+    const response = await createClient().post('/auth/code', { email }).expect(400);
+
+    expect(response.body.errors.email.code).toBe('email_invalid');
+  });
+
+  it('returns 503 when the SMTP server rejects the email', async () => {
+    const sendEmail = vi.spyOn(context.mailer, 'sendEmail').mockRejectedValue(new Error('421'));
+    onTestFinished(() => sendEmail.mockRestore());
+
+    const response = await createClient().post('/auth/code', { email: EMAIL });
+
+    expect(response.body).toMatchObject({ status: 503, code: 'email_unavailable' });
+  });
+});
+
+describe('POST /auth/verify', () => {
+  it('returns a token and no user for a new email', async () => {
+    const response = await signIn(EMAIL);
+
+    expect(response.body).toEqual({
+      token: expect.stringMatching(/^[\w-]{43}$/),
+      user: null,
+      suggestedDisplayName: null,
+    });
+  });
+
+  it('signs in to one account whatever the case and padding of the email', async () => {
+    const worker = await createWorker({ email: EMAIL });
+    const code = await requestCode('Maria@Example.com ');
+
+    const response = await verifyCode(EMAIL, code);
+
+    expect(response.body.user).toMatchObject({ id: worker.id, email: EMAIL });
+  });
+
+  it('accepts a code pasted with spaces', async () => {
+    const code = await requestCode(EMAIL);
+
+    await verifyCode(EMAIL, ` ${code.slice(0, 3)} ${code.slice(3)} `).expect(200);
+  });
+
+  it('returns 400 for an incorrect code', async () => {
+    const code = await requestCode(EMAIL);
+
+    const response = await verifyCode(EMAIL, getIncorrectCode(code));
+
+    expect(response.body).toMatchObject({ status: 400, code: 'code_incorrect' });
+  });
+
+  it('rejects the code of another email', async () => {
+    const code = await requestCode('ana@example.com');
+
+    await verifyCode(EMAIL, code).expect(400);
+  });
+
+  it.each([
+    [599, 200],
+    [600, 400],
+  ])('answers a code that is %i seconds old with %i', async (seconds, expectedStatus) => {
+    const code = await requestCode(EMAIL);
+    clock.advanceTime({ seconds });
+
+    await verifyCode(EMAIL, code).expect(expectedStatus);
+  });
+
+  async function submitIncorrectCodes(code: string, attemptCount: number) {
+    await Promise.all(
+      Array.from({ length: attemptCount }, () => verifyCode(EMAIL, getIncorrectCode(code))),
+    );
+  }
+
+  it.each([
+    [4, 200],
+    [5, 400],
+  ])(
+    'answers the correct code after %i incorrect ones with %i',
+    async (attemptCount, expectedStatus) => {
+      const code = await requestCode(EMAIL);
+      await submitIncorrectCodes(code, attemptCount);
+
+      await verifyCode(EMAIL, code).expect(expectedStatus);
+    },
+  );
+
+  it('resets the attempt count with a new code', async () => {
+    await submitIncorrectCodes(await requestCode(EMAIL), 5);
+
+    expect((await signIn(EMAIL)).status).toBe(200);
+  });
+
+  it('issues one token when a code is verified twice at once', async () => {
+    const code = await requestCode(EMAIL);
+
+    const responses = await Promise.all([verifyCode(EMAIL, code), verifyCode(EMAIL, code)]);
+
+    expect(responses.map((response) => response.status).sort()).toEqual([200, 400]);
+  });
+});
+
+describe('sessions', () => {
+  it('stores neither a code nor a token in plain text', async () => {
+    const { token } = (await signIn(EMAIL)).body;
+    const code = await requestCode(EMAIL);
+
+    expect(await dumpDatabase()).not.toMatch(new RegExp(`${token}|[>:]${code}<`));
+  });
+
+  it('returns 401 after 90 days without use', async () => {
+    const worker = await createWorker();
+    clock.advanceTime({ days: 90 });
+
+    await worker.get('/me').expect(401);
+  });
+
+  it('restarts the 90 days on each use', async () => {
+    const worker = await createWorker();
+    clock.advanceTime({ days: 89 });
+    await worker.get('/me').expect(200);
+    clock.advanceTime({ days: 89 });
+
+    await worker.get('/me').expect(200);
+  });
+
+  it('ends only the current session on sign-out', async () => {
+    const worker = await createWorker({ email: EMAIL });
+    const otherDevice = createClient((await signIn(EMAIL)).body.token);
+
+    await worker.delete('/auth/session').expect(204);
+
+    await worker.get('/me').expect(401);
+    await otherDevice.get('/me').expect(200);
+  });
+});
+
+describe('deleteExpiredCredentials', () => {
+  it('deletes only expired codes', async () => {
+    await requestCode('ana@example.com');
+    clock.advanceTime({ minutes: 10 });
+    await requestCode(EMAIL);
+
+    await deleteExpiredCredentials(context);
+
+    const codes = await db.selectFrom('signInCodes').select('expiresAt').execute();
+    expect(codes).toEqual([{ expiresAt: new Date('2027-01-14T15:20:00Z') }]);
+  });
+
+  it('deletes only expired sessions', async () => {
+    await createWorker();
+    clock.advanceTime({ days: 1 });
+    const recentWorker = await createWorker();
+    clock.advanceTime({ days: 89 });
+
+    await deleteExpiredCredentials(context);
+
+    const sessions = await db.selectFrom('sessions').select('accountId').execute();
+    expect(sessions).toEqual([{ accountId: recentWorker.accountId }]);
+  });
+});
