@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { containsProfanity } from './profanity.ts';
+import { containsProfanity } from '../../src/modules/moderation/profanity.ts';
 
 describe('containsProfanity', () => {
   it.each([
