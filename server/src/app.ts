@@ -5,6 +5,7 @@ import type { AppContext } from './context.ts';
 import { handleError } from './http/errorHandler.ts';
 import { ApiError } from './http/errors.ts';
 import { createRequestLogger } from './http/requestLogger.ts';
+import { createPageRouter } from './modules/pages/routes.ts';
 import { routes } from './routes.ts';
 
 export function createApp(context: AppContext, middleware: RequestHandler[]): Express {
@@ -12,7 +13,13 @@ export function createApp(context: AppContext, middleware: RequestHandler[]): Ex
   app.set('trust proxy', context.config.TRUST_PROXY);
   // Responses are either not stored or immutable, so hashing them for an ETag gains nothing.
   app.set('etag', false);
-  app.use(createRequestLogger(context.logger), helmet(), compression(), ...middleware);
+  app.use(
+    createRequestLogger(context.logger),
+    // The pages use only relative URLs, and upgrading those would break a server on plain HTTP.
+    helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }),
+    compression(),
+    ...middleware,
+  );
 
   for (const route of routes) {
     const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1');
@@ -21,6 +28,7 @@ export function createApp(context: AppContext, middleware: RequestHandler[]): Ex
     );
   }
 
+  app.use(createPageRouter(context));
   app.use((request) => {
     throw new ApiError('not_found', `no route for ${request.method} ${request.path}`);
   });
