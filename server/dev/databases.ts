@@ -47,11 +47,18 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
     databaseUrl,
     `SELECT FROM pg_database WHERE datname = ${pg.escapeLiteral(name)}`,
   );
-  if (rowCount === 0) await runAdminQuery(databaseUrl, `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`);
+  if (rowCount === 0)
+    await runAdminQuery(
+      databaseUrl,
+      `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
+    );
 }
 
 /** Creates an empty database, or a copy of `templateUrl`, and returns its URL. */
-export async function createTemporaryDatabase(purpose: string, templateUrl?: string): Promise<string> {
+export async function createTemporaryDatabase(
+  purpose: string,
+  templateUrl?: string,
+): Promise<string> {
   const name = `sunup_${purpose}_${randomBytes(6).toString('hex')}`;
   const template = templateUrl ? getDatabaseName(templateUrl) : 'template0';
   const databaseUrl = replaceDatabaseName(getDevDatabaseUrl(), name);

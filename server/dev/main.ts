@@ -2,6 +2,8 @@ import { runCommand } from '../src/command.ts';
 import { migrateDatabase } from '../src/db/migrations.ts';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './databases.ts';
 import { createDevServer } from './devServer.ts';
+import { createRecordingPushService } from './recordingPushService.ts';
+import { seedDatabase } from './seed/seedDatabase.ts';
 import { buildDevSettings } from './settings.ts';
 import { startSmtpInbox } from './smtpInbox.ts';
 
@@ -12,8 +14,12 @@ await runCommand(async () => {
   const inbox = await startSmtpInbox({
     onEmail: (email) => console.log(`Email to ${email.to}: ${email.subject}`),
   });
-  const server = createDevServer(buildDevSettings(databaseUrl, inbox.url, '4000'));
+  const server = createDevServer(buildDevSettings(databaseUrl, inbox.url, '4000'), {
+    createPushService: (db) =>
+      createRecordingPushService(db, (push) => console.log(`Push to ${push.userId}: ${push.kind}`)),
+  });
   await migrateDatabase(databaseUrl, server.context.logger);
+  await seedDatabase(server.context);
   await server.startTasks();
   const port = await server.startListening();
 

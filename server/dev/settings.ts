@@ -1,5 +1,9 @@
 /** A complete set of server settings for development, tests and the benchmark. */
-export function buildDevSettings(databaseUrl: string, smtpUrl: string, port = '0'): Record<string, string> {
+export function buildDevSettings(
+  databaseUrl: string,
+  smtpUrl: string,
+  port = '0',
+): Record<string, string> {
   return {
     DATABASE_URL: databaseUrl,
     SMTP_URL: smtpUrl,

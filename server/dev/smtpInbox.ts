@@ -16,7 +16,10 @@ interface SmtpInboxOptions {
 }
 
 /** A loopback SMTP server that keeps what it receives. */
-export async function startSmtpInbox({ port = 0, onEmail }: SmtpInboxOptions = {}): Promise<SmtpInbox> {
+export async function startSmtpInbox({
+  port = 0,
+  onEmail,
+}: SmtpInboxOptions = {}): Promise<SmtpInbox> {
   const emails: Email[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],

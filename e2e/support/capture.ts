@@ -1,0 +1,82 @@
+import { test, type Page } from '@playwright/test';
+import { createInstance } from 'i18next';
+
+import { en } from '../../src/locales/en';
+import { es } from '../../src/locales/es';
+
+const MAX_SETTLE_ATTEMPTS = 8;
+
+const i18n = createInstance();
+void i18n.init({
+  resources: { en: { translation: en }, es: { translation: es } },
+  interpolation: { escapeValue: false },
+});
+
+function getVariant() {
+  return test.info().project.name.replace('screenshots-', '');
+}
+
+/** The app's translation function in the current project's language, for locators. */
+export function getTranslator() {
+  return i18n.getFixedT(getVariant() === 'spanish' ? 'es' : 'en');
+}
+
+/** Overrides for the builders: the longest content in the narrow Spanish variant, else none. */
+export function getVariantContent() {
+  if (getVariant() !== 'spanish') return { job: {}, user: {} };
+  return {
+    job: {
+      title: 'Descargar y acomodar materiales de construcción en un edificio de cuatro niveles',
+      payCents: 10_000_000,
+      durationHours: 12,
+    },
+    user: { displayName: 'María Guadalupe de los Ángeles Hernández Villaseñor y Montes' },
+  };
+}
+
+/** Saves screenshots/<variant>/<name>.png once two consecutive frames are equal. */
+export async function captureScreen(page: Page, name: string) {
+  const path = `screenshots/${getVariant()}/${name}.png`;
+  let previousImage = await page.screenshot({ path });
+  // A skeleton or spinner never settles, so the attempts are bounded.
+  for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt += 1) {
+    await page.waitForTimeout(150);
+    const image = await page.screenshot({ path });
+    if (image.equals(previousImage)) return;
+    previousImage = image;
+  }
+}
+
+function routeApiRequests(
+  page: Page,
+  pathname: string | RegExp,
+  handler: Parameters<Page['route']>[1],
+) {
+  return page.route(
+    (url) =>
+      typeof pathname === 'string' ? url.pathname === pathname : pathname.test(url.pathname),
+    (route, request) =>
+      request.resourceType() === 'fetch' ? handler(route, request) : route.fallback(),
+  );
+}
+
+/** Leaves matching API requests unanswered, for a loading state. */
+export function stallRequests(page: Page, pathname: string | RegExp) {
+  return routeApiRequests(page, pathname, () => undefined);
+}
+
+/** Answers matching API requests with a 500, for an error state. */
+export function failRequests(page: Page, pathname: string | RegExp) {
+  return routeApiRequests(page, pathname, (route) =>
+    route.fulfill({
+      status: 500,
+      json: {
+        type: 'about:blank',
+        title: 'Internal Server Error',
+        status: 500,
+        code: 'internal_error',
+        detail: '',
+      },
+    }),
+  );
+}

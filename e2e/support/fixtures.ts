@@ -1,0 +1,72 @@
+import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+
+import { collectBrowserProblems } from './browserProblems';
+import { createNetworkSwitch } from './network';
+import { startTestServer, type TestServer } from './testServer';
+import { START_TIME } from './time';
+import type { TestUser } from './users';
+
+interface OpenAppOptions extends BrowserContextOptions {
+  /** A deep link, such as `/jobs/<id>`. */
+  path?: string;
+  /** Runs before the app loads, for example to install `page.route` handlers. */
+  preparePage?: (page: Page) => Promise<unknown>;
+}
+
+export type AppPage = Page & { setOffline(isOffline: boolean): Promise<void> };
+
+interface TestFixtures {
+  /** The worker's server, with no data and its clock at START_TIME. */
+  server: TestServer;
+  /** Opens the app in a new browser context: one device, signed in unless `user` is null. */
+  openApp: (user: TestUser | null, options?: OpenAppOptions) => Promise<AppPage>;
+}
+
+function buildStorageState(origin: string, user: TestUser | null) {
+  if (!user) return undefined;
+  const value = JSON.stringify({ status: 'signedIn', token: user.token, userId: user.id });
+  return { cookies: [], origins: [{ origin, localStorage: [{ name: 'sunup.session', value }] }] };
+}
+
+export const test = baseTest.extend<TestFixtures, { workerServer: TestServer }>({
+  workerServer: [
+    async ({}, provide) => {
+      const server = await startTestServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  server: async ({ workerServer }, provide) => {
+    await workerServer.deleteAllData();
+    await workerServer.setTime(START_TIME);
+    await provide(workerServer);
+  },
+
+  openApp: async ({ browser, server }, provide) => {
+    const origin = process.env.PREVIEW_URL ?? server.url;
+    const pages: Page[] = [];
+    const problems: string[] = [];
+
+    await provide(async (user, { path = '/', preparePage, ...contextOptions } = {}) => {
+      const storageState = buildStorageState(origin, user);
+      const context = await browser.newContext({ storageState, ...contextOptions });
+      await context.clock.setSystemTime(await server.getTime());
+      // A running preview must not reload the page when a source file changes.
+      await context.routeWebSocket(/\/(hot|message)\b/, () => undefined);
+      const page = await context.newPage();
+      pages.push(page);
+      collectBrowserProblems(page, problems);
+      const setOffline = await createNetworkSwitch(page, server.url);
+      await preparePage?.(page);
+      await page.goto(`${origin}${path}?apiUrl=${server.url}`);
+      return Object.assign(page, { setOffline });
+    });
+
+    await Promise.all(pages.map((page) => page.context().close()));
+    expect(problems).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,20 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+/** Exports the browser preview, unless PREVIEW_URL names one that is already running. */
+export default async function exportPreview() {
+  if (process.env.PREVIEW_URL) return undefined;
+
+  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'sunup-preview-'));
+  execFileSync(
+    'npx',
+    ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory, 'dev'],
+    {
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    },
+  );
+  process.env.PREVIEW_DIRECTORY = outputDirectory;
+  return () => rm(outputDirectory, { recursive: true });
+}
