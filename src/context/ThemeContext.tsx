@@ -6,7 +6,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { useColorScheme, type StyleSheet } from 'react-native';
+import { useColorScheme, StyleSheet } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { createPaperTheme } from '../constants/libraryThemes';
@@ -34,8 +34,8 @@ export function useTheme(): Theme {
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const lightStyles = buildStyles(lightTheme);
-  const darkStyles = buildStyles(darkTheme);
+  const lightStyles = StyleSheet.create(buildStyles(lightTheme));
+  const darkStyles = StyleSheet.create(buildStyles(darkTheme));
 
   return function useStyles(): Styles {
     return useTheme().isDark ? darkStyles : lightStyles;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteAccount } from '../../lib/hooks/useAccount';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
+import { showSuccessToast } from '../../lib/toast';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { LinkRow } from '../ui/LinkRow';
 
@@ -13,6 +14,14 @@ export function DeleteAccountRow(): ReactElement {
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
+
+  function handleConfirm(): void {
+    // Signing out unmounts this row, so a callback passed to `mutate` would never run.
+    deleteAccount.mutateAsync().then(
+      () => showSuccessToast(t('settings.deleteAccount.done')),
+      () => undefined, // The dialog shows `deleteAccount.error`.
+    );
+  }
 
   function handleCancel(): void {
     setIsDialogVisible(false);
@@ -36,7 +45,7 @@ export function DeleteAccountRow(): ReactElement {
         confirmLabel={t('settings.deleteAccount.confirm')}
         isLoading={deleteAccount.isPending}
         error={deleteAccount.error ? getErrorMessage(deleteAccount.error) : undefined}
-        onConfirm={() => deleteAccount.mutate()}
+        onConfirm={handleConfirm}
         onCancel={handleCancel}
       />
     </>

@@ -20,6 +20,8 @@ export function RatingSummary({
 }: RatingSummaryProps): ReactElement {
   const { t } = useTranslation();
   const isRated = ratingCount > 0;
+  // On a job card, "New" alone would seem to describe the job.
+  const unratedText = detail === undefined ? t('profile.newOnSunup') : t('profile.new');
 
   return (
     <View style={styles.row}>
@@ -30,7 +32,7 @@ export function RatingSummary({
       )}
       <AppText variant="small" color="textMuted" style={styles.text}>
         {isRated && <AppText variant="label">{ratingAvg.toFixed(1)}</AppText>}
-        {isRated ? ` (${ratingCount})` : t('profile.new')}
+        {isRated ? ` (${ratingCount})` : unratedText}
         {detail !== undefined && ' · '}
         {detail}
       </AppText>

@@ -1,12 +1,11 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../lib/hooks/useBottomInset';
 import { ScrollContent } from '../ui/ScrollContent';
+import { Spinner } from '../ui/Spinner';
 import { QueryView, type QueryState } from './QueryView';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -64,7 +63,9 @@ export function QueryList<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={isFullBleed ? undefined : RowGap}
-        ListFooterComponent={query.isFetchingNextPage ? PageSpinner : ListFooterComponent}
+        ListFooterComponent={
+          query.isFetchingNextPage ? <Spinner style={styles.spinner} /> : ListFooterComponent
+        }
         contentContainerStyle={[!isFullBleed && styles.content, { paddingBottom }]}
         {...listProps}
       />
@@ -80,18 +81,6 @@ export function QueryList<Item>({
 
 function RowGap(): ReactElement {
   return <View style={styles.gap} />;
-}
-
-function PageSpinner(): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      color={colors.primary}
-      style={styles.spinner}
-    />
-  );
 }
 
 const styles = StyleSheet.create({

@@ -21,6 +21,8 @@ export function useRefreshControl(query: QueryState<unknown>): ReactElement<Refr
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}
+      // iOS draws the spinner behind the content, where a tinted header would cover it.
+      style={{ zIndex: 1 }}
     />
   );
 }

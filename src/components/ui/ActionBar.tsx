@@ -19,7 +19,7 @@ export function ActionBar({ note, children }: ActionBarProps): ReactElement {
   return (
     <View style={[styles.bar, { paddingBottom }]}>
       {note !== undefined && (
-        <AppText aria-live="polite" variant="small" color="textMuted" align="center">
+        <AppText accessibilityLiveRegion="polite" variant="small" color="textMuted" align="center">
           {note}
         </AppText>
       )}

@@ -42,7 +42,7 @@ export function Banner({
       <View style={styles.content}>
         <AppText
           role={isAlert ? 'alert' : undefined}
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="label"
           color={foreground}
           style={styles.message}

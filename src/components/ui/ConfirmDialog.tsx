@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { radii, spacing } from '../../constants/theme';
@@ -8,6 +8,8 @@ import { createThemedStyles } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 import { Banner } from './Banner';
 import { Button } from './Button';
+
+const MAX_HEIGHT_RATIO = 0.85;
 
 interface ConfirmDialogProps {
   isVisible: boolean;
@@ -38,6 +40,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
 
   useEffect(() => {
     if (isVisible) Keyboard.dismiss();
@@ -60,6 +63,7 @@ export function ConfirmDialog({
           role="dialog"
           aria-label={title}
           alwaysBounceVertical={false}
+          style={{ maxHeight }}
           contentContainerStyle={styles.content}
         >
           <AppText role="heading" variant="title">
@@ -88,14 +92,8 @@ export function ConfirmDialog({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  overlay: { alignItems: 'center', padding: spacing.xl },
-  dialog: {
-    width: '100%',
-    maxWidth: 360,
-    maxHeight: '100%',
-    borderRadius: radii.sheet,
-    backgroundColor: colors.surface,
-  },
+  overlay: { paddingHorizontal: spacing.xxl },
+  dialog: { borderRadius: radii.sheet, backgroundColor: colors.surface },
   content: { gap: spacing.sm, padding: spacing.xxl },
   actions: { gap: spacing.sm, marginTop: spacing.md },
 }));

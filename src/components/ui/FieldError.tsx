@@ -19,7 +19,7 @@ export function FieldError({ message }: FieldErrorProps): ReactElement | null {
       </View>
       <AppText
         role="alert"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="label"
         color="danger"
         style={styles.message}

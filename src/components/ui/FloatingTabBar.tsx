@@ -69,6 +69,8 @@ function Tab({ options, isSelected, onPress }: TabProps): ReactElement {
         numberOfLines={1}
         maxFontSizeMultiplier={1.15}
         adjustsFontSizeToFit
+        align="center"
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -97,7 +99,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
-    minWidth: sizes.compactControl,
   },
+  label: { minWidth: 50 },
   badge: { position: 'absolute', top: -spacing.xs - spacing.xxs, left: spacing.md + spacing.xxs },
 }));

@@ -60,7 +60,7 @@ export function IconButton({
         style,
       ]}
     >
-      <Icon name={icon} size={22} color={foreground} />
+      <Icon name={icon} size={variant === 'plain' ? 18 : 22} color={foreground} />
       <CountBadge count={badgeCount} style={styles.badge} />
     </ScalePressable>
   );

@@ -41,7 +41,7 @@ export function Sheet({ isVisible, onClose, ...contentProps }: SheetProps): Reac
       <View
         role="dialog"
         aria-label={contentProps.title}
-        aria-modal={isVisible}
+        accessibilityViewIsModal={isVisible}
         aria-hidden={isClosing}
         onAccessibilityEscape={onClose}
         style={[StyleSheet.absoluteFill, isClosing && styles.closing]}

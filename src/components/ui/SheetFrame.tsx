@@ -67,6 +67,7 @@ export function SheetFrame({
         accessibilityLabel={null}
         enablePanDownToClose
         enableOverDrag={false}
+        overDragResistanceFactor={0}
         activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
         animatedIndex={animatedIndex}
         animationConfigs={animationConfigs}

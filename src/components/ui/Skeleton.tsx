@@ -6,7 +6,7 @@ import { radii } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 
 const PULSE_ANIMATION: CSSAnimationProperties<ViewStyle> = {
-  animationName: { from: { opacity: 0.8 }, to: { opacity: 0.4 } },
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
   animationDuration: '900ms',
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',

@@ -40,7 +40,12 @@ export function Stepper({
           isDisabled={value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
-        <AppText aria-live="polite" variant="heading" align="center" style={styles.value}>
+        <AppText
+          accessibilityLiveRegion="polite"
+          variant="heading"
+          align="center"
+          style={styles.value}
+        >
           {value}
         </AppText>
         <IconButton

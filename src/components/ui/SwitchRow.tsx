@@ -13,7 +13,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
   return (
     <RowContent {...rowProps}>
       <Switch
-        aria-label={rowProps.label}
+        // The native Switch ignores `aria-label`.
+        accessibilityLabel={rowProps.label}
         disabled={rowProps.isDisabled}
         hitSlop={spacing.md}
         value={value}

@@ -1,6 +1,7 @@
 export const profile = {
   rating: 'Rating',
   new: 'New',
+  newOnSunup: 'New on Sunup',
   jobsDone_one: '{{count}} job done',
   jobsDone_other: '{{count}} jobs done',
   memberSince: 'On Sunup since {{month}}',

@@ -3,6 +3,7 @@ import type { profile as english } from '../en/profile';
 export const profile: typeof english = {
   rating: 'Calificación',
   new: 'Nuevo',
+  newOnSunup: 'Nuevo en Sunup',
   jobsDone_one: '{{count}} trabajo hecho',
   jobsDone_other: '{{count}} trabajos hechos',
   memberSince: 'En Sunup desde {{month}}',

@@ -57,8 +57,8 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
     >
       <PhotoEditor />
       <ProfileDetailsSection control={form.control} />
-      <ProfileAboutSection control={form.control} />
       {me.roles.includes('worker') && <ProfileWorkSection control={form.control} />}
+      <ProfileAboutSection control={form.control} />
       <ConfirmDialog {...discardGuard.dialogProps} />
     </FormScreen>
   );
