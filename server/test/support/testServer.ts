@@ -1,6 +1,7 @@
 import { runOnce } from 'graphile-worker';
 import { afterAll, beforeEach, inject, vi } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
+import { deleteAllData } from '../../dev/deleteAllData.ts';
 import { createRecordingPushService, type RecordedPush } from '../../dev/recordingPushService.ts';
 import { buildDevSettings } from '../../dev/settings.ts';
 import { startSmtpInbox } from '../../dev/smtpInbox.ts';
@@ -54,19 +55,8 @@ export async function runDueTasks() {
   }
 }
 
-async function deleteAllData() {
-  const { rows } = await server.pool.query<{ name: string }>(
-    `SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
-     WHERE (schemaname = 'public' AND tablename !~ '^(place|gazetteer|schema_migrations)')
-        OR (schemaname = 'graphile_worker' AND tablename LIKE '%jobs')`,
-  );
-  // One statement, so that foreign keys are checked after every table is empty.
-  const deletions = rows.map(({ name }, index) => `deletion_${index} AS (DELETE FROM ${name})`);
-  await server.pool.query(`WITH ${deletions.join(', ')} SELECT 1`);
-}
-
 beforeEach(async ({ onTestFailed }) => {
-  await deleteAllData();
+  await deleteAllData(server.pool);
   clock.setTime(START_TIME);
   inbox.emails.length = 0;
   logLines.length = 0;

@@ -3,7 +3,7 @@ import type { Database } from '../../db/database.ts';
 import { PAGE_SIZE } from '../../http/pagination.ts';
 import { selectDisplayStatus } from '../applications/statusQueries.ts';
 import { selectJobSummary } from '../jobs/summaryQueries.ts';
-import { buildBlockExists } from '../moderation/blockQueries.ts';
+import { buildCanInteract } from '../moderation/interactionQueries.ts';
 import { selectUserSummary } from '../users/summaryQueries.ts';
 import { messagePreview } from './messageQueries.ts';
 import type { Conversation, ConversationQuery } from './schemas.ts';
@@ -14,15 +14,11 @@ interface Membership {
   isReadOnly: boolean;
 }
 
-/** For the `conversations` row in scope: its members are blocked, or one is deleted or suspended. */
-export const isReadOnly = sql<boolean>`(
-  ${buildBlockExists(sql.ref('conversations.workerId'), sql.ref('conversations.employerId'))}
-  OR EXISTS (
-    SELECT FROM users
-    WHERE users.id IN (conversations.worker_id, conversations.employer_id)
-      AND (users.deleted_at IS NOT NULL OR users.suspended_at IS NOT NULL)
-  )
-)`;
+/** Reads the `conversations` table of the enclosing statement. */
+export const isReadOnly = sql<boolean>`NOT ${buildCanInteract(
+  sql.ref('conversations.workerId'),
+  sql.ref('conversations.employerId'),
+)}`;
 
 function buildIsMember(userId: string): RawBuilder<boolean> {
   return sql`${userId} IN (conversations.worker_id, conversations.employer_id)`;
