@@ -27,6 +27,8 @@ function BrowserMapView({
 }: MapViewProps): ReactElement {
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const [movedCamera, setMovedCamera] = useState<Camera | null>(null);
+  // react-native-web loads an image again whenever its onLoad callback changes.
+  const [handleImageLoad] = useState(() => onLoad);
   const isDraggingRef = useRef(false);
   const camera = movedCamera ?? fitCamera(initialRegion, size);
 
@@ -47,7 +49,6 @@ function BrowserMapView({
     setSize(nextSize);
     setMovedCamera(nextCamera);
     onRegionChange?.(getVisibleRegion(nextCamera, nextSize));
-    onLoad();
   }
 
   function handlePointerMove({ buttons, movementX, movementY }: PointerEvent): void {
@@ -81,7 +82,9 @@ function BrowserMapView({
       >
         <div style={{ position: 'absolute', left: '50%', top: padding.top + size.height / 2 }}>
           <CameraContext value={camera}>
-            <Backdrop isDark={colorScheme === 'dark'} />
+            {size.width > 0 && (
+              <Backdrop isDark={colorScheme === 'dark'} onLoad={handleImageLoad} />
+            )}
             {children}
           </CameraContext>
         </div>

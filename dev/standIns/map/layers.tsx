@@ -44,13 +44,19 @@ function getStreetGridStyle({ x, y, worldSizePx }: Camera): CSSProperties {
 }
 
 /** Draws an image of Chicago, and a generic street grid outside that image. */
-export function Backdrop({ isDark }: { isDark: boolean }): ReactElement {
+export function Backdrop({
+  isDark,
+  onLoad,
+}: {
+  isDark: boolean;
+  onLoad: () => void;
+}): ReactElement {
   const camera = useContext(CameraContext);
   return (
     <div aria-hidden style={{ pointerEvents: 'none', filter: isDark ? DARK_FILTER : undefined }}>
       <div style={getStreetGridStyle(camera)} />
       <div style={getRegionStyle(camera, IMAGE_REGION)}>
-        <Image source={chicagoImage} resizeMode="stretch" style={styles.image} />
+        <Image source={chicagoImage} resizeMode="stretch" style={styles.image} onLoad={onLoad} />
       </div>
     </div>
   );

@@ -71,7 +71,7 @@ export function JobDetails({ job, isOwnJob }: JobDetailsProps): ReactElement {
       {description !== '' && <AppText selectable>{description}</AppText>}
       {!isOwnJob && <EmployerCard employer={job.employer} />}
       <JobLocationMap job={job} />
-      {application?.allowedActions.includes('withdraw') && (
+      {isHired && application.allowedActions.includes('withdraw') && (
         <WithdrawButton application={application} employer={job.employer} />
       )}
     </>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing, typography } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import type { Job } from '../../lib/api/models';
 import { useFormat } from '../../lib/hooks/useFormat';
 import { useJobText } from '../../lib/hooks/useJobText';
@@ -20,12 +20,14 @@ export function PayCard({ job }: { job: Job }): ReactElement {
 
   return (
     <Card variant="tinted" style={styles.card}>
-      <AppText variant="display" color="primary">
-        {jobText.formatPayAmount(job)}
-        <AppText variant="label" color="primary" style={styles.unit}>
-          {` ${isHourly ? t('format.perHour') : t('format.perPerson')}`}
+      <View accessible style={styles.rate}>
+        <AppText variant="display" color="primary">
+          {jobText.formatPayAmount(job)}
         </AppText>
-      </AppText>
+        <AppText variant="label" color="primary">
+          {isHourly ? t('format.perHour') : t('format.perPerson')}
+        </AppText>
+      </View>
       <AppText variant="label">
         {isHourly
           ? t('jobDetail.hourlyTotal', { amount, duration })
@@ -43,6 +45,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: spacing.xxs,
   },
-  // On Android a nested text's line height replaces that of its whole line.
-  unit: { lineHeight: typography.display.lineHeight, letterSpacing: 0 },
+  rate: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
+    maxWidth: '100%',
+  },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ViewStyle } from 'react-native';
 
 import type { Application, UserSummary } from '../../lib/api/models';
 import { useWithdrawApplication } from '../../lib/hooks/useApplications';
@@ -12,9 +13,14 @@ import { ConfirmDialog } from '../ui/ConfirmDialog';
 interface WithdrawButtonProps {
   application: Application;
   employer: UserSummary;
+  style?: ViewStyle;
 }
 
-export function WithdrawButton({ application, employer }: WithdrawButtonProps): ReactElement {
+export function WithdrawButton({
+  application,
+  employer,
+  style,
+}: WithdrawButtonProps): ReactElement {
   const { t } = useTranslation();
   const name = useDisplayName()(employer);
   const getErrorMessage = useErrorMessage();
@@ -32,10 +38,12 @@ export function WithdrawButton({ application, employer }: WithdrawButtonProps): 
     <>
       <Button
         label={t('jobDetail.withdraw.action')}
-        variant="dangerTinted"
+        icon="arrow-undo-outline"
+        variant="outline"
         isCompact
         isDisabled={isOffline}
         onPress={() => setIsDialogVisible(true)}
+        style={style}
       />
       <ConfirmDialog
         isVisible={isDialogVisible}

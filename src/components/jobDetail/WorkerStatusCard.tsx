@@ -7,7 +7,7 @@ import { useDisplayName } from '../../lib/hooks/useDisplayName';
 import { getWorkerStatus, type WorkerStatus } from '../../lib/utils/workerStatus';
 import { Card } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
-import { ApplicationNote } from './ApplicationNote';
+import { ApplicationActions } from './ApplicationActions';
 import { DetailRow } from './DetailRow';
 import { HiredAddressCard } from './HiredAddressCard';
 
@@ -37,8 +37,8 @@ export function WorkerStatusCard({ job }: { job: Job }): ReactElement | null {
         title={t(`jobDetail.status.${status}.title`)}
         detail={t(`jobDetail.status.${status}.message`, { name })}
       />
-      {job.application?.allowedActions.includes('edit_note') && (
-        <ApplicationNote application={job.application} />
+      {job.application && (
+        <ApplicationActions application={job.application} employer={job.employer} />
       )}
     </Card>
   );

@@ -102,6 +102,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
+  // On Android a nested text's line height applies to its whole line.
   paySuffix: { fontFamily: fontFamilies.bold, lineHeight: typography.title.lineHeight },
   footer: {
     flexDirection: 'row',

@@ -22,7 +22,7 @@ export function GuardedMap({
   renderFallback,
   ...mapProps
 }: GuardedMapProps): ReactNode {
-  const { map } = useServices();
+  const { map, crashReporter } = useServices();
   const { isDark } = useTheme();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'timedOut'>('loading');
 
@@ -42,7 +42,10 @@ export function GuardedMap({
   if (status === 'timedOut') return renderFallback(() => setStatus('loading'));
 
   return (
-    <ErrorBoundary renderFallback={renderFallback}>
+    <ErrorBoundary
+      renderFallback={renderFallback}
+      onError={(error) => crashReporter.recordError(error)}
+    >
       <map.MapView {...mapProps} colorScheme={isDark ? 'dark' : 'light'} onLoad={handleLoad} />
       {overlay}
     </ErrorBoundary>

@@ -8,7 +8,7 @@ import { workerApplicationKeys, type WorkerApplicationPages } from './workerAppl
 
 export type JobSearchParams = operations['searchJobs']['parameters']['query'];
 
-export type JobPages = InfiniteData<Page<Job>>;
+export type JobPages = InfiniteData<Page<Job>, string | undefined>;
 
 interface CacheEntry<Data> {
   data: Data;

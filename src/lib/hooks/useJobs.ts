@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -61,6 +62,7 @@ export function useJobList(): UseInfiniteQueryResult<JobPages> {
 
 export function useJobPins(): UseQueryResult<JobPin[]> {
   const api = useApi();
+  const isFocused = useIsFocused();
   const { isReady } = useJobSearch();
   const params = useJobSearchParams();
 
@@ -69,6 +71,8 @@ export function useJobPins(): UseQueryResult<JobPin[]> {
     queryFn: async () =>
       (await unwrapData(api.GET('/jobs/pins', { params: { query: params } }))).items,
     placeholderData: keepPreviousData,
+    // The map has no pull to refresh, so it refetches whenever its tab gains focus.
+    subscribed: isFocused,
     enabled: isReady,
   });
 }

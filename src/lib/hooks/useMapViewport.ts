@@ -2,8 +2,9 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObjec
 import { useWindowDimensions } from 'react-native';
 
 import { useJobSearch } from '../../context/JobSearchContext';
+import type { JobPin } from '../api/models';
 import type { MapViewHandle } from '../services/map';
-import { formatCoordinates, type Coordinates } from '../utils/coordinates';
+import { formatCoordinates } from '../utils/coordinates';
 import { frameNearestPoints, getRegionAtZoom, type MapRegion } from '../utils/mapRegion';
 import type { PinCluster } from '../utils/pinClusters';
 
@@ -15,12 +16,15 @@ interface MapViewport {
   /** Frames the search centre. After "Search this area", returns to the device or home area. */
   recentreMap: () => void;
   expandCluster: (cluster: PinCluster) => void;
-  /** Pans `point` out of the lower half of the map, which its card covers. */
-  revealPoint: (point: Coordinates) => void;
+  /** Pans `pin` out of the lower part of the map, which its card covers. */
+  revealPin: (pin: JobPin) => void;
 }
 
+// The card of a pin with several jobs reaches above the centre of the map.
+const TALL_CARD_OFFSET_RATIO = 0.2;
+
 /** Controls the camera of the Map tab. `pins` is undefined until the current search has results. */
-export function useMapViewport(pins: Coordinates[] | undefined): MapViewport {
+export function useMapViewport(pins: JobPin[] | undefined): MapViewport {
   const { centre, filters, setArea } = useJobSearch();
   const { width } = useWindowDimensions();
   const mapRef = useRef<MapViewHandle>(null);
@@ -49,15 +53,18 @@ export function useMapViewport(pins: Coordinates[] | undefined): MapViewport {
     [width],
   );
 
-  const revealPoint = useCallback(({ lat }: Coordinates) => {
-    if (lat < regionRef.current.lat) mapRef.current?.moveToRegion({ ...regionRef.current, lat });
+  const revealPin = useCallback((pin: JobPin) => {
+    const { lat, latDelta } = regionRef.current;
+    const maxCentreLat = pin.lat - (pin.jobCount > 1 ? latDelta * TALL_CARD_OFFSET_RATIO : 0);
+    if (lat > maxCentreLat)
+      mapRef.current?.moveToRegion({ ...regionRef.current, lat: maxCentreLat });
   }, []);
 
   return {
     mapRef,
     region,
     expandCluster,
-    revealPoint,
+    revealPin,
     handleLoad: () => setIsLoaded(true),
     handleRegionChange: (nextRegion) => {
       regionRef.current = nextRegion;

@@ -13,8 +13,10 @@ export type JobListRow =
 export function buildJobListRows(jobs: Job[], filters: JobFilters): JobListRow[] {
   // The keys also drop a job that an edit moved to the next page between two requests.
   const rowsByKey = new Map<string, JobListRow>();
+  const todayByTimeZone: Record<string, CalendarDate> = {};
   for (const job of jobs) {
-    const today = getToday(job.timeZone);
+    // getToday calls Intl, which is slow on Hermes.
+    const today = (todayByTimeZone[job.timeZone] ??= getToday(job.timeZone));
     if (job.date < today || !matchesFilters(job, filters, today) || rowsByKey.has(job.id)) continue;
 
     rowsByKey.set(job.date, { kind: 'header', key: job.date, date: job.date, today });

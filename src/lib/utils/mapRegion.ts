@@ -8,7 +8,7 @@ export interface MapRegion extends Coordinates {
 
 const KM_PER_LAT_DEGREE = 111.2;
 export const TILE_SIZE_PX = 256;
-const FRAMED_POINT_COUNT = 10;
+const FRAMED_POINT_COUNT = 5;
 const FRAME_MARGIN_RATIO = 1.3;
 const MIN_FRAME_RADIUS_KM = 3;
 const MIN_PAN_DISTANCE_KM = 1.5;

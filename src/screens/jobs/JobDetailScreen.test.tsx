@@ -42,7 +42,8 @@ describe('for a worker who has not applied', () => {
     for (const text of [
       'Moving',
       'Help move a 2-bedroom',
-      '$25 per hour',
+      '$25',
+      'per hour',
       '$100 for 4 hours',
       'Tomorrow, Fri, Jan 15',
       '8:00 AM to 12:00 PM',

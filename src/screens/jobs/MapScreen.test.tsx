@@ -88,6 +88,15 @@ describe('pins', () => {
     });
   });
 
+  it('pans a selected pin out of the area that its card covers', async () => {
+    const { map } = await renderMap([PAINTING_PIN]);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Painting, $140' }));
+    await screen.findByRole('button', { name: 'View job' });
+
+    expect(map.moveToRegion.mock.lastCall).toMatchObject([{ lat: 41.8, lng: -87.65 }]);
+  });
+
   it('splits a cluster into its pins on press', async () => {
     await renderMap([buildJobPin(), buildJobPin({ lng: -87.71 })]);
 

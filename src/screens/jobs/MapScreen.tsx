@@ -23,18 +23,20 @@ export function MapScreen(): ReactElement {
   const navigation = useNavigation();
   const padding = { top: useSafeAreaInsets().top + sizes.control, bottom: useBottomInset() };
   const pinsQuery = useJobPins();
-  const { mapRef, revealPoint, ...viewport } = useMapViewport(
+  const { mapRef, revealPin, ...viewport } = useMapViewport(
     pinsQuery.isPlaceholderData ? undefined : pinsQuery.data,
   );
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const selectedPin = pinsQuery.data?.find((pin) => formatCoordinates(pin) === selectedKey);
+  // A pin that left the results must not reopen its card when it returns.
+  if (selectedKey !== null && !selectedPin) setSelectedKey(null);
 
   const selectPin = useCallback(
     (pin: JobPin) => {
       setSelectedKey(formatCoordinates(pin));
-      revealPoint(pin);
+      revealPin(pin);
     },
-    [revealPoint],
+    [revealPin],
   );
 
   function clearSelection(): void {
