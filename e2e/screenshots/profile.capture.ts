@@ -1,0 +1,104 @@
+import type { Page } from '@playwright/test';
+
+import {
+  captureScreen,
+  failRequests,
+  getTranslator,
+  getVariantContent,
+  stallRequests,
+} from '../support/capture';
+import { test } from '../support/fixtures';
+import { createJob } from '../support/jobs';
+import { createWorker, signInSeededUser } from '../support/users';
+
+function clickButton(page: Page, name: string) {
+  return page.getByRole('button', { name }).click();
+}
+
+function openProfileTab(page: Page) {
+  return page.getByRole('tab').last().click();
+}
+
+test('profile and settings', async ({ server, openApp }) => {
+  const t = getTranslator();
+  await server.seedDatabase();
+  const worker = await signInSeededUser(server, 'worker');
+  await worker.api.PATCH('/me', { body: getVariantContent().user });
+  const page = await openApp(worker);
+  await openProfileTab(page);
+  await captureScreen(page, 'profile');
+
+  for (const [label, name] of [
+    [t('settings.publicProfile'), 'profile-public'],
+    [t('settings.notifications.title'), 'settings-notifications'],
+    [t('settings.language.title'), 'settings-language'],
+    [t('settings.privacy.title'), 'settings-privacy'],
+    [t('safety.help.title'), 'safety-help'],
+    [t('settings.about.title'), 'settings-about'],
+  ] as const) {
+    await clickButton(page, label);
+    await captureScreen(page, name);
+    await clickButton(page, t('common.back'));
+  }
+
+  await clickButton(page, t('settings.signOut.action'));
+  await captureScreen(page, 'profile-sign-out');
+  await clickButton(page, t('common.cancel'));
+
+  await clickButton(page, t('settings.privacy.title'));
+  await clickButton(page, t('settings.deleteAccount.action'));
+  await captureScreen(page, 'settings-delete-account');
+  await page.setOffline(true);
+  await clickButton(page, t('settings.deleteAccount.confirm'));
+  await captureScreen(page, 'settings-delete-account-error');
+  await clickButton(page, t('common.cancel'));
+  await captureScreen(page, 'settings-privacy-offline');
+  await clickButton(page, t('common.back'));
+  await page.mouse.wheel(0, -1000);
+  await captureScreen(page, 'profile-offline');
+});
+
+test('edit profile', async ({ server, openApp }) => {
+  const t = getTranslator();
+  const page = await openApp(await createWorker(server, getVariantContent().user));
+  await openProfileTab(page);
+  await clickButton(page, t('settings.publicProfile'));
+  await captureScreen(page, 'profile-public-new');
+
+  await clickButton(page, t('profile.edit.title'));
+  await captureScreen(page, 'profile-edit');
+  await page.getByRole('textbox', { name: t('profile.edit.years') }).fill('99');
+  await page.getByRole('checkbox', { name: t('categories.moving') }).click();
+  await clickButton(page, t('common.save'));
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'profile-edit-invalid');
+  await clickButton(page, t('common.back'));
+  await captureScreen(page, 'profile-edit-discard');
+  await clickButton(page, t('common.discard.cancel'));
+  await clickButton(page, t('profile.photo.add'));
+  await captureScreen(page, 'profile-edit-photo-menu');
+});
+
+test('public profile', async ({ server, openApp }) => {
+  const t = getTranslator();
+  await server.seedDatabase();
+  const job = await createJob(await signInSeededUser(server, 'employer'));
+  const page = await openApp(await createWorker(server), { path: `/jobs/${job.id}` });
+
+  await clickButton(page, job.employer.displayName);
+  await captureScreen(page, 'profile-employer');
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, 600);
+  await captureScreen(page, 'profile-employer-reviews');
+  await clickButton(page, t('common.back'));
+  await clickButton(page, t('common.back'));
+
+  await openProfileTab(page);
+  await stallRequests(page, /^\/users\//);
+  await clickButton(page, t('settings.publicProfile'));
+  await captureScreen(page, 'profile-public-loading');
+  await clickButton(page, t('common.back'));
+  await failRequests(page, /^\/users\//);
+  await clickButton(page, t('settings.publicProfile'));
+  await captureScreen(page, 'profile-public-error');
+});
