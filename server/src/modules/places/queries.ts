@@ -54,9 +54,9 @@ function buildScore(
   const regionKeys = qualifiedNames.map(({ regionPrefix }) => regionPrefix);
   return sql`(
     log(population + 1)
-    + (name_key = ${namePrefix})::integer * ${sql.lit(EXACT_NAME_BONUS)}
-    + (region_keys && ${regionKeys})::integer * ${sql.lit(EXACT_REGION_BONUS)}
-    + (country_code = ${countryCode})::integer * ${sql.lit(COUNTRY_BONUS)}
+    + (name_key = ${namePrefix})::integer * ${EXACT_NAME_BONUS}::float8
+    + (region_keys && ${regionKeys})::integer * ${EXACT_REGION_BONUS}::float8
+    + (country_code = ${countryCode})::integer * ${COUNTRY_BONUS}::float8
   )`;
 }
 

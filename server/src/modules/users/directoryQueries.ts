@@ -39,8 +39,8 @@ function buildWorkerFilter({ viewerId, skills, filter }: DirectorySearch): RawBu
 
 /**
  * Selects one page plus one row, by distance and id. A home is a gazetteer place, so the query
- * visits the places in range, nearest first, and reads at most a page of workers from each. Its
- * cost does not grow with the number of workers.
+ * visits the places in range, nearest first, and stops once the page is full. It never sorts all
+ * the workers in range.
  */
 export async function findDirectoryWorkers(
   db: Database,
@@ -72,9 +72,10 @@ export async function findDirectoryWorkers(
         .as('residents'),
     )
     .select(['residents.id', 'homes.label', 'homes.distanceKm'])
+    // homes is already in this order, so the scan stops at the place that fills the page. Ordering
+    // by id here too would make PostgreSQL read every place and sort.
     .orderBy('homes.distanceKm')
-    .orderBy('residents.id')
-    .limit(PAGE_SIZE + 1);
+    .fetch(PAGE_SIZE + 1, 'with ties');
 
   const rows = await db
     .selectFrom(page.as('page'))
@@ -89,6 +90,7 @@ export async function findDirectoryWorkers(
     ])
     .orderBy('page.distanceKm')
     .orderBy('page.id')
+    .limit(PAGE_SIZE + 1)
     .execute();
   return rows.map(({ summary, exactDistanceKm, ...fields }) => ({
     worker: { ...summary, ...fields, distanceKm: Math.round(exactDistanceKm) },
