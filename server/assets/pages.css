@@ -35,7 +35,7 @@
     --input-border: #66798a;
     --danger: #ff8f8f;
     --sky: #14344a;
-    --dawn: #2a2617;
+    --dawn: #122431;
   }
 }
 
@@ -65,10 +65,12 @@ body {
   outline: 2px solid var(--primary);
   outline-offset: 2px;
 }
+
 a {
   color: inherit;
   text-decoration: none;
 }
+
 :is(a, button):active {
   opacity: 0.7;
 }
@@ -80,24 +82,29 @@ h1 {
   line-height: 1.2;
   letter-spacing: -0.02em;
 }
+
 h2 {
   font-size: 1.0625rem;
   line-height: 1.3;
 }
+
 header {
   display: flex;
   align-items: center;
   justify-content: space-between;
 }
+
 main,
 ul,
 .card {
   display: grid;
   gap: 12px;
 }
+
 ul {
   padding-left: 20px;
 }
+
 li::marker {
   color: var(--accent);
 }
@@ -108,6 +115,7 @@ nav {
   justify-content: center;
   margin: 24px 0;
 }
+
 header a,
 nav a {
   display: flex;
@@ -115,12 +123,14 @@ nav a {
   min-height: 44px;
   border-radius: 22px;
 }
+
 nav a {
   padding: 0 12px;
   color: var(--primary);
   font-size: 0.875rem;
   font-weight: 600;
 }
+
 nav a[aria-current='true'] {
   background: var(--primary-tint);
 }
@@ -130,6 +140,7 @@ label {
   font-size: 0.875rem;
   font-weight: 600;
 }
+
 input {
   width: 100%;
   height: 52px;
@@ -140,6 +151,11 @@ input {
   color: inherit;
   font: inherit;
 }
+
+input:focus-visible {
+  outline-offset: -2px;
+}
+
 input[aria-invalid='true'] {
   border: 2px solid var(--danger);
 }
@@ -150,34 +166,40 @@ input[aria-invalid='true'] {
   font-weight: 800;
   letter-spacing: -0.02em;
 }
+
 .language {
   padding: 0 16px;
   background: var(--surface);
   font-size: 0.875rem;
   font-weight: 600;
 }
+
 .summary {
   margin-bottom: 12px;
   color: var(--text-muted);
   font-size: 1.0625rem;
 }
+
 .card {
   padding: 20px;
   border-radius: 20px;
   background: var(--surface);
   box-shadow: 0 2px 8px rgb(20 32 43 / 6%);
 }
+
 .code {
   font-size: 1.5rem;
   font-weight: 700;
   letter-spacing: 0.3em;
   text-align: center;
 }
+
 .error {
   color: var(--danger);
   font-size: 0.875rem;
   font-weight: 600;
 }
+
 .hint {
   color: var(--text-muted);
   font-size: 0.875rem;
@@ -197,9 +219,11 @@ input[aria-invalid='true'] {
   text-align: center;
   cursor: pointer;
 }
+
 .button.danger {
   background: var(--danger);
 }
+
 .button.secondary {
   background: var(--primary-tint);
   color: var(--primary);
