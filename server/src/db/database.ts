@@ -10,6 +10,7 @@ export type Database = Kysely<DB>;
 const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 3_000;
 const STATEMENT_TIMEOUT_MS = 5_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 15_000;
 
 /** Bounds every wait of a running server. Migrations and commands run without these. */
@@ -21,6 +22,9 @@ export const SERVER_TIMEOUTS: pg.ClientConfig = {
   // of a query that has timed out; otherwise it returns to the pool and blocks every later query.
   query_timeout: STATEMENT_TIMEOUT_MS + 500,
   pipeline: true,
+  // Detects the loss of a connection that runs no query, such as the task runner's LISTEN.
+  keepAlive: true,
+  keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
 };
 
 // By default pg converts DATE to a local Date, which shifts the day, and bigint to a string.

@@ -68,9 +68,10 @@ export class SocketServer {
       }
       const session = await authenticateUser(this.context, request.headers.authorization);
       this.assertCapacity(session.userId);
-      this.webSocketServer.handleUpgrade(request, socket, head, (webSocket) =>
-        this.openConnection(webSocket, session),
-      );
+      this.webSocketServer.handleUpgrade(request, socket, head, (webSocket) => {
+        const connection = this.openConnection(webSocket, session);
+        connection.enqueueOperation(() => this.verifySession(connection, request));
+      });
     } catch (error) {
       const apiError = convertToApiError(error);
       if (apiError.status >= 500) this.context.logger.error({ err: error }, apiError.message);
@@ -93,28 +94,24 @@ export class SocketServer {
     }
   }
 
-  private openConnection(webSocket: WebSocket, session: UserSession): void {
+  private openConnection(webSocket: WebSocket, session: UserSession): Connection {
     const connection = new Connection(webSocket, session);
     this.registry.addConnection(connection);
-    connection.enqueueOperation(() => this.verifySession(connection));
     // ws closes the socket itself after a protocol error, such as an oversized frame.
     webSocket.on('error', (error) => this.context.logger.debug({ err: error }, 'socket error'));
     webSocket.on('message', (data: Buffer) => {
       connection.enqueueOperation(() => handleFrame(this.context, connection, data.toString()));
     });
+    return connection;
   }
 
   /** A session that ended during the handshake had no registered connection to close. */
-  private async verifySession(connection: Connection): Promise<void> {
+  private async verifySession(connection: Connection, request: IncomingMessage): Promise<void> {
     try {
-      const session = await this.context.db
-        .selectFrom('sessions')
-        .select('id')
-        .where('id', '=', connection.session.id)
-        .executeTakeFirst();
-      if (!session) connection.close(CLOSE_CODES.sessionEnded);
-    } catch {
-      connection.close(CLOSE_CODES.tryAgainLater);
+      await authenticateUser(this.context, request.headers.authorization);
+    } catch (error) {
+      const isRefused = error instanceof ApiError;
+      connection.close(isRefused ? CLOSE_CODES.sessionEnded : CLOSE_CODES.tryAgainLater);
     }
   }
 

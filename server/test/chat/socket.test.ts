@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createConversation, createMessage, createSecondDevice } from '../support/chat.ts';
 import { openSocket, WAIT_OPTIONS } from '../support/socket.ts';
-import { server, startServer } from '../support/testServer.ts';
+import { runWithWritesBlocked, waitForBlockedWrite } from '../support/tableLock.ts';
+import { clock, server, startServer } from '../support/testServer.ts';
 import { createAccount, createClient, createWorker, type TestUser } from '../support/users.ts';
 
 const UPGRADE_HEADERS = { Connection: 'Upgrade', Upgrade: 'websocket' };
@@ -36,6 +37,22 @@ describe('handshake', () => {
     const worker = await createWorker();
 
     await worker.get('/chat').set(UPGRADE_HEADERS).expect(404);
+  });
+
+  it('closes with 4401 when the session ends during the handshake', async () => {
+    const worker = await createWorker();
+    // After an hour, authentication writes lastUsedAt once it has accepted the token.
+    clock.advanceTime({ hours: 1 });
+
+    const { opening } = await runWithWritesBlocked('sessions', async (transaction) => {
+      const opening = openSocket(worker);
+      await waitForBlockedWrite();
+      await transaction.deleteFrom('sessions').execute();
+      return { opening };
+    });
+
+    const socket = await opening;
+    expect(await socket.closeCode).toBe(4401);
   });
 
   it("returns 429 for a user's 11th socket", async () => {

@@ -1,13 +1,17 @@
 import { sql } from 'kysely';
 import { vi } from 'vitest';
+import type { Database } from '../../src/db/database.ts';
 import { WAIT_OPTIONS } from './socket.ts';
 import { db } from './testServer.ts';
 
-/** Makes every write to `table` wait until `action` has finished. */
-export function runWithWritesBlocked<Result>(table: string, action: () => Promise<Result>) {
+/** Makes other transactions' writes to `table` wait until `action` has finished. */
+export function runWithWritesBlocked<Result>(
+  table: string,
+  action: (transaction: Database) => Promise<Result>,
+) {
   return db.transaction().execute(async (transaction) => {
     await sql`LOCK TABLE ${sql.table(table)} IN SHARE MODE`.execute(transaction);
-    return action();
+    return action(transaction);
   });
 }
 

@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { buildDistanceKm, buildRadiusFilter, type Point } from '../../db/geo.ts';
 import { radiusKmSchema, type Category } from '../../http/schemas.ts';
-import { buildBlockExists } from '../moderation/blockQueries.ts';
-import { buildIsJobOpen } from './deliveryQueries.ts';
+import { buildCurrentStatus } from '../jobs/statusQueries.ts';
+import { buildCanInteract } from '../moderation/interactionQueries.ts';
 
 const HOME_COLUMNS = { lat: 'users.homeLat', lng: 'users.homeLng' };
 const MAX_RADIUS_KM = Math.max(...radiusKmSchema.values);
@@ -19,7 +19,7 @@ export function findOpenJob(db: Database, jobId: string, now: Date): Promise<Ope
     .selectFrom('jobs')
     .select(['employerId', 'category', 'approxLat as lat', 'approxLng as lng'])
     .where('id', '=', jobId)
-    .where(buildIsJobOpen(jobId, now))
+    .where(buildCurrentStatus(now), '=', 'open')
     .executeTakeFirst();
 }
 
@@ -33,8 +33,7 @@ export async function findSubscriberIds(db: Database, job: OpenJob): Promise<str
     .where('alertRadiusKm', '>=', buildDistanceKm(HOME_COLUMNS, job))
     .where(sql<boolean>`(alert_categories = '{}' OR ${job.category} = ANY (alert_categories))`)
     .where('id', '<>', job.employerId)
-    .where('suspendedAt', 'is', null)
-    .where((eb) => eb.not(buildBlockExists(job.employerId, sql.ref('users.id'))))
+    .where(buildCanInteract(job.employerId, sql.ref('users.id')))
     .execute();
   return subscribers.map(({ id }) => id);
 }

@@ -7,7 +7,9 @@ import { messagePreview } from '../chat/messageQueries.ts';
 import { isReadOnly } from '../chat/queries.ts';
 import type { QuickReplyKey } from '../chat/schemas.ts';
 import type { JobSummary } from '../jobs/schemas.ts';
+import { buildCurrentStatus } from '../jobs/statusQueries.ts';
 import { selectJobSummary } from '../jobs/summaryQueries.ts';
+import { buildCanInteract } from '../moderation/interactionQueries.ts';
 import type { NotificationTopic, UserSummary } from '../users/schemas.ts';
 import { selectUserSummary } from '../users/summaryQueries.ts';
 import { NOTIFICATION_COLUMNS } from './queries.ts';
@@ -27,7 +29,8 @@ export interface UnreadNotification extends Notification {
   recipient: Recipient | null;
   /** Of the recipient's application to the job, if there is one. */
   displayStatus: DisplayStatus | null;
-  isJobOpen: boolean;
+  /** The job is open, and the recipient can find it. */
+  isJobAvailable: boolean;
 }
 
 export interface UnreadMessage {
@@ -59,12 +62,11 @@ function selectRecipient(userIdRef: string): RawBuilder<Recipient | null> {
   )`;
 }
 
-/** Whether workers can still find the job and apply to it. */
-export function buildIsJobOpen(jobId: string | Expression<string>, now: Date): RawBuilder<boolean> {
+function selectIsJobAvailable(now: Date): RawBuilder<boolean> {
+  const canInteract = buildCanInteract(sql.ref('notifications.userId'), sql.ref('jobs.employerId'));
   return sql`(
-    SELECT jobs.status = 'open' AND jobs.expires_at > ${now} AND users.suspended_at IS NULL
-    FROM jobs JOIN users ON users.id = jobs.employer_id
-    WHERE jobs.id = ${jobId}
+    SELECT ${buildCurrentStatus(now)} = 'open' AND ${canInteract}
+    FROM jobs WHERE jobs.id = notifications.job_id
   )`;
 }
 
@@ -79,7 +81,7 @@ export function findUnreadNotifications(
       ...NOTIFICATION_COLUMNS,
       selectRecipient('notifications.userId').as('recipient'),
       selectDisplayStatus('notifications.jobId', 'notifications.userId', now).as('displayStatus'),
-      buildIsJobOpen(sql.ref('notifications.jobId'), now).as('isJobOpen'),
+      selectIsJobAvailable(now).as('isJobAvailable'),
     ])
     .where('id', 'in', notificationIds)
     .where('readAt', 'is', null)

@@ -48,10 +48,12 @@ export function isEmailedWhenUnread({ kind, isFirstOfKind }: InsertedNotificatio
 }
 
 /** Whether a later change has made the notification untrue, such as a hire that was undone. */
-export function isObsolete({ kind, displayStatus, isJobOpen }: UnreadNotification): boolean {
+export function isObsolete(notification: UnreadNotification): boolean {
+  const { kind, job, displayStatus, isJobAvailable } = notification;
+  if (kind === 'job_changed') return job.status === 'cancelled';
   if (kind === 'application_hired') return displayStatus !== 'hired';
   if (kind === 'hire_undone') return displayStatus === 'hired';
-  if (kind === 'invitation_received' || kind === 'job_alert') return !isJobOpen;
+  if (kind === 'invitation_received' || kind === 'job_alert') return !isJobAvailable;
   return false;
 }
 
