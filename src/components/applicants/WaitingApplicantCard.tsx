@@ -11,6 +11,7 @@ import { useIsOffline } from '../../lib/hooks/useIsOffline';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { EqualColumns } from '../ui/EqualColumns';
 import { IconButton } from '../ui/IconButton';
 import { Tag } from '../ui/Tag';
 import { TextLink } from '../ui/TextLink';
@@ -37,6 +38,7 @@ export const WaitingApplicantCard = memo(function WaitingApplicantCard({
   const isOffline = useIsOffline();
   const { worker, allowedActions, conversationId } = applicant;
   const name = worker.displayName;
+  const decisionButtons = DECISION_BUTTONS.filter(({ action }) => allowedActions.includes(action));
 
   return (
     <Card>
@@ -72,8 +74,8 @@ export const WaitingApplicantCard = memo(function WaitingApplicantCard({
             onPress={() => navigation.navigate('Chat', { conversationId })}
           />
         )}
-        {DECISION_BUTTONS.filter(({ action }) => allowedActions.includes(action)).map(
-          ({ action, variant }) => (
+        <EqualColumns minColumnWidth={96} style={styles.decisions}>
+          {decisionButtons.map(({ action, variant }) => (
             <Button
               key={action}
               label={t(`applicants.${action}.action`)}
@@ -82,10 +84,9 @@ export const WaitingApplicantCard = memo(function WaitingApplicantCard({
               isCompact
               isDisabled={isOffline}
               onPress={() => onDecide({ action, applicant })}
-              style={styles.button}
             />
-          ),
-        )}
+          ))}
+        </EqualColumns>
       </View>
     </Card>
   );
@@ -99,5 +100,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.background,
   },
-  button: { flexGrow: 1, minWidth: '36%' },
+  decisions: { flex: 1 },
 }));

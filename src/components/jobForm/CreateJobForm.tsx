@@ -23,8 +23,9 @@ export function CreateJobForm({ category, invitee }: CreateJobFormProps): ReactE
   const finishPublishing = useFinishPublishing();
 
   // The overview only supplies the default address, so the form also opens after it has failed.
-  if (!overviewQuery.data && !overviewQuery.isFetched)
+  if (!overviewQuery.data && !overviewQuery.isFetched) {
     return <JobFormFallback mode="create" query={overviewQuery} />;
+  }
 
   return (
     <JobForm

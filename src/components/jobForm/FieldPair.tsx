@@ -1,27 +1,18 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-
-const MIN_FIELD_WIDTH = 136;
-
-interface FieldPairProps {
-  children: [ReactElement, ReactElement];
-}
+import { EqualColumns } from '../ui/EqualColumns';
 
 /** Places two fields side by side, or stacks them on a narrow screen or with large text. */
-export function FieldPair({ children: [first, second] }: FieldPairProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const fieldStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
-
+export function FieldPair({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View style={styles.row}>
-      <View style={fieldStyle}>{first}</View>
-      <View style={fieldStyle}>{second}</View>
-    </View>
+    <EqualColumns minColumnWidth={136} style={styles.pair}>
+      {children}
+    </EqualColumns>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  pair: { gap: spacing.md },
 });

@@ -20,12 +20,13 @@ import { Banner } from '../ui/Banner';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { FormScreen } from '../ui/FormScreen';
 import { StackHeader } from '../ui/StackHeader';
+import { DefaultAddressNote } from './DefaultAddressNote';
 import { InviteesSection, type Invitee } from './InviteesSection';
 import { LocationSection } from './LocationSection';
 import { PaySection } from './PaySection';
 import { ScheduleSection } from './ScheduleSection';
 import { TextSection } from './TextSection';
-import { useScrollToError } from './useScrollToError';
+import { useSectionScrolling } from './useSectionScrolling';
 
 const API_FIELD_ALIASES = {
   payCents: 'pay',
@@ -69,9 +70,8 @@ export function JobForm({
   const inviteeCount = useWatch({ control, name: 'invitedWorkerIds' }).length;
   const showFieldErrors = useServerFieldErrors(form, API_FIELD_ALIASES);
   const { dialogProps, allowLeaving } = useDiscardGuard(formState.isDirty);
-  const { scrollRef, recordSectionOffset, scrollToFirstError } = useScrollToError(
-    (name) => form.getFieldState(name).invalid,
-  );
+  const { scrollRef, recordSectionOffset, scrollToSection, scrollToFirstError } =
+    useSectionScrolling((name) => form.getFieldState(name).invalid);
 
   function saveValues(values: ValidJobFormValues): void {
     const fields = toJobFields(t, category, values);
@@ -105,7 +105,18 @@ export function JobForm({
     <FormScreen
       scrollRef={scrollRef}
       header={<StackHeader title={t(`jobForm.headers.${mode}`)} />}
-      footer={<SubmitButton label={getSubmitLabel()} mutation={mutation} onPress={handleSubmit} />}
+      footer={
+        <>
+          {mode !== 'edit' && (
+            <DefaultAddressNote
+              control={control}
+              defaultAddress={initialValues.address}
+              onChangePress={() => scrollToSection('location')}
+            />
+          )}
+          <SubmitButton label={getSubmitLabel()} mutation={mutation} onPress={handleSubmit} />
+        </>
+      }
     >
       {notice !== undefined && <Banner tone="primary" message={notice} />}
       <View onLayout={(event) => recordSectionOffset('text', event)}>

@@ -18,7 +18,7 @@ export function JobFormFallback({ mode, query }: JobFormFallbackProps): ReactEle
   return (
     <Screen>
       <StackHeader title={t(`jobForm.headers.${mode}`)} />
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
     </Screen>
   );
 }

@@ -20,7 +20,10 @@ export function RepostJobForm({ jobId }: { jobId: string }): ReactElement {
   const finishPublishing = useFinishPublishing();
 
   if (!jobQuery.data) return <JobFormFallback mode="repost" query={jobQuery} />;
-  if (!applicantsQuery.data) return <JobFormFallback mode="repost" query={applicantsQuery} />;
+  // A cached list can predate the last hires, and the form reads its invitees only once.
+  if (!applicantsQuery.data || !applicantsQuery.isFetchedAfterMount) {
+    return <JobFormFallback mode="repost" query={applicantsQuery} />;
+  }
 
   const hiredWorkers = flattenPages(applicantsQuery.data)
     .filter(({ status, worker }) => status === 'hired' && !worker.isDeleted)

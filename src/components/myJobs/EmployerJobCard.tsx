@@ -27,7 +27,7 @@ export const EmployerJobCard = memo(function EmployerJobCard({ job }: { job: Job
         style={styles.summary}
       >
         <JobHeading job={job} />
-        {job.status !== 'cancelled' && <HiringProgress job={job} />}
+        {!hasEnded && <HiringProgress job={job} />}
         {job.cancelReason === 'expired' && (
           <Tag tone="warning" icon="time-outline" label={t('myJobs.expired')} />
         )}

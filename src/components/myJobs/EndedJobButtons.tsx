@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Job } from '../../lib/api/models';
 import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
+import { EqualColumns } from '../ui/EqualColumns';
 
 /** Post again and Rate, as far as a done or cancelled job allows them. */
 export function EndedJobButtons({ job }: { job: Job }): ReactElement {
@@ -12,7 +12,7 @@ export function EndedJobButtons({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
 
   return (
-    <ButtonRow>
+    <EqualColumns minColumnWidth={120}>
       {job.allowedActions.includes('repost') && (
         <Button
           label={t('myJobs.actions.repost')}
@@ -30,6 +30,6 @@ export function EndedJobButtons({ job }: { job: Job }): ReactElement {
           onPress={() => navigation.navigate('Rate', { jobId: job.id })}
         />
       )}
-    </ButtonRow>
+    </EqualColumns>
   );
 }

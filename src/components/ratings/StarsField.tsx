@@ -27,7 +27,7 @@ export function StarsField({ value, error, onChange }: StarsFieldProps): ReactEl
         <FieldError message={error} />
       ) : (
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant={isRated ? 'heading' : 'body'}
           color={isRated ? 'text' : 'textMuted'}
         >

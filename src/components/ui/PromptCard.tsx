@@ -3,8 +3,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { AppText } from './AppText';
-import { ButtonRow } from './ButtonRow';
 import { Card } from './Card';
+import { EqualColumns } from './EqualColumns';
 
 interface PromptCardProps {
   leading: ReactNode;
@@ -36,7 +36,7 @@ export function PromptCard({
           </AppText>
         </View>
       </View>
-      <ButtonRow>{children}</ButtonRow>
+      <EqualColumns minColumnWidth={120}>{children}</EqualColumns>
     </Card>
   );
 }

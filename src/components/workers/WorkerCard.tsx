@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { DirectoryWorker } from '../../lib/api/models';
@@ -19,38 +20,45 @@ interface WorkerCardProps {
 
 export function WorkerCard({ worker, action }: WorkerCardProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const distance = t('jobs.distance', { distanceKm: Math.max(worker.distanceKm, 1) });
 
+  // The outer Pressable only enlarges the touch area. Screen readers use the buttons inside it.
   return (
-    <Card>
-      <WorkerHeading worker={worker} actions={action} />
-      {worker.skills.length > 0 && (
-        <View style={styles.skills}>
-          {worker.skills.map((skill) => (
-            <Tag
-              key={skill}
-              tone="neutral"
-              label={t(`categories.${skill}`)}
-              leading={<CategoryGlyph category={skill} size={14} />}
-            />
-          ))}
+    <Pressable
+      accessible={false}
+      onPress={() => navigation.navigate('UserProfile', { userId: worker.id })}
+    >
+      <Card>
+        <WorkerHeading worker={worker} actions={action} />
+        {worker.skills.length > 0 && (
+          <View style={styles.skills}>
+            {worker.skills.map((skill) => (
+              <Tag
+                key={skill}
+                tone="neutral"
+                label={t(`categories.${skill}`)}
+                leading={<CategoryGlyph category={skill} size={14} />}
+              />
+            ))}
+          </View>
+        )}
+        <Divider />
+        <View style={styles.footer}>
+          <View style={styles.area}>
+            <Icon name="location-outline" size={16} color="textMuted" />
+            <AppText variant="small" color="textMuted" style={styles.areaText}>
+              {`${worker.homeLabel} · ${distance}`}
+            </AppText>
+          </View>
+          {worker.yearsExperience ? (
+            <AppText variant="small" color="textMuted">
+              {t('workers.experience', { count: worker.yearsExperience })}
+            </AppText>
+          ) : null}
         </View>
-      )}
-      <Divider />
-      <View style={styles.footer}>
-        <View style={styles.area}>
-          <Icon name="location-outline" size={16} color="textMuted" />
-          <AppText variant="small" color="textMuted" style={styles.areaText}>
-            {`${worker.homeLabel} · ${distance}`}
-          </AppText>
-        </View>
-        {worker.yearsExperience ? (
-          <AppText variant="small" color="textMuted">
-            {t('workers.experience', { count: worker.yearsExperience })}
-          </AppText>
-        ) : null}
-      </View>
-    </Card>
+      </Card>
+    </Pressable>
   );
 }
 

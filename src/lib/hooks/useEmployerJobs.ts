@@ -3,7 +3,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
-  type InfiniteData,
+  type QueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -14,10 +14,11 @@ import { useRef, useState } from 'react';
 import { useApi } from '../../context/ApiContext';
 import { unwrapData } from '../api/client';
 import { cursorPagination } from '../api/cursorPagination';
-import { jobKeys } from '../api/jobCache';
-import type { EmployerOverview, Job, JobStatus, Page } from '../api/models';
+import { jobKeys, type JobPages } from '../api/jobCache';
+import type { EmployerOverview, Job, JobStatus } from '../api/models';
 import { invalidateResources } from '../api/queryClient';
 import type { JobFields } from '../utils/jobFormValues';
+import { flattenPages } from '../utils/pagination';
 
 const employerJobKeys = {
   overview: ['jobs', 'employer', 'overview'] as const,
@@ -40,9 +41,7 @@ export function useEmployerOverview(): UseQueryResult<EmployerOverview> {
   });
 }
 
-export function useEmployerJobs(
-  status: JobStatus,
-): UseInfiniteQueryResult<InfiniteData<Page<Job>>> {
+export function useEmployerJobs(status: JobStatus): UseInfiniteQueryResult<JobPages> {
   const api = useApi();
   return useInfiniteQuery({
     ...cursorPagination,
@@ -61,13 +60,25 @@ export function useRefreshEmployerJobs(): () => Promise<void> {
   return () => invalidateResources(queryClient, ['jobs', 'ratings']);
 }
 
+/** Shows a saved job at once: in its detail, and in its status's list if it is new there. */
+function setCachedJob(queryClient: QueryClient, job: Job): void {
+  queryClient.setQueryData(jobKeys.detail(job.id), job);
+  queryClient.setQueryData<JobPages>(employerJobKeys.list(job.status), (list) => {
+    if (!list || flattenPages(list).some(({ id }) => id === job.id)) return undefined;
+    const pages = list.pages.map((page, index) =>
+      index === 0 ? { ...page, items: [job, ...page.items] } : page,
+    );
+    return { ...list, pages };
+  });
+}
+
 function useJobMutation<Variables>(
   sendRequest: (variables: Variables) => Promise<{ data?: Job }>,
 ): JobMutation<Variables> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (variables) => unwrapData(sendRequest(variables)),
-    onSuccess: (job) => queryClient.setQueryData(jobKeys.detail(job.id), job),
+    onSuccess: (job) => setCachedJob(queryClient, job),
     // A refusal means that the job has changed, so it causes a refetch too.
     onSettled: () =>
       void invalidateResources(queryClient, [

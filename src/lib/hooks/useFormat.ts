@@ -22,7 +22,7 @@ export function useFormat(): Formatters {
   return useMemo<Formatters>(
     () => ({
       formatDate: (date, style) => formatCalendarDate(date, style, language),
-      formatTime: (time) => formatClockTime(time, language),
+      formatTime: (time) => formatClockTime(time, language, locale),
       formatRelativeDay: (date, today) => {
         const relativeDay = getRelativeDay(date, today);
         return relativeDay && t(`format.${relativeDay}`);

@@ -86,12 +86,13 @@ describe('formatCalendarDate', () => {
 
 describe('formatClockTime', () => {
   it.each([
-    ['07:00', 'en', '7:00 AM'],
-    ['02:30', 'en', '2:30 AM'],
-    ['00:00', 'en', '12:00 AM'],
-    ['08:00', 'es', '8:00 a.m.'],
-    ['14:30', 'es', '2:30 p.m.'],
-  ] as const)('formats %s in %s', (time, language, expected) => {
-    expect(formatClockTime(time, language)).toBe(expected);
+    ['07:00', 'en', 'en-US', '7:00 AM'],
+    ['02:30', 'en', 'en-US', '2:30 AM'],
+    ['00:00', 'en', 'en-US', '12:00 AM'],
+    ['08:00', 'es', 'es-US', '8:00 a.m.'],
+    ['14:30', 'es', 'es-US', '2:30 p.m.'],
+    ['14:30', 'es', 'es-ES', '14:30'],
+  ] as const)('formats %s in %s for the locale %s', (time, language, locale, expected) => {
+    expect(formatClockTime(time, language, locale)).toBe(expected);
   });
 });

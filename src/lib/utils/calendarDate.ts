@@ -6,6 +6,7 @@ import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Language } from '../i18n';
+import { memoize } from './memoize';
 
 /** A day without a time zone, as `YYYY-MM-DD`. String order is chronological order. */
 export type CalendarDate = string;
@@ -61,11 +62,8 @@ export function addClockHours(time: ClockTime, hourCount: number): ClockTime {
 }
 
 // Constructing an Intl.DateTimeFormat is slow on Hermes, and lists call getToday for every row.
-const zonedFormatters = new Map<string, Intl.DateTimeFormat>();
-
-function getZonedParts(timeZone: string, instant: Date): Record<string, string> {
-  const formatter =
-    zonedFormatters.get(timeZone) ??
+const getZonedFormatter = memoize(
+  (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
@@ -74,11 +72,12 @@ function getZonedParts(timeZone: string, instant: Date): Record<string, string> 
       hour: '2-digit',
       minute: '2-digit',
       hourCycle: 'h23',
-    });
-  zonedFormatters.set(timeZone, formatter);
-  return Object.fromEntries(
-    formatter.formatToParts(instant).map((part) => [part.type, part.value]),
-  );
+    }),
+);
+
+function getZonedParts(timeZone: string, instant: Date): Record<string, string> {
+  const parts = getZonedFormatter(timeZone).formatToParts(instant);
+  return Object.fromEntries(parts.map((part) => [part.type, part.value]));
 }
 
 export function getToday(timeZone: string, now: Date = new Date()): CalendarDate {
@@ -110,6 +109,12 @@ export function formatCalendarDate(
   return format(parseCalendarDate(date), pattern, { locale: LOCALES[language] });
 }
 
-export function formatClockTime(time: ClockTime, language: Language): string {
+const has24HourClock = memoize((locale: string) =>
+  parseClockTime('13:00').toLocaleTimeString(locale).includes('13'),
+);
+
+/** `locale` selects the 12-hour or the 24-hour clock. */
+export function formatClockTime(time: ClockTime, language: Language, locale: string): string {
+  if (has24HourClock(locale)) return time;
   return format(parseClockTime(time), TIME_PATTERNS[language], { locale: LOCALES[language] });
 }

@@ -1,4 +1,5 @@
 import { LIMITS } from '../../constants/limits';
+import { memoize } from './memoize';
 
 export type PayError = 'required' | 'notANumber' | 'notPositive' | 'tooManyDecimals' | 'tooLarge';
 
@@ -50,22 +51,19 @@ export function formatPayInput(cents: number): string {
 }
 
 // Constructing an Intl.NumberFormat is slow on Hermes, and lists call formatMoney for every row.
-const moneyFormatters = new Map<string, Intl.NumberFormat>();
-
-/** Omits the decimals of a whole amount: "$25", but "$25.50". */
-export function formatMoney(cents: number, currency: string, locale: string): string {
-  const fractionDigitCount = getFractionDigitCount(cents);
-  const cacheKey = [locale, currency, fractionDigitCount].join();
-  const formatter =
-    moneyFormatters.get(cacheKey) ??
+const getMoneyFormatter = memoize(
+  (locale: string, currency: string, fractionDigitCount: number) =>
     new Intl.NumberFormat(locale, {
       style: 'currency',
       currency,
       minimumFractionDigits: fractionDigitCount,
       maximumFractionDigits: fractionDigitCount,
-    });
-  moneyFormatters.set(cacheKey, formatter);
-  return formatter.format(cents / 100);
+    }),
+);
+
+/** Omits the decimals of a whole amount: "$25", but "$25.50". */
+export function formatMoney(cents: number, currency: string, locale: string): string {
+  return getMoneyFormatter(locale, currency, getFractionDigitCount(cents)).format(cents / 100);
 }
 
 export function getCurrencySymbol(currency: string, locale: string): string {

@@ -4,7 +4,7 @@ export const applicants: typeof english = {
   title: 'Solicitudes',
   sections: { hired: 'Contratados', waiting: 'Esperan tu respuesta', notHired: 'No contratados' },
   statuses: {
-    applied: 'Se postuló',
+    applied: 'Lo solicitó',
     confirmed: 'Confirmó',
     unconfirmed: 'Sin confirmar',
     done: 'Terminó',
@@ -32,7 +32,7 @@ export const applicants: typeof english = {
     action: 'Rechazar',
     namedAction: 'Rechazar a {{name}}',
     title: '¿Rechazar a {{name}}?',
-    message: 'Le avisaremos. No podrá volver a postularse a este trabajo.',
+    message: 'Le avisaremos. No podrá volver a solicitar este trabajo.',
   },
   undo_hire: {
     action: 'Deshacer contratación',
@@ -42,7 +42,7 @@ export const applicants: typeof english = {
   },
   empty: {
     title: 'Aún no hay solicitudes',
-    message: 'Te avisamos cuando alguien se postule. También puedes invitar gente.',
+    message: 'Te avisamos cuando alguien lo solicite. También puedes invitar gente.',
     closedTitle: 'Este trabajo no tiene solicitudes.',
   },
 };

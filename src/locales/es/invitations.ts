@@ -9,7 +9,7 @@ export const invitations: typeof english = {
   inviteWorker: 'Invitar a {{name}}',
   inviteTo: 'Invitar a {{title}}',
   inviteToJob: 'Invitar a un trabajo',
-  chooseJob: 'Elige un trabajo. Le avisamos y puede postularse con un toque.',
+  chooseJob: 'Elige un trabajo. Le avisamos y puede solicitarlo con un toque.',
   moreJobs: 'Ver más trabajos',
   noOpenJobs:
     'No tienes trabajos abiertos. Elige el tipo de trabajo y enviaremos la invitación cuando lo publiques.',
@@ -17,6 +17,6 @@ export const invitations: typeof english = {
   empty: {
     title: 'Aún no hay a quién invitar',
     message:
-      'No hay perfiles cerca de este trabajo. La gente de la zona igual puede verlo y postularse.',
+      'No hay perfiles cerca de este trabajo. La gente de la zona igual puede verlo y solicitarlo.',
   },
 };

@@ -23,7 +23,7 @@ export const myJobs: typeof english = {
     cancel: 'Cancelar trabajo',
     mark_done: 'Terminar trabajo',
     rate: 'Calificar',
-    repost: 'Publicar de nuevo',
+    repost: 'Repetir',
   },
   markDone: {
     prompt: '¿Ya terminó este trabajo?',
@@ -36,18 +36,18 @@ export const myJobs: typeof english = {
   },
   cancel: {
     title: '¿Cancelar este trabajo?',
-    message: 'Sale de la lista y avisamos a quienes se postularon. No podrás reabrirlo.',
+    message: 'Sale de la lista y avisamos a quienes lo solicitaron. No podrás reabrirlo.',
     hiredMessage_one:
-      'La persona que contrataste pierde este trabajo y avisamos a quienes se postularon. No podrás reabrirlo.',
+      'La persona que contrataste pierde este trabajo y avisamos a quienes lo solicitaron. No podrás reabrirlo.',
     hiredMessage_other:
-      'Las {{count}} personas que contrataste pierden este trabajo y avisamos a quienes se postularon. No podrás reabrirlo.',
+      'Las {{count}} personas que contrataste pierden este trabajo y avisamos a quienes lo solicitaron. No podrás reabrirlo.',
     dismiss: 'Mantener trabajo',
     success: 'Trabajo cancelado.',
   },
   empty: {
     noJobs: {
       title: 'Publica tu primer trabajo.',
-      message: 'Empieza con una plantilla. La gente de tu zona puede postularse enseguida.',
+      message: 'Empieza con una plantilla. La gente de tu zona puede solicitarlo enseguida.',
     },
     open: {
       title: 'No hay trabajos abiertos',

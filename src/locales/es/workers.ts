@@ -1,7 +1,7 @@
 import type { workers as english } from '../en/workers';
 
 export const workers: typeof english = {
-  title: 'Trabajadores',
+  title: 'Personal',
   jobCount_one: '{{count}} trabajo',
   jobCount_other: '{{count}} trabajos',
   experience_one: '{{count}} año de oficio',
@@ -9,7 +9,7 @@ export const workers: typeof english = {
   area: { title: 'Dónde buscar', place: 'Cerca de', submit: 'Ver trabajadores' },
   empty: {
     title: 'No hay trabajadores aquí',
-    message: 'Amplía la zona. La gente cercana igual puede postularse a tus trabajos.',
+    message: 'Amplía la zona. La gente cercana igual puede solicitar tus trabajos.',
     widen: 'Buscar a {{radiusKm}} km',
     clearSkills: 'Ver todos los oficios',
     changeArea: 'Cambiar de zona',

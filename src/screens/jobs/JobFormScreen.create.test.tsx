@@ -62,6 +62,12 @@ describe('JobFormScreen in create mode', () => {
     });
   });
 
+  it('shows the default address beside Publish', async () => {
+    await renderJobForm({ lastPostedJob: buildEmployerJob() });
+
+    expect(screen.getByText('2500 N Kedzie Blvd')).toBeOnTheScreen();
+  });
+
   it("clears the last job's point when the address changes", async () => {
     const { api } = await renderJobForm({ lastPostedJob: buildEmployerJob() });
     await fillField('Pay per person', '25');

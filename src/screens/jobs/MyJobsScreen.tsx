@@ -30,16 +30,18 @@ export function MyJobsScreen({ route, navigation }: TabScreenProps<'MyJobs'>): R
   const { data: overview } = useEmployerOverview();
   const refreshScreen = useRefreshEmployerJobs();
   const jobAwaitingDone = overview?.jobsAwaitingDone[0];
+  const tabs = STATUSES.map((value) => {
+    const applicantCount = overview?.applicantCounts[value];
+    // A badge of 0 would read as "no jobs".
+    const count = applicantCount === 0 ? undefined : applicantCount;
+    return { value, label: t(`myJobs.statuses.${value}`), count };
+  });
 
   return (
     <Screen>
       <TabHeader title={t('myJobs.title')} right={<NotificationBell />} />
       <SegmentedTabs
-        options={STATUSES.map((value) => ({
-          value,
-          label: t(`myJobs.statuses.${value}`),
-          count: overview?.applicantCounts[value],
-        }))}
+        options={tabs}
         value={status}
         onChange={(newStatus) => navigation.setParams({ status: newStatus })}
       />

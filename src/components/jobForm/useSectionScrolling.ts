@@ -1,6 +1,9 @@
 import { useRef, type RefObject } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import {
+  KeyboardController,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '../../constants/theme';
@@ -18,14 +21,17 @@ const SECTIONS = [
 
 type SectionName = (typeof SECTIONS)[number]['name'];
 
-interface ErrorScrolling {
+interface SectionScrolling {
   scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
   recordSectionOffset: (name: SectionName, event: LayoutChangeEvent) => void;
+  scrollToSection: (name: SectionName) => void;
   scrollToFirstError: () => void;
 }
 
 /** Scrolls by section, because react-hook-form's focus-on-error reaches only text inputs. */
-export function useScrollToError(isFieldInvalid: (name: FieldName) => boolean): ErrorScrolling {
+export function useSectionScrolling(
+  isFieldInvalid: (name: FieldName) => boolean,
+): SectionScrolling {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const sectionOffsets = useRef(new Map<SectionName, number>());
   const isMotionReduced = useReducedMotion();
@@ -34,14 +40,18 @@ export function useScrollToError(isFieldInvalid: (name: FieldName) => boolean): 
     sectionOffsets.current.set(name, event.nativeEvent.layout.y - spacing.sm);
   }
 
-  function scrollToFirstError(): void {
-    const section = SECTIONS.find(({ fields }) => fields.some((name) => isFieldInvalid(name)));
-    if (!section) return;
-    scrollRef.current?.scrollTo({
-      y: sectionOffsets.current.get(section.name),
-      animated: !isMotionReduced,
+  function scrollToSection(name: SectionName): void {
+    // KeyboardAwareScrollView restores its offset while the keyboard closes, so that must end first.
+    void KeyboardController.dismiss().then(() => {
+      const y = sectionOffsets.current.get(name);
+      scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
     });
   }
 
-  return { scrollRef, recordSectionOffset, scrollToFirstError };
+  function scrollToFirstError(): void {
+    const section = SECTIONS.find(({ fields }) => fields.some((name) => isFieldInvalid(name)));
+    if (section) scrollToSection(section.name);
+  }
+
+  return { scrollRef, recordSectionOffset, scrollToSection, scrollToFirstError };
 }
