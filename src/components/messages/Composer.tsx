@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -22,10 +22,7 @@ interface ComposerProps {
 }
 
 /** Owns the draft, so that a keystroke re-renders nothing else. */
-export const Composer = memo(function Composer({
-  conversationId,
-  senderRole,
-}: ComposerProps): ReactElement {
+export function Composer({ conversationId, senderRole }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -82,7 +79,7 @@ export const Composer = memo(function Composer({
       </View>
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   composer: { gap: spacing.sm, paddingTop: spacing.xs },

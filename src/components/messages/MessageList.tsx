@@ -1,12 +1,12 @@
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
 import { getThreadRowKey, type ThreadRow } from '../../lib/chat/threadRows';
 import { useLoadOlderMessages } from '../../lib/hooks/useMessages';
 import { Banner } from '../ui/Banner';
+import { Spinner } from '../ui/Spinner';
 import { MessageBubble } from './MessageBubble';
 import { MessageMenu } from './MessageMenu';
 
@@ -29,7 +29,6 @@ export function MessageList({
   hasOlderMessages,
 }: MessageListProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const listRef = useRef<FlatList<ThreadRow>>(null);
   const olderMessages = useLoadOlderMessages(conversationId);
   const [menu, setMenu] = useState<{ row: ThreadRow; isVisible: boolean }>();
@@ -52,9 +51,7 @@ export function MessageList({
 
   function renderOlderMessagesStatus(): ReactElement | null {
     if (!hasOlderMessages) return null;
-    if (!olderMessages.isError) {
-      return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
-    }
+    if (!olderMessages.isError) return <Spinner />;
     const action = { label: t('common.retry'), onPress: loadOlderMessages };
     return <Banner tone="neutral" message={t('messages.olderFailed')} action={action} />;
   }
@@ -64,7 +61,7 @@ export function MessageList({
       <FlatList
         ref={listRef}
         inverted
-        aria-label={t('messages.title')}
+        testID="message-list"
         data={latestFirstRows}
         keyExtractor={getThreadRowKey}
         renderItem={renderRow}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -18,7 +18,7 @@ interface ThreadProps {
 }
 
 /** Does not use QueryView, because unsent messages are shown even when history cannot load. */
-export const Thread = memo(function Thread({ conversationId }: ThreadProps): ReactElement {
+export function Thread({ conversationId }: ThreadProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const getErrorMessage = useErrorMessage();
@@ -80,7 +80,7 @@ export const Thread = memo(function Thread({ conversationId }: ThreadProps): Rea
       {renderContent()}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },

@@ -25,6 +25,7 @@ export class ChatClient {
   private readonly queryClient: QueryClient;
   /** The last `sequenceNumber` read while disconnected, by conversation id. */
   private readonly unsentReceipts = new Map<string, number>();
+  private isStarted = false;
 
   constructor({ userId, socket, queryClient, fetchMessages, onStorageError }: ChatClientOptions) {
     this.userId = userId;
@@ -40,11 +41,13 @@ export class ChatClient {
   }
 
   start(): void {
+    this.isStarted = true;
     void this.outbox.restoreEntries();
     this.socket.connect();
   }
 
   stop(): void {
+    this.isStarted = false;
     this.socket.disconnect();
   }
 
@@ -101,6 +104,8 @@ export class ChatClient {
   }
 
   private removeDeliveredEntries(messages: Message[]): void {
+    // A response that arrives after sign-out must not save the deleted outbox again.
+    if (!this.isStarted) return;
     for (const message of messages) {
       if (message.senderId === this.userId) this.outbox.removeEntry(message.clientId);
     }

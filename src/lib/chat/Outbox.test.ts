@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { CONVERSATION_ID, flushFrames, startChatDevice } from '../../../test/chatDevice';
 import { InMemorySocketServer } from '../../../test/InMemorySocketServer';
-import { clearAccountStorage } from '../api/accountStorage';
+import { clearAccountStorage, getAccountStorageKey } from '../api/accountStorage';
+import { createCachePersistence } from '../api/cachePersistence';
 
 let server: InMemorySocketServer;
 
@@ -181,7 +182,7 @@ describe('persistence', () => {
 
   it('sends a queued message after the persisted query cache is deleted', async () => {
     await queueOfflineAndKillApp('1');
-    await clearAccountStorage('worker');
+    await createCachePersistence('worker').discard();
 
     startChatDevice(server);
     await flushFrames();
@@ -199,20 +200,23 @@ describe('persistence', () => {
     expect(getStoredBodies()).toEqual([]);
   });
 
-  it('does not restore entries that were cleared', async () => {
-    server.isReachable = false;
+  it('saves nothing when a history response arrives after sign-out', async () => {
+    dropFrames('message:ack', 'message:new');
     const device = startChatDevice(server);
+    await flushFrames();
     device.sendMessage('1');
+    device.sendMessage('2');
     await flushFrames();
+    device.client.stop();
+    await clearAccountStorage('worker');
 
-    device.client.outbox.clearEntries();
-    await flushFrames();
+    await device.client.threads.syncThread(CONVERSATION_ID);
 
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
 
   it('reports a storage read error and still sends new messages', async () => {
-    await AsyncStorage.setItem('outbox:worker', '[{');
+    await AsyncStorage.setItem(getAccountStorageKey('worker', 'outbox'), '[{');
     const onStorageError = jest.fn();
 
     startChatDevice(server, { onStorageError }).sendMessage('1');

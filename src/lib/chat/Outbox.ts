@@ -69,11 +69,6 @@ export class Outbox extends Emitter {
     this.setEntries(this.entries.filter((entry) => entry.message.clientId !== clientId));
   }
 
-  clearEntries(): void {
-    this.resetSendState();
-    this.setEntries([]);
-  }
-
   handleSocketEvent(event: SocketEvent): void {
     if (event.type === 'connected') this.sendNextEntry();
     if (event.type === 'disconnected') this.resetSendState();

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { getAccountStorageKey } from '../api/accountStorage';
 import type { QuickReplyKey } from '../api/models';
 
 export interface OutgoingMessage {
@@ -20,7 +21,7 @@ export interface OutboxEntry {
 
 /** Separate from the query cache, which a 401 or a new cache version deletes. */
 function getStorageKey(userId: string): string {
-  return `outbox:${userId}`;
+  return getAccountStorageKey(userId, 'outbox');
 }
 
 export async function loadOutboxEntries(userId: string): Promise<OutboxEntry[]> {

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useChatClient } from '../../context/ChatContext';
 import { useServices } from '../../context/ServicesContext';
@@ -8,12 +9,14 @@ import { loadDraft, saveDraft } from '../chat/draftStorage';
 export function useDraft(conversationId: string): [string, (text: string) => void] {
   const { userId } = useChatClient();
   const { crashReporter } = useServices();
-  const [storedText, setStoredText] = useState('');
-  const [typedText, setTypedText] = useState<string | null>(null);
-
-  useEffect(() => {
-    loadDraft(userId, conversationId).then(setStoredText, crashReporter.recordError);
-  }, [userId, conversationId, crashReporter]);
+  const [typedText, setTypedText] = useState<string>();
+  const { data: storedText = '' } = useQuery({
+    queryKey: ['conversations', 'draft', userId, conversationId],
+    queryFn: () => loadDraft(userId, conversationId),
+    enabled: typedText === undefined,
+    // Typing changes the stored text, so a cached copy would be stale at the next mount.
+    gcTime: 0,
+  });
 
   function setDraft(text: string): void {
     setTypedText(text);

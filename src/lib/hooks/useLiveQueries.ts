@@ -34,6 +34,8 @@ export function useLiveQueries(socket: SocketClient): void {
         void invalidateResources(queryClient, ['conversations']);
         refetchUnreadCounts();
       }
+      // A refused message can mean that its conversation has become read-only.
+      if (type === 'message:error') void invalidateResources(queryClient, ['conversations']);
       // WebSocket hides the status of a refused handshake. A REST request reveals a 401.
       if (type === 'handshakeFailed') refetchUnreadCounts();
     });

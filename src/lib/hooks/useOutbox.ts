@@ -7,11 +7,6 @@ import type { OutboxEntry } from '../chat/outboxStorage';
 
 export type SendMessage = (body: string, quickReplyKey?: QuickReplyKey) => void;
 
-interface UnsentMessages {
-  unsentCount: number;
-  discardUnsentMessages: () => void;
-}
-
 export function useOutboxEntries(): OutboxEntry[] {
   const { outbox } = useChatClient();
   return useSyncExternalStore(outbox.subscribe, outbox.getEntries);
@@ -24,12 +19,4 @@ export function useSendMessage(conversationId: string): SendMessage {
       outbox.enqueueMessage({ conversationId, clientId: randomUUID(), body, quickReplyKey }),
     [outbox, conversationId],
   );
-}
-
-export function useUnsentMessages(): UnsentMessages {
-  const { outbox } = useChatClient();
-  return {
-    unsentCount: useOutboxEntries().length,
-    discardUnsentMessages: () => outbox.clearEntries(),
-  };
 }

@@ -29,7 +29,7 @@ export const notifications = {
     job_expired: 'Your job expired with nobody hired',
     rating_requested: 'How did it go? Leave a rating',
     invitation_received: '{{name}} invited you to a job',
-    confirmation_requested: "Let {{name}} know you'll be there",
+    confirmation_requested: 'Your job with {{name}} is coming up',
     job_alert: 'New job near you',
   },
 };

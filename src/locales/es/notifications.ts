@@ -31,7 +31,7 @@ export const notifications: typeof english = {
     job_expired: 'Tu trabajo venció sin contrataciones',
     rating_requested: '¿Cómo te fue? Deja tu calificación',
     invitation_received: '{{name}} te invitó a un trabajo',
-    confirmation_requested: 'Confírmale a {{name}} que irás',
+    confirmation_requested: 'Se acerca tu trabajo con {{name}}',
     job_alert: 'Nuevo trabajo cerca de ti',
   },
 };

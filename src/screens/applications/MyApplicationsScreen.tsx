@@ -1,17 +1,20 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { HiredCard } from '../../components/applications/HiredCard';
 import { InvitationCard } from '../../components/applications/InvitationCard';
 import { JobCard } from '../../components/jobs/JobCard';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { QueryList } from '../../components/query/QueryList';
+import { RatePrompt } from '../../components/ratings/RatePrompt';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { TabHeader } from '../../components/ui/TabHeader';
+import { spacing } from '../../constants/theme';
 import { useApplicationRows } from '../../lib/hooks/useApplicationRows';
 import type { ApplicationRow } from '../../lib/utils/applicationRows';
 import type { TabScreenProps } from '../../navigation/types';
@@ -44,6 +47,7 @@ export function MyApplicationsScreen({
         renderItem={renderRow}
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.type}
+        ListHeaderComponent={<RatePrompt style={styles.ratePrompt} />}
         empty={
           <EmptyState
             icon="document-text-outline"
@@ -60,3 +64,7 @@ export function MyApplicationsScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  ratePrompt: { marginBottom: spacing.md },
+});

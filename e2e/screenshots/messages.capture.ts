@@ -1,0 +1,127 @@
+import type { Page } from '@playwright/test';
+
+import type { ClientFrame } from '../../src/lib/api/models';
+import {
+  captureScreen,
+  failRequests,
+  getTranslator,
+  getVariantContent,
+  stallRequests,
+} from '../support/capture';
+import { test } from '../support/fixtures';
+import { applyToJob, createJob } from '../support/jobs';
+import { createEmployer, createWorker, signInSeededUser } from '../support/users';
+
+const REFUSED_TEXT = 'Is there parking?';
+const UNACKNOWLEDGED_TEXT = 'See you then.';
+
+function interceptSendFrames(page: Page) {
+  return page.routeWebSocket('**/socket', (socket) => {
+    const serverSocket = socket.connectToServer();
+    socket.onMessage((data) => {
+      const frame = JSON.parse(String(data)) as ClientFrame;
+      if (frame.type !== 'message:send') return serverSocket.send(data);
+      const { body, clientId } = frame;
+      if (body === REFUSED_TEXT) {
+        return socket.send(
+          JSON.stringify({ type: 'message:error', clientId, code: 'internal_error' }),
+        );
+      }
+      if (body !== UNACKNOWLEDGED_TEXT) serverSocket.send(data);
+    });
+  });
+}
+
+async function sendMessage(page: Page, text: string) {
+  const name = getTranslator()('messages.composer.send');
+  await page.getByRole('textbox').fill(text);
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+test('messages, chat and notifications with data', async ({ server, openApp }) => {
+  const t = getTranslator();
+  await server.seedDatabase();
+  const page = await openApp(await signInSeededUser(server, 'worker'), {
+    preparePage: interceptSendFrames,
+  });
+  await page.getByRole('tab', { name: t('tabs.Messages') }).click();
+  await page.getByText('I will pick the crew tonight.').waitFor();
+  await captureScreen(page, 'messages-inbox');
+
+  await page.getByText('I will pick the crew tonight.').click();
+  await page.getByText('Hi Marco, can you start at 8?').waitFor();
+  await sendMessage(page, REFUSED_TEXT);
+  await sendMessage(page, UNACKNOWLEDGED_TEXT);
+  await captureScreen(page, 'messages-chat');
+
+  await page.getByRole('textbox').fill('I can bring straps, gloves and a dolly. '.repeat(26));
+  await captureScreen(page, 'messages-chat-too-long');
+  await page.getByRole('textbox').clear();
+
+  await page.getByText('Please do. I have two dollies here.').click({ delay: 1000 });
+  await page.getByRole('dialog').waitFor();
+  await captureScreen(page, 'messages-chat-menu');
+  await page.getByRole('button', { name: t('messages.actions.report') }).click();
+  await page.goBack();
+  await page.getByRole('button', { name: t('common.back') }).click();
+  await captureScreen(page, 'messages-inbox-unsent');
+
+  await page.getByRole('button', { name: t('notifications.title') }).click();
+  await page.getByRole('button', { name: t('notifications.markAllRead') }).waitFor();
+  await captureScreen(page, 'notifications-list');
+});
+
+test('messages and notifications without data', async ({ server, openApp }) => {
+  const t = getTranslator();
+  const page = await openApp(await createWorker(server));
+  await page.getByRole('tab', { name: t('tabs.Messages') }).click();
+  await page.getByText(t('messages.empty.title')).waitFor();
+  await captureScreen(page, 'messages-inbox-empty');
+
+  await failRequests(page, '/conversations');
+  await page.getByRole('radio', { name: t('messages.filters.unread') }).click();
+  await page.getByRole('button', { name: t('common.retry') }).waitFor();
+  await captureScreen(page, 'messages-inbox-error');
+
+  await stallRequests(page, '/conversations');
+  await page.getByRole('button', { name: t('common.retry') }).click();
+  await captureScreen(page, 'messages-inbox-loading');
+
+  await page.getByRole('button', { name: t('notifications.title') }).click();
+  await page.getByText(t('notifications.empty.title')).waitFor();
+  await captureScreen(page, 'notifications-empty');
+});
+
+test('a new chat in each state', async ({ server, openApp }) => {
+  const t = getTranslator();
+  const content = getVariantContent();
+  const employer = await createEmployer(server);
+  const worker = await createWorker(server, content.user);
+  const { conversationId } = await applyToJob(worker, (await createJob(employer, content.job)).id);
+  const page = await openApp(employer, { path: `/conversations/${conversationId}` });
+  await page.getByText(t('messages.empty.title')).waitFor();
+  await captureScreen(page, 'messages-chat-empty');
+
+  await sendMessage(page, content.job.title ?? 'Can you start at 7?');
+  await page.getByText(`· ${t('messages.status.sent')}`).waitFor();
+  await page.setOffline(true);
+  await page.getByRole('button', { name: t('messages.quickReplies.see_you_there') }).click();
+  await page.getByText(t('messages.offline')).waitFor();
+  await captureScreen(page, 'messages-chat-offline');
+
+  await worker.api.DELETE('/me');
+  await page.setOffline(false);
+  await page.getByText(t('messages.readOnly')).waitFor();
+  await captureScreen(page, 'messages-chat-read-only');
+
+  const secondPage = await openApp(employer, {
+    path: `/conversations/${conversationId}`,
+    preparePage: (newPage) => failRequests(newPage, /\/messages$/),
+  });
+  await secondPage.getByRole('button', { name: t('common.retry') }).waitFor();
+  await captureScreen(secondPage, 'messages-chat-error');
+
+  await stallRequests(secondPage, /\/messages$/);
+  await secondPage.getByRole('button', { name: t('common.retry') }).click();
+  await captureScreen(secondPage, 'messages-chat-loading');
+});
