@@ -29,13 +29,15 @@ interface SessionProviderProps {
 
 /** Provides the session with its API client and query cache. A new session remounts `children`. */
 export function SessionProvider({ store, children }: SessionProviderProps): ReactElement {
-  const { id, session, api, queryClient, persistence } = useSyncExternalStore(
-    store.subscribe,
-    store.getScope,
-  );
+  const scope = useSyncExternalStore(store.subscribe, store.getScope);
+  const { id, api, queryClient, persistence } = scope;
   const value = useMemo<SessionContextValue>(
-    () => ({ session, signIn: (result) => store.signIn(result), signOut: () => store.signOut() }),
-    [session, store],
+    () => ({
+      session: scope.session,
+      signIn: (result) => store.signIn(result),
+      signOut: () => store.signOut(scope),
+    }),
+    [scope, store],
   );
 
   return (

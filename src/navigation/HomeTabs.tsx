@@ -5,7 +5,6 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RatePrompt } from '../components/ratings/RatePrompt';
 import { FloatingTabBar } from '../components/ui/FloatingTabBar';
 import { Icon } from '../components/ui/Icon';
 import { useMe } from '../lib/hooks/useAccount';
@@ -58,32 +57,29 @@ export function HomeTabs(): ReactElement {
   }
 
   return (
-    <>
-      <Tabs.Navigator
-        tabBar={(props) => <FloatingTabBar {...props} />}
-        screenOptions={({ route }) => getTabOptions(route.name)}
-      >
-        {activeRole === 'worker' ? (
-          <>
-            <Tabs.Screen name="Jobs" component={JobsScreen} />
-            <Tabs.Screen name="Map" component={MapScreen} />
-            <Tabs.Screen name="MyApplications" component={MyApplicationsScreen} />
-          </>
-        ) : (
-          <>
-            <Tabs.Screen name="MyJobs" component={MyJobsScreen} />
-            <Tabs.Screen name="Workers" component={WorkersScreen} />
-            <Tabs.Screen name="PostJob" component={PostJobScreen} />
-          </>
-        )}
-        <Tabs.Screen
-          name="Messages"
-          component={MessagesScreen}
-          options={{ tabBarBadge: unreadMessageCount }}
-        />
-        <Tabs.Screen name="Profile" component={ProfileScreen} />
-      </Tabs.Navigator>
-      <RatePrompt />
-    </>
+    <Tabs.Navigator
+      tabBar={(props) => <FloatingTabBar {...props} />}
+      screenOptions={({ route }) => getTabOptions(route.name)}
+    >
+      {activeRole === 'worker' ? (
+        <>
+          <Tabs.Screen name="Jobs" component={JobsScreen} />
+          <Tabs.Screen name="Map" component={MapScreen} />
+          <Tabs.Screen name="MyApplications" component={MyApplicationsScreen} />
+        </>
+      ) : (
+        <>
+          <Tabs.Screen name="MyJobs" component={MyJobsScreen} />
+          <Tabs.Screen name="Workers" component={WorkersScreen} />
+          <Tabs.Screen name="PostJob" component={PostJobScreen} />
+        </>
+      )}
+      <Tabs.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={{ tabBarBadge: unreadMessageCount }}
+      />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
+    </Tabs.Navigator>
   );
 }

@@ -26,6 +26,11 @@ export function createProblemResponse(problem: ProblemFields): Response {
   return new Response(JSON.stringify(problem), { status: problem.status });
 }
 
+/** A responder for a request that stays in flight. */
+export function stallRequest(): Promise<never> {
+  return new Promise(() => undefined);
+}
+
 export function createFakeApi(): FakeApi {
   const responses = new Map<Route, unknown>();
   const history: { route: Route; request: unknown }[] = [];
@@ -89,7 +94,7 @@ function toResponse(body: unknown): Response {
   return new Response(JSON.stringify(body));
 }
 
-function rejectOnAbort(signal: AbortSignal): Promise<never> {
+export function rejectOnAbort(signal: AbortSignal): Promise<never> {
   return new Promise((_resolve, reject) => {
     signal.addEventListener('abort', () => reject(new Error('The request was aborted')));
   });

@@ -1,40 +1,59 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
+import { useSession } from '../../context/SessionContext';
+import { createThemedStyles } from '../../context/ThemeContext';
 import { useMeQuery } from '../../lib/hooks/useAccount';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
-import { ErrorState } from '../ui/ErrorState';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
+import { Spinner } from '../ui/Spinner';
 import { SunupMark } from '../ui/SunupMark';
 
-/** Renders `children` once the saved cache is restored and holds the account, or the server sent it. */
+/** Renders `children` once the account is available, from the saved cache or from the server. */
 export function AccountGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const styles = useStyles();
   const getErrorMessage = useErrorMessage();
+  const { signOut } = useSession();
   const isRestoring = useIsRestoring();
-  const query = useMeQuery();
+  const { data: me, error, refetch } = useMeQuery();
 
-  if (query.data && !isRestoring) return children;
+  if (me && !isRestoring) return children;
 
+  if (error) {
+    return (
+      <Screen>
+        <EmptyState title={t('errors.accountLoadFailed')} message={getErrorMessage(error)}>
+          <Button icon="refresh" label={t('common.retry')} onPress={() => void refetch()} />
+          <Button
+            variant="text"
+            label={t('settings.signOut.action')}
+            onPress={() => void signOut()}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  // The mark has the size and position that it has on the splash screen, which this view replaces.
   return (
-    <Screen>
-      {query.error ? (
-        <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
-      ) : (
-        <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.loading}>
-          <SunupMark width={112} />
-          <ActivityIndicator aria-hidden color={colors.primary} />
-        </View>
-      )}
-    </Screen>
+    <View style={styles.loading}>
+      <SunupMark width={112} />
+      <Spinner style={styles.spinner} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  loading: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxl },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  loading: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.background,
+  },
+  spinner: { position: 'absolute', top: '62%' },
+}));

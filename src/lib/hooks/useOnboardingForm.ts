@@ -4,7 +4,6 @@ import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useOnboardingSession } from '../../context/SessionContext';
-import { hasErrorCode } from '../api/apiError';
 import {
   createOnboardingSchema,
   ONBOARDING_STEPS,
@@ -23,9 +22,7 @@ interface OnboardingForm {
   control: OnboardingControl;
   step: OnboardingStep;
   stepIndex: number;
-  isSubmitting: boolean;
-  /** A failure that belongs to no field. */
-  submitError: Error | null;
+  mutation: ReturnType<typeof useCompleteOnboarding>;
   /** Validates the current step, then opens the next one or creates the account. */
   submitStep: () => Promise<void>;
   openPreviousStep: () => void;
@@ -36,7 +33,7 @@ export function useOnboardingForm(): OnboardingForm {
   const { t } = useTranslation();
   const { language } = useLanguage();
   const { suggestedDisplayName } = useOnboardingSession();
-  const { mutate: completeOnboarding, isPending, error } = useCompleteOnboarding();
+  const mutation = useCompleteOnboarding();
   const [stepIndex, setStepIndex] = useState(0);
   const form = useForm<OnboardingFormValues, unknown, ValidOnboardingValues>({
     resolver: zodResolver(createOnboardingSchema(t)),
@@ -64,7 +61,7 @@ export function useOnboardingForm(): OnboardingForm {
   }
 
   function submitAccount(values: ValidOnboardingValues): void {
-    completeOnboarding(toOnboardingInput(values, language), { onError: openStepWithError });
+    mutation.mutate(toOnboardingInput(values, language), { onError: openStepWithError });
   }
 
   async function submitStep(): Promise<void> {
@@ -79,8 +76,7 @@ export function useOnboardingForm(): OnboardingForm {
     control: form.control,
     step,
     stepIndex,
-    isSubmitting: isPending,
-    submitError: hasErrorCode(error, 'validation_failed') ? null : error,
+    mutation,
     submitStep,
     openPreviousStep,
     focusPhone: () => form.setFocus('phone'),

@@ -56,9 +56,11 @@ export class SessionStore extends Emitter {
     if (user) this.scope.queryClient.setQueryData(ME_QUERY_KEY, user);
   }
 
-  /** Ends the session and deletes everything that the device stores for its account. */
-  async signOut(): Promise<void> {
-    const { session, api } = this.scope;
+  /**
+   * Ends the session and deletes everything that the device stores for its account. The caller
+   * passes its scope because, after an account deletion, a 401 may already have replaced it.
+   */
+  async signOut({ session, api }: SessionScope): Promise<void> {
     // Signing out works offline too: a token that cannot be revoked now expires on the server.
     api.DELETE('/auth/session').catch(() => undefined);
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { LIMITS } from '../../constants/limits';
 import type { Locale, OnboardingInput, Place, Role } from '../api/models';
-import { countCodePoints } from './text';
+import { createTextSchema } from './textSchema';
 
 export const ONBOARDING_STEPS = [
   { name: 'role', fields: ['roleChoice'] },
@@ -29,14 +29,9 @@ export type ValidOnboardingValues = OnboardingFormValues & { homePlace: Place };
 export function createOnboardingSchema(
   t: TFunction,
 ): z.ZodType<ValidOnboardingValues, OnboardingFormValues> {
-  const { max } = LIMITS.displayName;
   return z.object({
     roleChoice: z.enum(['worker', 'employer', 'both']),
-    displayName: z
-      .string()
-      .trim()
-      .min(1, t('auth.details.nameRequired'))
-      .refine((name) => countCodePoints(name) <= max, t('common.tooLong', { max })),
+    displayName: createTextSchema(t, LIMITS.displayName.max).min(1, t('auth.details.nameRequired')),
     // The server validates the number, by the rules of the home area's country.
     phone: z.string().trim(),
     hasAcceptedTerms: z.boolean().refine(Boolean, t('auth.details.termsRequired')),

@@ -38,7 +38,7 @@ export const auth = {
     phoneLabel: 'Phone (optional)',
     phoneHint: 'Shared only between an employer and a hired worker, until the job ends.',
     termsLabel: "I'm 18 or older",
-    termsDescription: 'and I accept the terms and the privacy policy.',
+    termsDescription: 'and accept the terms and privacy policy.',
     termsRequired: 'You must be 18 or older and accept the terms to use Sunup.',
   },
   area: {
@@ -48,7 +48,7 @@ export const auth = {
     homeHint: 'Others see only the name of the area.',
     homeRequired: 'Choose your home area.',
     locationTitle: 'Search from where you are',
-    locationDescription: 'Sunup uses your location only while the app is open.',
+    locationDescription: 'Used only while the app is open.',
     useLocation: 'Use my location',
     locationGranted: 'Location is on.',
     locationDenied: "No problem. We'll search from your home area.",
@@ -59,6 +59,5 @@ export const auth = {
   leave: {
     title: 'Go back to sign-in?',
     message: "Your account isn't set up yet, and what you entered won't be saved.",
-    confirm: 'Sign out',
   },
 };

@@ -1,5 +1,9 @@
+import type { ApiErrorCode } from '../../lib/api/apiError';
+import type { FieldErrorCode } from '../../lib/api/models';
+
 export const errors = {
   unknown: 'Something went wrong. Try again.',
+  accountLoadFailed: "We couldn't load your account",
   retryInMinutes_one: "You've reached the limit for now. Try again in a minute.",
   retryInMinutes_other: "You've reached the limit for now. Try again in {{count}} minutes.",
   retryInHours_one: "You've reached the limit for now. Try again in an hour.",
@@ -41,7 +45,7 @@ export const errors = {
     internal_error: 'Something went wrong on our side. Try again.',
     service_unavailable: "Sunup isn't available right now. Try again in a moment.",
     email_unavailable: "We couldn't send the email. Try again in a moment.",
-  },
+  } satisfies Record<ApiErrorCode, string>,
   fields: {
     required: 'Fill this in.',
     invalid: "That doesn't look right. Check it and try again.",
@@ -61,5 +65,5 @@ export const errors = {
     pay_type_locked: "You can't switch between hourly and fixed pay after hiring.",
     currency_locked: "You can't move the job to a place with another currency after hiring.",
     below_hired_count: "You've already hired more workers than that.",
-  },
+  } satisfies Record<FieldErrorCode, string>,
 };

@@ -65,6 +65,5 @@ export const auth: typeof english = {
   leave: {
     title: '¿Volver al inicio de sesión?',
     message: 'Tu cuenta aún no está lista y no se guardará lo que escribiste.',
-    confirm: 'Cerrar sesión',
   },
 };

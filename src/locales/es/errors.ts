@@ -2,6 +2,7 @@ import type { errors as english } from '../en/errors';
 
 export const errors: typeof english = {
   unknown: 'Algo salió mal. Inténtalo de nuevo.',
+  accountLoadFailed: 'No pudimos cargar tu cuenta',
   retryInMinutes_one: 'Llegaste al límite por ahora. Inténtalo en un minuto.',
   retryInMinutes_other: 'Llegaste al límite por ahora. Inténtalo en {{count}} minutos.',
   retryInHours_one: 'Llegaste al límite por ahora. Inténtalo en una hora.',

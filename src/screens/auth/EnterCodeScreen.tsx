@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CODE_LENGTH, CodeInput } from '../../components/auth/CodeInput';
 import { ResendCode } from '../../components/auth/ResendCode';
@@ -8,9 +8,9 @@ import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { IconCircle } from '../../components/ui/IconCircle';
+import { Spinner } from '../../components/ui/Spinner';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { spacing } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
 import { hasErrorCode } from '../../lib/api/apiError';
 import { useVerifyCode } from '../../lib/hooks/useAuth';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
@@ -20,7 +20,6 @@ import type { RootScreenProps } from '../../navigation/types';
 export function EnterCodeScreen({ route, navigation }: RootScreenProps<'EnterCode'>): ReactElement {
   const { email, sentAtMs } = route.params;
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const getErrorMessage = useErrorMessage();
   const { mutate: verifyCode, reset: resetVerification, isPending, error } = useVerifyCode(email);
   const [code, setCode] = useState('');
@@ -63,9 +62,7 @@ export function EnterCodeScreen({ route, navigation }: RootScreenProps<'EnterCod
           action={isCodeRejected ? undefined : retryAction}
         />
       )}
-      {isPending && (
-        <ActivityIndicator aria-label={t('auth.code.verifying')} color={colors.primary} />
-      )}
+      {isPending && <Spinner label={t('auth.code.verifying')} />}
       <ResendCode
         // Restarts the countdown.
         key={sentAtMs}

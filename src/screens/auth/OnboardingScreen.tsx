@@ -6,32 +6,21 @@ import { AreaStep } from '../../components/onboarding/AreaStep';
 import { DetailsStep } from '../../components/onboarding/DetailsStep';
 import { RoleStep } from '../../components/onboarding/RoleStep';
 import { StepHeader } from '../../components/onboarding/StepHeader';
+import { SubmitButton } from '../../components/query/SubmitButton';
 import { AppText } from '../../components/ui/AppText';
-import { Banner } from '../../components/ui/Banner';
-import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { spacing } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
 import { useBackHandler } from '../../lib/hooks/useBackHandler';
-import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { useOnboardingForm } from '../../lib/hooks/useOnboardingForm';
 import { ONBOARDING_STEPS } from '../../lib/utils/onboarding';
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const { signOut } = useSession();
-  const getErrorMessage = useErrorMessage();
-  const {
-    control,
-    step,
-    stepIndex,
-    isSubmitting,
-    submitError,
-    submitStep,
-    openPreviousStep,
-    focusPhone,
-  } = useOnboardingForm();
+  const { control, step, stepIndex, mutation, submitStep, openPreviousStep, focusPhone } =
+    useOnboardingForm();
   const [isLeaveDialogVisible, setIsLeaveDialogVisible] = useState(false);
   const isFirstStep = stepIndex === 0;
   useBackHandler(!isFirstStep, openPreviousStep);
@@ -49,14 +38,11 @@ export function OnboardingScreen(): ReactElement {
         />
       }
       footer={
-        <>
-          {submitError && <Banner tone="danger" message={getErrorMessage(submitError)} />}
-          <Button
-            label={step.name === 'area' ? t('auth.area.finish') : t('common.continue')}
-            isLoading={isSubmitting}
-            onPress={() => void submitStep()}
-          />
-        </>
+        <SubmitButton
+          label={step.name === 'area' ? t('auth.area.finish') : t('common.continue')}
+          mutation={mutation}
+          onPress={() => void submitStep()}
+        />
       }
     >
       <View style={styles.introduction}>
@@ -72,7 +58,7 @@ export function OnboardingScreen(): ReactElement {
         isVisible={isLeaveDialogVisible}
         title={t('auth.leave.title')}
         message={t('auth.leave.message')}
-        confirmLabel={t('auth.leave.confirm')}
+        confirmLabel={t('settings.signOut.action')}
         onConfirm={() => void signOut()}
         onCancel={() => setIsLeaveDialogVisible(false)}
       />

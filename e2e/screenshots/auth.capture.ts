@@ -1,0 +1,88 @@
+import {
+  captureScreen,
+  failRequests,
+  getTranslator,
+  getVariantContent,
+  stallRequests,
+} from '../support/capture';
+import { test } from '../support/fixtures';
+import { createWorker } from '../support/users';
+
+test('sign-in', async ({ openApp }) => {
+  const t = getTranslator();
+  const page = await openApp(null);
+  const emailInput = page.getByRole('textbox', { name: t('auth.signIn.emailLabel') });
+  await emailInput.waitFor();
+  await captureScreen(page, 'sign-in');
+
+  await emailInput.fill('marco@example');
+  await emailInput.press('Enter');
+  await captureScreen(page, 'sign-in-invalid');
+
+  await page.setOffline(true);
+  await emailInput.fill('maria.guadalupe.hernandez@example.com');
+  await emailInput.press('Enter');
+  await captureScreen(page, 'sign-in-error');
+
+  await page.setOffline(false);
+  await emailInput.press('Enter');
+  const codeInput = page.getByLabel(t('auth.code.label'));
+  await codeInput.fill('407');
+  await captureScreen(page, 'enter-code');
+
+  await page.clock.fastForward(30_000);
+  await codeInput.fill('407000');
+  await page.getByText(t('errors.codes.code_incorrect')).waitFor();
+  await captureScreen(page, 'enter-code-incorrect');
+});
+
+test('onboarding', async ({ openApp }) => {
+  const t = getTranslator();
+  const page = await openApp(null);
+  const continueButton = page.getByRole('button', { name: t('common.continue'), exact: true });
+  await page.getByRole('button', { name: t('auth.signIn.google') }).click();
+  await page.getByRole('button', { name: 'New user' }).click();
+  await continueButton.waitFor();
+  await captureScreen(page, 'onboarding-role');
+
+  await continueButton.click();
+  await captureScreen(page, 'onboarding-details');
+  await continueButton.click();
+  await captureScreen(page, 'onboarding-details-invalid');
+
+  await page
+    .getByLabel(t('auth.details.nameLabel'))
+    .fill(getVariantContent().user.displayName ?? 'Marco R.');
+  await page.getByRole('checkbox').click();
+  await continueButton.click();
+  await captureScreen(page, 'onboarding-area');
+
+  await page.getByRole('button', { name: t('auth.area.homeLabel') }).click();
+  const searchInput = page.getByLabel(t('places.searchLabel'));
+  await searchInput.fill('qqqq');
+  await page.getByText(t('places.noResults')).waitFor();
+  await captureScreen(page, 'place-search-empty');
+  await searchInput.fill('springfield');
+  const result = page.getByRole('button', { name: 'Springfield, IL' });
+  await result.waitFor();
+  await captureScreen(page, 'place-search');
+
+  await result.click();
+  await page.getByRole('button', { name: t('auth.area.useLocation') }).click();
+  await page.setOffline(true);
+  await page.getByRole('button', { name: t('auth.area.finish') }).click();
+  await captureScreen(page, 'onboarding-area-error');
+});
+
+for (const [name, interceptRequests] of [
+  ['account-loading', stallRequests],
+  ['account-error', failRequests],
+] as const) {
+  test(name, async ({ server, openApp }) => {
+    const page = await openApp(await createWorker(server), {
+      preparePage: (newPage) => interceptRequests(newPage, '/me'),
+    });
+    await page.getByRole(name === 'account-loading' ? 'progressbar' : 'button').waitFor();
+    await captureScreen(page, name);
+  });
+}
