@@ -8,6 +8,7 @@ import { useJobText } from '../../lib/hooks/useJobText';
 import type { MapRegion } from '../../lib/utils/mapRegion';
 import { createPinIndex, getVisibleMarkers, type PinCluster } from '../../lib/utils/pinClusters';
 import { CategoryGlyph } from '../categories/CategoryGlyph';
+import { Icon } from '../ui/Icon';
 import { MapPill } from './MapPill';
 
 interface JobMarkersProps {
@@ -38,14 +39,15 @@ const PinMarker = memo(function PinMarker({
 }: PinMarkerProps): ReactElement {
   const { t } = useTranslation();
   const { map } = useServices();
-  const pay = useJobText().formatPay(pin);
-  const isShared = pin.jobCount > 1;
-  const label = isShared ? t('map.jobCount', { count: pin.jobCount }) : pay;
+  const { formatPay } = useJobText();
+  const { job, jobCount } = pin;
+  const label = job ? formatPay(job) : t('map.jobCount', { count: jobCount });
+  const iconColor = isSelected ? 'onPrimary' : undefined;
 
   return (
     <map.Marker
       coordinates={pin}
-      accessibilityLabel={isShared ? label : `${t(`categories.${pin.category}`)}, ${pay}`}
+      accessibilityLabel={job ? `${t(`categories.${job.category}`)}, ${label}` : label}
       zIndex={isSelected ? Z_INDEX.selected : Z_INDEX.pin}
       onPress={() => onPress(pin)}
     >
@@ -53,11 +55,11 @@ const PinMarker = memo(function PinMarker({
         label={label}
         variant={isSelected ? 'selected' : 'pin'}
         leading={
-          <CategoryGlyph
-            category={pin.category}
-            size={16}
-            color={isSelected ? 'onPrimary' : undefined}
-          />
+          job ? (
+            <CategoryGlyph category={job.category} size={16} color={iconColor} />
+          ) : (
+            <Icon name="layers" size={16} color={iconColor} />
+          )
         }
       />
     </map.Marker>

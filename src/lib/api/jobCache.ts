@@ -1,16 +1,21 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { JobSearch } from '../utils/jobSearch';
 import { flattenPages } from '../utils/pagination';
-import type { Application, Job, Page } from './models';
+import type { Application, Job, Page, WorkerApplication } from './models';
 import type { operations } from './schema';
-import { workerApplicationKeys, type WorkerApplicationPages } from './workerApplicationCache';
+import { workerApplicationKeys } from './workerApplicationCache';
 
 export type JobSearchParams = operations['searchJobs']['parameters']['query'];
 
 export type JobPages = InfiniteData<Page<Job>, string | undefined>;
 
+interface JobOrApplicationPages {
+  pages: Page<Job | WorkerApplication>[];
+}
+
 interface CacheEntry<Data> {
+  queryKey: QueryKey;
   data: Data;
   updatedAt: number;
 }
@@ -18,7 +23,7 @@ interface CacheEntry<Data> {
 export const jobKeys = {
   detail: (jobId: string) => ['jobs', 'detail', jobId] as const,
   pins: (params: JobSearchParams) => ['jobs', 'pins', params] as const,
-  /** The prefix of every query whose data is JobPages. */
+  /** The prefix of the Jobs tab's lists and the map cards' lists. */
   searches: ['jobs', 'search'] as const,
   lists: ['jobs', 'search', 'list'] as const,
   /** The prefix of one search's lists. They differ in `params` as the position and date change. */
@@ -26,62 +31,53 @@ export const jobKeys = {
   list: (search: JobSearch, params: JobSearchParams) =>
     [...jobKeys.listsOf(search), params] as const,
   pinJobs: (params: JobSearchParams) => [...jobKeys.searches, 'pin', params] as const,
+  employerLists: ['jobs', 'employer', 'list'] as const,
 };
 
-/** Returns the data of the queries under `queryKey`, most recently fetched first. */
-export function getCacheEntries<Data>(
+function getCacheEntries<Data>(queryClient: QueryClient, keyPrefix: QueryKey): CacheEntry<Data>[] {
+  return queryClient.getQueriesData<Data>({ queryKey: keyPrefix }).flatMap(([queryKey, data]) => {
+    const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+    return data ? [{ queryKey, data, updatedAt }] : [];
+  });
+}
+
+function findLatestEntry<Data>(entries: CacheEntry<Data>[]): CacheEntry<Data> | undefined {
+  return entries.sort((first, second) => second.updatedAt - first.updatedAt)[0];
+}
+
+export function findLatestList(
   queryClient: QueryClient,
-  queryKey: readonly unknown[],
-): CacheEntry<Data>[] {
-  return queryClient
-    .getQueriesData<Data>({ queryKey })
-    .flatMap(([key, data]) =>
-      data ? [{ data, updatedAt: queryClient.getQueryState(key)?.dataUpdatedAt ?? 0 }] : [],
-    )
-    .sort(compareByRecency);
+  keyPrefix: QueryKey,
+): CacheEntry<JobPages> | undefined {
+  return findLatestEntry(getCacheEntries<JobPages>(queryClient, keyPrefix));
 }
 
-function compareByRecency(first: CacheEntry<unknown>, second: CacheEntry<unknown>): number {
-  return second.updatedAt - first.updatedAt;
-}
-
-/** Returns the most recent copy of a job in the cached search results and applications. */
+/** Returns the most recently fetched copy of a job in any cached list of jobs or applications. */
 export function findListedJob(
   queryClient: QueryClient,
   jobId: string,
 ): CacheEntry<Job> | undefined {
-  const searchedJobs = getCacheEntries<JobPages>(queryClient, jobKeys.searches).flatMap(
-    ({ data, updatedAt }) => flattenPages(data).map((job) => ({ data: job, updatedAt })),
+  const lists = [jobKeys.searches, jobKeys.employerLists, workerApplicationKeys.lists].flatMap(
+    (keyPrefix) => getCacheEntries<JobOrApplicationPages>(queryClient, keyPrefix),
   );
-  const appliedJobs = getCacheEntries<WorkerApplicationPages>(
-    queryClient,
-    workerApplicationKeys.lists,
-  ).flatMap(({ data, updatedAt }) =>
-    flattenPages(data).map(({ job }) => ({ data: job, updatedAt })),
-  );
-  return [...searchedJobs, ...appliedJobs]
-    .filter(({ data }) => data.id === jobId)
-    .sort(compareByRecency)[0];
+  const copies = lists.flatMap((list) => {
+    const jobs = flattenPages(list.data).map((item) => ('job' in item ? item.job : item));
+    const job = jobs.find(({ id }) => id === jobId);
+    return job ? [{ ...list, data: job }] : [];
+  });
+  return findLatestEntry(copies);
 }
 
-/** Writes `application` into each cached copy of its job. Each list keeps its fetch time. */
+/** Writes `application` into its job's detail and search results. Each list keeps its fetch time. */
 export function setCachedApplication(queryClient: QueryClient, application: Application): void {
   function updateJob(job: Job): Job {
     return job.id === application.jobId ? { ...job, application } : job;
   }
 
   queryClient.setQueryData<Job>(jobKeys.detail(application.jobId), (job) => job && updateJob(job));
-  for (const { queryKey, state } of queryClient
-    .getQueryCache()
-    .findAll({ queryKey: jobKeys.searches })) {
-    queryClient.setQueryData<JobPages>(
-      queryKey,
-      (data) =>
-        data && {
-          ...data,
-          pages: data.pages.map((page) => ({ ...page, items: page.items.map(updateJob) })),
-        },
-      { updatedAt: state.dataUpdatedAt },
-    );
+  const lists = getCacheEntries<JobPages>(queryClient, jobKeys.searches);
+  for (const { queryKey, data, updatedAt } of lists) {
+    const pages = data.pages.map((page) => ({ ...page, items: page.items.map(updateJob) }));
+    queryClient.setQueryData<JobPages>(queryKey, { ...data, pages }, { updatedAt });
   }
 }

@@ -14,8 +14,8 @@ import { useJobSearch } from '../../context/JobSearchContext';
 import { unwrapData, type ApiClient } from '../api/client';
 import { cursorPagination } from '../api/cursorPagination';
 import {
+  findLatestList,
   findListedJob,
-  getCacheEntries,
   jobKeys,
   type JobPages,
   type JobSearchParams,
@@ -47,7 +47,7 @@ export function useJobList(): UseInfiniteQueryResult<JobPages> {
   const params = useJobSearchParams();
   // A new position starts from the same search's last list, and offline from any last list.
   const fallbackKey = useIsOffline() ? jobKeys.lists : jobKeys.listsOf({ area, filters });
-  const [lastList] = getCacheEntries<JobPages>(queryClient, fallbackKey);
+  const lastList = findLatestList(queryClient, fallbackKey);
 
   return useInfiniteQuery({
     queryKey: jobKeys.list({ area, filters }, params),

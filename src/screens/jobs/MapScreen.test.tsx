@@ -15,9 +15,7 @@ const FAILURE_TITLE = "The map didn't load.";
 const PAINTING_PIN = buildJobPin({
   lat: 41.8,
   lng: -87.6,
-  category: 'painting',
-  payType: 'fixed',
-  payCents: 14_000,
+  job: { category: 'painting', payType: 'fixed', payCents: 14_000, currency: 'USD' },
 });
 
 async function renderMap(pins: JobPin[]) {
@@ -59,7 +57,7 @@ describe('pins', () => {
   });
 
   it('lists both jobs of a shared pin in its card', async () => {
-    const { api } = await renderMap([buildJobPin({ jobCount: 2 })]);
+    const { api } = await renderMap([buildJobPin({ jobCount: 2, job: null })]);
     api.on(
       'GET /jobs',
       buildPage([
