@@ -46,8 +46,8 @@ function buildLongitudeFilter(
   return sql`${lng} BETWEEN ${west} AND ${east}`;
 }
 
-/** A bounding box that a btree index can serve, followed by the haversine test. */
-export function buildRadiusFilter(
+/** The square around a circle, which a btree index can serve. */
+export function buildBoundingBoxFilter(
   columns: PointColumns,
   centre: Point,
   radiusKm: number,
@@ -56,6 +56,16 @@ export function buildRadiusFilter(
   return sql`(
     ${sql.ref(columns.lat)} BETWEEN ${centre.lat - latDelta} AND ${centre.lat + latDelta}
     AND ${buildLongitudeFilter(columns.lng, centre, latDelta)}
+  )`;
+}
+
+export function buildRadiusFilter(
+  columns: PointColumns,
+  centre: Point,
+  radiusKm: number,
+): RawBuilder<SqlBool> {
+  return sql`(
+    ${buildBoundingBoxFilter(columns, centre, radiusKm)}
     AND ${buildDistanceKm(columns, centre)} <= ${radiusKm}
   )`;
 }

@@ -154,23 +154,20 @@ describe('GET /jobs', () => {
 });
 
 describe('GET /jobs/pins', () => {
-  it('gives jobs at one rounded point one pin, which describes the soonest', async () => {
+  it('gives jobs at one rounded point one pin', async () => {
     await createJobsAtOnePin();
     const worker = await createWorker();
 
     const response = await worker.get('/jobs/pins', LOS_ANGELES_CENTRE).expect(200);
 
-    expect(response.body.items).toEqual([
-      {
-        lat: 34.05,
-        lng: -118.24,
-        jobCount: 2,
-        category: 'painting',
-        payCents: 3000,
-        payType: 'hourly',
-        currency: 'USD',
-      },
-    ]);
+    expect(response.body.items).toEqual([{ lat: 34.05, lng: -118.24, jobCount: 2, job: null }]);
+  });
+
+  it('omits a job in a corner of the bounding box', async () => {
+    await createJob({ lat: 42.08, lng: -87.9 });
+    const worker = await createWorker();
+
+    await worker.get('/jobs/pins', CHICAGO_CENTRE).expect(200, { items: [], nextCursor: null });
   });
 
   it('puts the jobs of one pin at the same distance', async () => {
@@ -215,12 +212,17 @@ describe('GET /jobs/pins', () => {
     expect(response.body.items).toHaveLength(25);
   });
 
-  it("applies the list's filters", async () => {
+  it('describes the one job of a pin that matches the filters', async () => {
     await createJobsAtOnePin();
     const worker = await createWorker();
 
     const response = await worker.get('/jobs/pins', { ...LOS_ANGELES_CENTRE, category: 'moving' });
 
-    expect(response.body.items).toMatchObject([{ jobCount: 1, category: 'moving' }]);
+    expect(response.body.items).toMatchObject([
+      {
+        jobCount: 1,
+        job: { category: 'moving', payCents: 2500, payType: 'hourly', currency: 'USD' },
+      },
+    ]);
   });
 });

@@ -35,7 +35,8 @@ const VIEWER_HAS_NOT_APPLIED: JobPrecondition = {
 
 const TERMS_ARE_NOT_FINAL: JobPrecondition = {
   // A hire that was ended after work began is in the worker's record, so it also fixes the terms.
-  isMet: ({ job, now }) => !job.hasFinishedHire && !(job.hiredCount > 0 && hasJobStarted(job, now)),
+  isMet: ({ job, now }) =>
+    !job.employerDetails?.hasFinishedHire && !(job.hiredCount > 0 && hasJobStarted(job, now)),
   code: 'job_started',
   message: 'a job with a hire cannot be edited after its start',
 };
@@ -53,7 +54,8 @@ const JOB_HAS_HIRE: JobPrecondition = {
 };
 
 const VIEWER_HAS_PENDING_RATING: JobPrecondition = {
-  isMet: ({ job }) => job.hasPendingRating,
+  isMet: ({ job }) =>
+    job.employerDetails?.hasPendingRating ?? job.application?.isRatingPending ?? false,
   code: 'rating_window_closed',
   message: 'the user must have an open rating window on the job',
 };

@@ -17,6 +17,9 @@ interface EmployerDetails {
   applicantCount: number;
   newApplicantCount: number;
   confirmedCount: number;
+  hasPendingRating: boolean;
+  /** A hire is done, or was ended after work began. */
+  hasFinishedHire: boolean;
 }
 
 /** A job and its relation to one viewer. It holds private fields: respond with buildJob. */
@@ -27,8 +30,6 @@ export interface JobRow extends JobRecord {
   application: ApplicationRow | null;
   isInvited: boolean;
   canInteract: boolean;
-  hasPendingRating: boolean;
-  hasFinishedHire: boolean;
 }
 
 export function selectJobRecords(
@@ -72,27 +73,30 @@ export function selectJobRecords(
     ]);
 }
 
-function selectApplicationCount(condition: RawBuilder<unknown>): RawBuilder<number> {
-  return sql`(SELECT count(*) FROM applications WHERE applications.job_id = jobs.id AND ${condition})`;
-}
-
 /** Hired workers and the waiting applicants that the employer can see. */
 export function selectApplicantCount(now: Date): RawBuilder<number> {
   return sql`(jobs.hired_count + CASE
     WHEN ${buildIsPositionFilled(now)} THEN 0
-    ELSE ${selectApplicationCount(sql`applications.status = 'applied'`)}
+    ELSE (SELECT count(*) FROM applications WHERE job_id = jobs.id AND applications.status = 'applied')
   END)`;
 }
 
 function selectEmployerDetails(viewerId: string, now: Date): RawBuilder<EmployerDetails | null> {
-  return sql`(CASE WHEN jobs.employer_id = ${viewerId} THEN json_build_object(
-    'place', (
-      SELECT to_json(place)
-      FROM (SELECT id, label, lat, lng, time_zone, currency FROM places WHERE id = jobs.place_id) AS place
-    ),
-    'applicantCount', ${selectApplicantCount(now)},
-    'newApplicantCount', ${selectApplicationCount(buildIsNewApplication(now))},
-    'confirmedCount', ${selectApplicationCount(sql`applications.confirmed_at IS NOT NULL`)}
+  return sql`(CASE WHEN jobs.employer_id = ${viewerId} THEN (
+    SELECT json_build_object(
+      'place', (
+        SELECT to_json(place)
+        FROM (SELECT id, label, lat, lng, time_zone, currency FROM places) AS place
+        WHERE place.id = jobs.place_id
+      ),
+      'applicantCount', ${selectApplicantCount(now)},
+      'newApplicantCount', count(*) FILTER (WHERE ${buildIsNewApplication(now)}),
+      'confirmedCount', count(applications.confirmed_at),
+      'hasPendingRating', count(*) FILTER (WHERE ${buildIsRatingPending(viewerId, now)}) > 0,
+      'hasFinishedHire', count(applications.rating_deadline) > 0
+    )
+    FROM applications
+    WHERE applications.job_id = jobs.id
   ) END)`;
 }
 
@@ -113,12 +117,6 @@ export function selectJobRows(
       SELECT FROM invitations WHERE job_id = jobs.id AND worker_id = ${viewerId} AND NOT is_dismissed
     )`.as('isInvited'),
     buildCanInteract(viewerId, sql.ref('jobs.employerId')).as('canInteract'),
-    sql<boolean>`${selectApplicationCount(buildIsRatingPending(viewerId, now))} > 0`.as(
-      'hasPendingRating',
-    ),
-    sql<boolean>`${selectApplicationCount(sql`applications.rating_deadline IS NOT NULL`)} > 0`.as(
-      'hasFinishedHire',
-    ),
   ]);
 }
 

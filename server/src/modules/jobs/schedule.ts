@@ -1,5 +1,5 @@
-import { tz, tzOffset } from '@date-fns/tz';
-import { addHours, format, max, subMinutes } from 'date-fns';
+import { tzOffset } from '@date-fns/tz';
+import { addHours, addMinutes, max, subMinutes } from 'date-fns';
 
 export const MAX_DAYS_AHEAD = 90;
 const RATING_WINDOW_HOURS = 14 * 24;
@@ -17,21 +17,23 @@ export interface JobSchedule {
   reminderAt: Date | null;
 }
 
+function getUtcDate(instant: Date): string {
+  return instant.toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
 /** The calendar date of `instant` in `timeZone`, as YYYY-MM-DD. Such dates compare as strings. */
 export function getLocalDate(instant: Date, timeZone: string): string {
-  return format(instant, 'yyyy-MM-dd', { in: tz(timeZone) });
+  return getUtcDate(addMinutes(instant, tzOffset(timeZone, instant)));
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {
   // A date-only string parses as midnight in UTC, where every day has 24 hours.
-  return addHours(new Date(date), dayCount * 24)
-    .toISOString()
-    .slice(0, 10);
+  return getUtcDate(addHours(new Date(date), dayCount * 24));
 }
 
 /** Every date that an open job can have at `now`. A local date is within a day of UTC's. */
 export function listBookableDates(now: Date): string[] {
-  const firstDate = addCalendarDays(getLocalDate(now, 'UTC'), -1);
+  const firstDate = addCalendarDays(getUtcDate(now), -1);
   return Array.from({ length: MAX_DAYS_AHEAD + 3 }, (_, index) =>
     addCalendarDays(firstDate, index),
   );

@@ -81,13 +81,17 @@ export const jobSchema = jobSummarySchema
   .meta({ id: 'Job' });
 export type Job = z.input<typeof jobSchema>;
 
-export const jobPinSchema = jobSummarySchema
-  .pick({ category: true, payCents: true, payType: true, currency: true })
-  .extend({ lat: z.number(), lng: z.number(), jobCount: z.int() })
-  .meta({
-    id: 'JobPin',
-    description: 'One rounded point, with the category and pay of its soonest job.',
-  });
+export const jobPinSchema = z
+  .object({
+    lat: z.number(),
+    lng: z.number(),
+    jobCount: z.int(),
+    job: jobSummarySchema
+      .pick({ category: true, payCents: true, payType: true, currency: true })
+      .nullable()
+      .describe('Null when several jobs share the pin.'),
+  })
+  .meta({ id: 'JobPin', description: 'The matching jobs at one rounded point.' });
 export type JobPin = z.input<typeof jobPinSchema>;
 
 export const employerOverviewSchema = z

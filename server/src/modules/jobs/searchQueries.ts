@@ -1,6 +1,6 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import { buildDistanceKm, buildRadiusFilter } from '../../db/geo.ts';
+import { buildBoundingBoxFilter, buildDistanceKm } from '../../db/geo.ts';
 import type { DB } from '../../db/schema.ts';
 import { PAGE_SIZE } from '../../http/pagination.ts';
 import { selectJobRows, type JobRow } from './queries.ts';
@@ -19,7 +19,7 @@ function selectHiddenEmployerIds(viewerId: string): RawBuilder<string> {
   )`;
 }
 
-/** Reads only the columns of jobs_search_index. */
+/** Applies every filter but the exact radius, and reads only the columns of jobs_search_index. */
 function selectMatchingJobs(
   db: Database,
   viewerId: string,
@@ -34,7 +34,7 @@ function selectMatchingJobs(
     .where('jobs.status', '=', 'open')
     // Unlike BETWEEN, ANY descends the index once per date and then seeks by latitude.
     .where('jobs.date', '=', db.fn.any(sql.val(dates)))
-    .where(buildRadiusFilter(APPROXIMATE_POINT, filters, filters.radiusKm))
+    .where(buildBoundingBoxFilter(APPROXIMATE_POINT, filters, filters.radiusKm))
     .where('jobs.expiresAt', '>', now)
     .where('jobs.employerId', 'not in', selectHiddenEmployerIds(viewerId));
   return filters.category ? query.where('jobs.category', 'in', filters.category) : query;
@@ -49,6 +49,7 @@ export function findNearbyJobs(
   const distanceKm = buildDistanceKm(APPROXIMATE_POINT, search);
   let page = selectMatchingJobs(db, viewerId, search, now)
     .select(['jobs.id', 'jobs.date', distanceKm.as('distanceKm')])
+    .where(distanceKm, '<=', search.radiusKm)
     .orderBy('jobs.date')
     .orderBy('distanceKm')
     .orderBy('jobs.id')
@@ -77,18 +78,28 @@ export function findJobPins(
   filters: JobFilters,
   now: Date,
 ): Promise<JobPin[]> {
-  return selectMatchingJobs(db, viewerId, filters, now)
-    .distinctOn(['approxLat', 'approxLng'])
-    .select(['approxLat as lat', 'approxLng as lng', 'category', 'payCents', 'payType', 'currency'])
-    .select((eb) =>
-      eb.fn
-        .countAll<number>()
-        .over((over) => over.partitionBy(['approxLat', 'approxLng']))
-        .as('jobCount'),
-    )
-    .orderBy('approxLat')
-    .orderBy('approxLng')
-    .orderBy('date')
-    .orderBy('id')
+  // In a group of one row, min() returns that row's value.
+  const onlyJob = sql<JobPin['job']>`CASE WHEN count(*) = 1 THEN json_build_object(
+    'category', min(category),
+    'payCents', min(pay_cents),
+    'payType', min(pay_type),
+    'currency', min(currency)
+  ) END`;
+  const pins = selectMatchingJobs(db, viewerId, filters, now)
+    .select((eb) => [
+      // As aggregates, these make PostgreSQL test the radius once per pin and not once per job.
+      eb.fn.min('approxLat').as('lat'),
+      eb.fn.min('approxLng').as('lng'),
+      eb.fn.countAll<number>().as('jobCount'),
+      onlyJob.as('job'),
+    ])
+    .groupBy(['approxLat', 'approxLng']);
+
+  return db
+    .selectFrom(pins.as('pins'))
+    .selectAll()
+    .where(buildDistanceKm({ lat: 'lat', lng: 'lng' }, filters), '<=', filters.radiusKm)
+    .orderBy('lat')
+    .orderBy('lng')
     .execute();
 }
