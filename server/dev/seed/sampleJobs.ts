@@ -12,8 +12,20 @@ const STREETS = ['N Kedzie Ave', 'W Belmont Ave', 'S Halsted St', 'W Augusta Blv
 const sampleInputSchema = jobInputSchema.omit({ clientId: true, date: true });
 
 function parseSampleJob(line: string, index: number): SampleJob {
-  const [employer, category, place, startTime, hours, pay, payType, workers, title, description] =
-    line.split('\t');
+  const [
+    employer,
+    category,
+    place,
+    lat,
+    lng,
+    startTime,
+    hours,
+    pay,
+    payType,
+    workers,
+    title,
+    description,
+  ] = line.split('\t');
   return {
     employer: employer as UserKey,
     input: sampleInputSchema.parse({
@@ -26,6 +38,8 @@ function parseSampleJob(line: string, index: number): SampleJob {
       payType,
       workersNeeded: Number(workers),
       placeId: PLACE_IDS[place as PlaceKey],
+      lat: Number(lat),
+      lng: Number(lng),
       address: `${1200 + index * 73} ${STREETS[index % STREETS.length]}`,
     }),
   };
