@@ -16,7 +16,9 @@ export interface PointColumns {
 const KM_PER_DEGREE = 111;
 
 export function buildDistanceKm(columns: PointColumns, centre: Point): RawBuilder<number> {
-  return sql`haversine_km(${centre.lat}, ${centre.lng}, ${sql.ref(columns.lat)}, ${sql.ref(columns.lng)})`;
+  return sql`haversine_km(
+    ${centre.lat}, ${centre.lng}, ${sql.ref(columns.lat)}, ${sql.ref(columns.lng)}
+  )`;
 }
 
 export async function computeDistanceKm(db: Database, from: Point, to: Point): Promise<number> {

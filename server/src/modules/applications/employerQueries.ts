@@ -17,7 +17,9 @@ interface ApplicantRow {
   createdAt: Date;
 }
 
-const STATUS_INDEX = sql<number>`(CASE applications.status WHEN 'hired' THEN 0 WHEN 'applied' THEN 1 ELSE 2 END)`;
+const STATUS_INDEX = sql<number>`(
+  CASE applications.status WHEN 'hired' THEN 0 WHEN 'applied' THEN 1 ELSE 2 END
+)`;
 
 const HAS_SCHEDULE_CONFLICT = sql<boolean>`(
   jobs.status IN ('open', 'filled') AND EXISTS (
@@ -57,9 +59,8 @@ export function findApplicants(
     .orderBy('applications.id')
     .limit(PAGE_SIZE + 1);
   if (cursor) {
-    query = query.where(
-      sql<boolean>`(${STATUS_INDEX}, applications.created_at, applications.id) > (${sql.join(cursor)})`,
-    );
+    const sortKey = sql`(${STATUS_INDEX}, applications.created_at, applications.id)`;
+    query = query.where(sql<boolean>`${sortKey} > (${sql.join(cursor)})`);
   }
   return query.execute();
 }

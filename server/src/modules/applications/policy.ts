@@ -40,6 +40,13 @@ const IS_HIRED_OR_DATE_HAS_NOT_PASSED: ApplicationPrecondition = {
   isMet: (state) => state.application.status === 'hired' || DATE_HAS_NOT_PASSED.isMet(state),
 };
 
+// Unlike IS_WAITING, this includes an undone hire that had been in progress.
+const STATUS_IS_APPLIED: ApplicationPrecondition = {
+  isMet: ({ application }) => application.status === 'applied',
+  code: 'application_status_conflict',
+  message: 'status must be applied',
+};
+
 const HIRE_IS_UNCONFIRMED: ApplicationPrecondition = {
   isMet: ({ application }) => !application.isConfirmed,
   code: 'application_status_conflict',
@@ -90,7 +97,7 @@ export const applicationPolicy = createActionPolicy<ApplicationAction, Applicati
     VIEWER_IS_EMPLOYER,
     DATE_HAS_NOT_PASSED,
     JOB_IS_ACTIVE,
-    requireDisplayStatus('applied', 'position_filled', 'ended_early'),
+    STATUS_IS_APPLIED,
     COUNTERPART_IS_AVAILABLE,
     JOB_HAS_FREE_SLOT,
   ],

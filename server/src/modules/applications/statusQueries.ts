@@ -29,7 +29,8 @@ export function selectDisplayStatus(
   return sql`(
     SELECT ${buildDisplayStatus(now)}
     FROM applications JOIN jobs ON jobs.id = applications.job_id
-    WHERE applications.job_id = ${sql.ref(jobIdRef)} AND applications.worker_id = ${sql.ref(workerIdRef)}
+    WHERE applications.job_id = ${sql.ref(jobIdRef)}
+      AND applications.worker_id = ${sql.ref(workerIdRef)}
   )`;
 }
 

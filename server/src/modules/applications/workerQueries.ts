@@ -20,11 +20,14 @@ interface AppliedJobRow extends JobRow {
   sortValue: number;
 }
 
-const GROUP_INDEX = sql<number>`array_position(${applicationGroupSchema.options}::text[], application_group)`;
+const GROUP_INDEX = sql<number>`array_position(
+  ${applicationGroupSchema.options}::text[], application_group
+)`;
 
 // Negating the start time of past work lets one ascending cursor serve both directions.
 const SORT_VALUE = sql<number>`(
-  date_part('epoch', starts_at) * CASE WHEN application_group IN ('hired', 'waiting') THEN 1 ELSE -1 END
+  date_part('epoch', starts_at)
+  * CASE WHEN application_group IN ('hired', 'waiting') THEN 1 ELSE -1 END
 )`;
 
 function selectGroupedApplications(

@@ -100,9 +100,9 @@ export function findCandidateFlags(
     .selectFrom('users')
     .select([
       'id',
-      sql<boolean>`EXISTS (SELECT FROM invitations WHERE job_id = ${jobId} AND worker_id = users.id)`.as(
-        'isInvited',
-      ),
+      sql<boolean>`EXISTS (
+        SELECT FROM invitations WHERE job_id = ${jobId} AND worker_id = users.id
+      )`.as('isInvited'),
       buildHasApplied(jobId, 'users.id').as('hasApplied'),
     ])
     .where('id', '=', db.fn.any(sql.val(workerIds)))

@@ -23,7 +23,7 @@ export function buildHasApplied(
   )`;
 }
 
-/** Skips workers who are invited, have applied or cannot be invited. Returns the ids of the rest. */
+/** Skips workers who are invited, have applied or cannot be invited. Returns the others' ids. */
 export async function insertInvitations(
   db: Database,
   job: JobRecord,

@@ -28,7 +28,6 @@ import type {
   ReceivedInvitation,
 } from './schemas.ts';
 
-/** Skips a worker who is already invited, has applied or cannot be invited. */
 export async function sendInvitations(
   transaction: Database,
   job: JobRecord,

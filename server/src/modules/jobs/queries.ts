@@ -77,7 +77,7 @@ export function selectJobRecords(
 export function selectApplicantCount(now: Date): RawBuilder<number> {
   return sql`(jobs.hired_count + CASE
     WHEN ${buildIsPositionFilled(now)} THEN 0
-    ELSE (SELECT count(*) FROM applications WHERE job_id = jobs.id AND applications.status = 'applied')
+    ELSE (SELECT count(*) FROM applications WHERE job_id = jobs.id AND status = 'applied')
   END)`;
 }
 
@@ -114,7 +114,8 @@ export function selectJobRows(
       WHERE applications.job_id = jobs.id AND applications.worker_id = ${viewerId}
     )`.as('application'),
     sql<boolean>`EXISTS (
-      SELECT FROM invitations WHERE job_id = jobs.id AND worker_id = ${viewerId} AND NOT is_dismissed
+      SELECT FROM invitations
+      WHERE job_id = jobs.id AND worker_id = ${viewerId} AND NOT is_dismissed
     )`.as('isInvited'),
     buildCanInteract(viewerId, sql.ref('jobs.employerId')).as('canInteract'),
   ]);

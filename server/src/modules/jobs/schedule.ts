@@ -39,7 +39,7 @@ export function listBookableDates(now: Date): string[] {
   );
 }
 
-/** TZDate is an hour off for a time that the server's own zone skips, so this applies the offset. */
+/** Avoids TZDate, which is an hour off for a time that the server's own time zone skips. */
 function getInstant(date: string, time: string, timeZone: string): Date {
   const localTime = new Date(`${date}T${time}Z`);
   const applyOffsetAt = (instant: Date): Date => subMinutes(localTime, tzOffset(timeZone, instant));

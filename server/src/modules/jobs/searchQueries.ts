@@ -40,12 +40,13 @@ function selectMatchingJobs(
   return filters.category ? query.where('jobs.category', 'in', filters.category) : query;
 }
 
-export function findNearbyJobs(
+/** One page plus one row, as sort keys only. */
+export function selectNearbyJobIds(
   db: Database,
   viewerId: string,
   search: JobSearch,
   now: Date,
-): Promise<(JobRow & { distanceKm: number })[]> {
+): SelectQueryBuilder<DB, 'jobs', { id: string; date: string; distanceKm: number }> {
   const distanceKm = buildDistanceKm(APPROXIMATE_POINT, search);
   let page = selectMatchingJobs(db, viewerId, search, now)
     .select(['jobs.id', 'jobs.date', distanceKm.as('distanceKm')])
@@ -62,9 +63,17 @@ export function findNearbyJobs(
       .where('jobs.date', '>=', cursorDate)
       .where(sql<boolean>`(jobs.date, ${distanceKm}, jobs.id) > (${sql.join(search.cursor)})`);
   }
+  return page;
+}
 
+export function findNearbyJobs(
+  db: Database,
+  viewerId: string,
+  search: JobSearch,
+  now: Date,
+): Promise<(JobRow & { distanceKm: number })[]> {
   return selectJobRows(db, viewerId, now)
-    .innerJoin(page.as('page'), 'page.id', 'jobs.id')
+    .innerJoin(selectNearbyJobIds(db, viewerId, search, now).as('page'), 'page.id', 'jobs.id')
     .select('page.distanceKm')
     .orderBy('page.date')
     .orderBy('page.distanceKm')

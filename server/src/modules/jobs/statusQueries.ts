@@ -28,7 +28,7 @@ export function buildStaffingStatus(
 
 /** The status at `now`, whether or not the expiry task has stored it yet. */
 export function buildCurrentStatus(now: Date): RawBuilder<JobStatus> {
-  return sql`(CASE WHEN jobs.status = 'open' THEN ${buildStaffingStatus(now)} ELSE jobs.status END)`;
+  return sql`(CASE jobs.status WHEN 'open' THEN ${buildStaffingStatus(now)} ELSE jobs.status END)`;
 }
 
 export function buildCancelReason(status: Expression<JobStatus>): RawBuilder<CancelReason | null> {

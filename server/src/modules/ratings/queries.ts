@@ -45,12 +45,14 @@ export function insertRating(db: Database, rating: Insertable<Ratings>): Promise
   return db.insertInto('ratings').values(rating).returningAll().executeTakeFirstOrThrow();
 }
 
-/** True for a row of `ratings` that is unpublished, once both sides have rated or the window ends. */
+/** True for an unpublished row of `ratings` once both sides have rated or the window ends. */
 function buildIsDueForPublication(now: Date): RawBuilder<boolean> {
   return sql`(ratings.published_at IS NULL AND (
     EXISTS (
       SELECT FROM ratings AS reply
-      WHERE (reply.job_id, reply.rater_id, reply.ratee_id) = (ratings.job_id, ratings.ratee_id, ratings.rater_id)
+      WHERE reply.job_id = ratings.job_id
+        AND reply.rater_id = ratings.ratee_id
+        AND reply.ratee_id = ratings.rater_id
     )
     OR ${now} >= (
       SELECT rating_deadline FROM applications
@@ -122,6 +124,7 @@ export function findReviews(
   let query = db
     .selectFrom('ratings')
     .innerJoin('jobs', 'jobs.id', 'ratings.jobId')
+    .innerJoin('users as ratee', 'ratee.id', 'ratings.rateeId')
     .select([
       'ratings.id',
       'ratings.stars',
@@ -134,6 +137,7 @@ export function findReviews(
       sql<boolean>`ratings.rater_id = ${viewerId}`.as('isOwn'),
     ])
     .where('ratings.rateeId', '=', rateeId)
+    .where('ratee.deletedAt', 'is', null)
     .where('ratings.publishedAt', 'is not', null)
     .orderBy('ratings.publishedAt', 'desc')
     .orderBy('ratings.id', 'desc')
