@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import type { Conversation } from '../src/lib/api/models';
+import { saveOutboxEntries } from '../src/lib/chat/outboxStorage';
 import type { SocketService } from '../src/lib/services/socket';
 import { buildConversation } from './builders';
 import { createFakeApi, type FakeApi } from './fakes/api';
@@ -46,4 +47,11 @@ export function createChatBackend(conversation: Conversation = buildConversation
     services: { socket },
     waitUntilConnected: () => waitFor(() => expect(server.connectionCount).toBe(1)),
   };
+}
+
+/** Stores a failed outbox entry of `worker-1`, as an earlier run of the app would have. */
+export function saveFailedMessage(body: string): Promise<void> {
+  const message = { conversationId: 'conversation-1', clientId: 'client-1', body };
+  const createdAt = '2027-01-08T15:00:00.000Z';
+  return saveOutboxEntries('worker-1', [{ message, createdAt, status: 'failed', timeoutCount: 3 }]);
 }

@@ -68,7 +68,7 @@ function InvitationActions({ invitation }: InvitationCardProps): ReactElement {
           isCompact
           label={t('applications.invitation.apply')}
           isLoading={application.isPending}
-          isDisabled={isOffline || dismissal.isPending}
+          isDisabled={isOffline || dismissal.isPending || application.isSuccess}
           onPress={applyToJob}
           style={styles.fill}
         />

@@ -31,7 +31,7 @@ export const ChatBody = memo(function ChatBody({
       keyboardVerticalOffset={spacing.sm - bottomOffset}
       style={styles.body}
     >
-      <Thread conversationId={conversationId} />
+      <Thread conversationId={conversationId} isReadOnly={isReadOnly} />
       <View style={{ paddingBottom: bottomOffset }}>
         {isReadOnly ? (
           <Banner

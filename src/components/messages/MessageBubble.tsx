@@ -8,6 +8,7 @@ import type { MessageStatus, ThreadRow } from '../../lib/chat/threadRows';
 import { useMessageText } from '../../lib/hooks/useMessageText';
 import { AppText } from '../ui/AppText';
 import { DaySeparator } from './DaySeparator';
+import { FailedMessageLine } from './FailedMessageLine';
 import { MessageStatusLine } from './MessageStatusLine';
 
 const TAIL_RADIUS = 6;
@@ -22,10 +23,12 @@ const BUBBLE_COLORS: Record<MessageStatus | 'removed', ColorPair> = {
 };
 
 interface MessageBubbleProps extends ThreadRow {
+  isReadOnly: boolean;
   onOpenMenu: (row: ThreadRow) => void;
 }
 
 export const MessageBubble = memo(function MessageBubble({
+  isReadOnly,
   onOpenMenu,
   ...row
 }: MessageBubbleProps): ReactElement {
@@ -37,8 +40,7 @@ export const MessageBubble = memo(function MessageBubble({
   const isReceived = status === 'received';
   const text = getMessageText(row);
   const { foreground, background } = BUBBLE_COLORS[isRemoved ? 'removed' : status];
-  const hasMenu = !isRemoved && (isReceived || status === 'failed');
-  const menuProps = hasMenu && {
+  const menuProps = !isRemoved && {
     onLongPress: () => onOpenMenu(row),
     accessibilityActions: [{ name: 'longpress', label: t('messages.actions.title') }],
     onAccessibilityAction: () => onOpenMenu(row),
@@ -54,12 +56,20 @@ export const MessageBubble = memo(function MessageBubble({
           styles.bubble,
           isReceived ? styles.receivedBubble : styles.ownBubble,
           { backgroundColor: colors[background] },
-          pressed && hasMenu && styles.pressed,
+          pressed && !isRemoved && styles.pressed,
         ]}
       >
         <AppText color={foreground}>{text}</AppText>
       </Pressable>
-      {isLastInGroup && <MessageStatusLine row={row} />}
+      {status === 'failed' ? (
+        <FailedMessageLine
+          clientId={row.clientId}
+          canRetry={!isReadOnly}
+          onOpenMenu={() => onOpenMenu(row)}
+        />
+      ) : (
+        isLastInGroup && <MessageStatusLine status={status} createdAt={row.createdAt} />
+      )}
     </View>
   );
 });

@@ -10,13 +10,14 @@ import { Spinner } from '../ui/Spinner';
 import { MessageBubble } from './MessageBubble';
 import { MessageMenu } from './MessageMenu';
 
-// A new message scrolls into view near the latest one, and moves nothing while the user reads older ones.
+// A new message scrolls into view only within this distance of the latest one.
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
 interface MessageListProps {
   conversationId: string;
   rows: ThreadRow[];
   hasOlderMessages: boolean;
+  isReadOnly: boolean;
 }
 
 /**
@@ -27,6 +28,7 @@ export function MessageList({
   conversationId,
   rows,
   hasOlderMessages,
+  isReadOnly,
 }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlatList<ThreadRow>>(null);
@@ -41,8 +43,8 @@ export function MessageList({
 
   const openMenu = useCallback((row: ThreadRow) => setMenu({ row, isVisible: true }), []);
   const renderRow = useCallback<ListRenderItem<ThreadRow>>(
-    ({ item }) => <MessageBubble {...item} onOpenMenu={openMenu} />,
-    [openMenu],
+    ({ item }) => <MessageBubble {...item} isReadOnly={isReadOnly} onOpenMenu={openMenu} />,
+    [isReadOnly, openMenu],
   );
 
   function loadOlderMessages(): void {

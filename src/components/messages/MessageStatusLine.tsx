@@ -3,35 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useChatClient } from '../../context/ChatContext';
-import type { ThreadRow } from '../../lib/chat/threadRows';
+import type { MessageStatus } from '../../lib/chat/threadRows';
 import { useFormat } from '../../lib/hooks/useFormat';
 import { toClockTime } from '../../lib/utils/calendarDate';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { TextLink } from '../ui/TextLink';
 
-export function MessageStatusLine({ row }: { row: ThreadRow }): ReactElement {
+interface MessageStatusLineProps {
+  status: Exclude<MessageStatus, 'failed'>;
+  createdAt: string;
+}
+
+export function MessageStatusLine({ status, createdAt }: MessageStatusLineProps): ReactElement {
   const { t } = useTranslation();
-  const { outbox } = useChatClient();
   const { formatTime } = useFormat();
-  const { status, clientId, createdAt } = row;
-
-  if (status === 'failed') {
-    return (
-      <View style={styles.line}>
-        <AppText role="alert" variant="label" color="danger">
-          {`${t('messages.status.failed')} ·`}
-        </AppText>
-        <TextLink
-          icon="refresh"
-          color="danger"
-          label={t('common.retry')}
-          onPress={() => outbox.retryEntry(clientId)}
-        />
-      </View>
-    );
-  }
 
   function getCaption(): string {
     if (status === 'pending') return t('messages.status.pending');

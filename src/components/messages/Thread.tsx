@@ -6,6 +6,7 @@ import { spacing } from '../../constants/theme';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
 import { useReadReceipts, useThread, useThreadRows } from '../../lib/hooks/useMessages';
+import { OfflineBanner } from '../query/OfflineBanner';
 import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
@@ -15,10 +16,11 @@ import { ThreadSkeleton } from './ThreadSkeleton';
 
 interface ThreadProps {
   conversationId: string;
+  isReadOnly: boolean;
 }
 
 /** Does not use QueryView, because unsent messages are shown even when history cannot load. */
-export function Thread({ conversationId }: ThreadProps): ReactElement {
+export function Thread({ conversationId, isReadOnly }: ThreadProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const getErrorMessage = useErrorMessage();
@@ -27,15 +29,7 @@ export function Thread({ conversationId }: ThreadProps): ReactElement {
   useReadReceipts(conversationId, thread);
 
   function renderBanner(): ReactElement | null {
-    if (isOffline) {
-      return (
-        <Banner
-          icon="cloud-offline-outline"
-          message={t('messages.offline')}
-          style={styles.banner}
-        />
-      );
-    }
+    if (isOffline) return <OfflineBanner message={t('messages.offline')} style={styles.banner} />;
     if (!error || rows.length === 0) return null;
     return (
       <Banner
@@ -55,6 +49,7 @@ export function Thread({ conversationId }: ThreadProps): ReactElement {
           conversationId={conversationId}
           rows={rows}
           hasOlderMessages={hasOlderMessages}
+          isReadOnly={isReadOnly}
         />
       );
     }
@@ -67,7 +62,7 @@ export function Thread({ conversationId }: ThreadProps): ReactElement {
           <EmptyState
             icon="chatbubbles-outline"
             title={t('messages.empty.title')}
-            message={t('messages.empty.thread')}
+            message={isReadOnly ? undefined : t('messages.empty.thread')}
           />
         )}
       </ScrollContent>

@@ -62,13 +62,9 @@ export const NotificationRow = memo(function NotificationRow({
     >
       <IconCircle size={44} {...ICONS[kind]} />
       <View style={styles.text}>
-        <AppText variant={isUnread ? 'button' : 'body'}>{title}</AppText>
-        <AppText variant="small" color={isUnread ? 'text' : 'textMuted'} numberOfLines={2}>
-          {jobText.getTitle(job)}
-        </AppText>
-        <View style={styles.footer}>
-          <AppText variant="caption" color="textMuted">
-            {jobText.formatSummary(job)}
+        <View style={styles.header}>
+          <AppText variant={isUnread ? 'button' : 'body'} style={styles.title}>
+            {title}
           </AppText>
           <AppText
             variant={isUnread ? 'captionStrong' : 'caption'}
@@ -77,6 +73,12 @@ export const NotificationRow = memo(function NotificationRow({
             {time}
           </AppText>
         </View>
+        <AppText variant="small" color={isUnread ? 'text' : 'textMuted'} numberOfLines={2}>
+          {jobText.getTitle(job)}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {jobText.formatSummary(job)}
+        </AppText>
       </View>
       {isUnread && <View style={styles.unreadDot} />}
     </Card>
@@ -86,13 +88,8 @@ export const NotificationRow = memo(function NotificationRow({
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row' },
   text: { flex: 1, gap: spacing.xxs },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    paddingTop: spacing.xxs,
-  },
+  header: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  title: { flex: 1 },
   unreadDot: {
     position: 'absolute',
     top: spacing.lg - spacing.xxs,

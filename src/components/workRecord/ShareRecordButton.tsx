@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Share } from 'react-native';
+import { Platform } from 'react-native';
 
 import { useMe } from '../../lib/hooks/useAccount';
-import { showErrorToast } from '../../lib/toast';
+import { useShareText } from '../../lib/hooks/useShareText';
 import { TextLink } from '../ui/TextLink';
 
 interface ShareRecordButtonProps {
@@ -15,12 +15,11 @@ interface ShareRecordButtonProps {
 export function ShareRecordButton({ subject, getText }: ShareRecordButtonProps): ReactElement {
   const { t } = useTranslation();
   const { displayName: name } = useMe();
+  const shareText = useShareText();
 
   function shareRecord(): void {
     const paragraphs = [t('workRecord.share.heading', { name }), getText(), t('workRecord.note')];
-    Share.share({ message: paragraphs.join('\n\n') }).catch(() =>
-      showErrorToast(t('workRecord.share.failed')),
-    );
+    shareText(paragraphs.join('\n\n'));
   }
 
   return (

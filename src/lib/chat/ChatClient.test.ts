@@ -151,12 +151,14 @@ describe('read receipts', () => {
     expect(device.getBubbles()).toEqual(['1: sent', 'Hello: received']);
   });
 
-  it('sends a receipt that was created while disconnected after reconnecting', async () => {
+  it('resends a lost receipt after reconnecting', async () => {
     storeMessages(1);
     const device = await startConnectedDevice();
-    server.closeConnections();
-
+    server.scheduleFrame = () => [];
     device.client.sendReadReceipt(CONVERSATION_ID, 1);
+
+    server.scheduleFrame = () => [0];
+    server.closeConnections();
     await jest.advanceTimersByTimeAsync(1100);
 
     expect(server.receivedFrames).toEqual([

@@ -7,6 +7,7 @@ import type { SocketClient, SocketEvent } from './SocketClient';
 import { messageKeys, ThreadCache, type FetchMessages } from './ThreadCache';
 
 type AckFrame = Extract<SocketEvent, { type: 'message:ack' }>;
+type ReadFrame = Extract<SocketEvent, { type: 'message:read' }>;
 
 interface ChatClientOptions {
   userId: string;
@@ -23,8 +24,8 @@ export class ChatClient {
   readonly outbox: Outbox;
   readonly threads: ThreadCache;
   private readonly queryClient: QueryClient;
-  /** The last `sequenceNumber` read while disconnected, by conversation id. */
-  private readonly unsentReceipts = new Map<string, number>();
+  /** The `sequenceNumber` of each conversation's receipt that the server has not echoed yet. */
+  private readonly pendingReceipts = new Map<string, number>();
   private isStarted = false;
 
   constructor({ userId, socket, queryClient, fetchMessages, onStorageError }: ChatClientOptions) {
@@ -52,11 +53,7 @@ export class ChatClient {
   }
 
   sendReadReceipt(conversationId: string, sequenceNumber: number): void {
-    if (!this.socket.isConnected) {
-      this.unsentReceipts.set(conversationId, sequenceNumber);
-      return;
-    }
-    this.unsentReceipts.delete(conversationId);
+    this.pendingReceipts.set(conversationId, sequenceNumber);
     this.socket.sendFrame({ type: 'message:read', conversationId, sequenceNumber });
   }
 
@@ -64,16 +61,13 @@ export class ChatClient {
     if (event.type === 'connected') this.handleConnected();
     if (event.type === 'message:ack') this.handleAck(event);
     if (event.type === 'message:new') this.addLiveMessage(event.message);
-    if (event.type === 'message:read') {
-      const readAt = new Date().toISOString();
-      this.threads.addReadReceipt(event.conversationId, { ...event, readAt });
-    }
+    if (event.type === 'message:read') this.handleReadReceipt(event);
     // Last, because `handleAck` reads the entry that the outbox removes.
     this.outbox.handleSocketEvent(event);
   }
 
   private handleConnected(): void {
-    this.unsentReceipts.forEach((sequenceNumber, conversationId) =>
+    this.pendingReceipts.forEach((sequenceNumber, conversationId) =>
       this.sendReadReceipt(conversationId, sequenceNumber),
     );
     void this.refetchThreads(messageKeys.all);
@@ -93,6 +87,14 @@ export class ChatClient {
       createdAt: new Date().toISOString(),
       readAt: null,
     });
+  }
+
+  private handleReadReceipt({ conversationId, readerId, sequenceNumber }: ReadFrame): void {
+    const readAt = new Date().toISOString();
+    this.threads.addReadReceipt(conversationId, { readerId, sequenceNumber, readAt });
+    if (readerId === this.userId && this.pendingReceipts.get(conversationId) === sequenceNumber) {
+      this.pendingReceipts.delete(conversationId);
+    }
   }
 
   private addLiveMessage(message: Message): void {

@@ -5,7 +5,7 @@ export const messages = {
     title: 'No messages yet',
     worker: 'Apply to a job and you can chat with the employer here.',
     employer: 'When someone applies to your job, you can chat with them here.',
-    thread: 'Agree on the time, tools and pay here. Never pay anyone to get a job.',
+    thread: 'Agree on the time, tools and pay here. Nobody should pay to get a job.',
     findJobs: 'Find jobs',
     postJob: 'Post a job',
     unreadTitle: "You're all caught up",
@@ -24,6 +24,7 @@ export const messages = {
   offline: "You're offline. Messages will send when you're back.",
   refreshFailed: "Couldn't check for new messages.",
   olderFailed: "Couldn't load earlier messages.",
+  shareFailed: "Couldn't open sharing. Try again.",
   readOnly: "You can't send messages in this chat anymore.",
   composer: {
     label: 'Message',
@@ -33,6 +34,8 @@ export const messages = {
   },
   actions: {
     title: 'Message options',
+    open: 'Options',
+    share: 'Copy or share',
     report: 'Report this message',
     delete: 'Delete this message',
   },

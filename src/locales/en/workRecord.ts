@@ -16,7 +16,6 @@ export const workRecord = {
   share: {
     button: 'Share',
     buttonLabel: 'Share {{subject}}',
-    failed: "Couldn't open sharing. Try again.",
     heading: 'Sunup work record: {{name}}',
     employer: 'Employer: {{name}}',
     pay: 'Agreed pay: {{amount}}',

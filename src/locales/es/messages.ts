@@ -8,7 +8,7 @@ export const messages: typeof english = {
     worker: 'Solicita un trabajo y podrás hablar aquí con quien lo publicó.',
     employer: 'Cuando alguien solicite tu trabajo, podrán hablar aquí.',
     thread:
-      'Acuerden aquí la hora, las herramientas y el pago. Nunca pagues por conseguir un trabajo.',
+      'Acuerden aquí la hora, las herramientas y el pago. Nadie debe pagar por conseguir un trabajo.',
     findJobs: 'Buscar trabajos',
     postJob: 'Publicar un trabajo',
     unreadTitle: 'Estás al día',
@@ -24,9 +24,10 @@ export const messages: typeof english = {
   viewProfile: 'Ver el perfil de {{name}}',
   status: { pending: 'Enviando', failed: 'No se envió', sent: 'Enviado', read: 'Leído' },
   removed: 'Este mensaje fue eliminado.',
-  offline: 'Sin conexión. Tus mensajes saldrán cuando vuelva.',
+  offline: 'Sin conexión. Tus mensajes se enviarán al volver la señal.',
   refreshFailed: 'No pudimos buscar mensajes nuevos.',
   olderFailed: 'No pudimos cargar los mensajes anteriores.',
+  shareFailed: 'No se pudo compartir. Inténtalo de nuevo.',
   readOnly: 'Ya no puedes enviar mensajes en este chat.',
   composer: {
     label: 'Mensaje',
@@ -36,6 +37,8 @@ export const messages: typeof english = {
   },
   actions: {
     title: 'Opciones del mensaje',
+    open: 'Opciones',
+    share: 'Copiar o compartir',
     report: 'Reportar este mensaje',
     delete: 'Eliminar este mensaje',
   },

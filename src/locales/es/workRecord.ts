@@ -18,7 +18,6 @@ export const workRecord: typeof english = {
   share: {
     button: 'Compartir',
     buttonLabel: 'Compartir {{subject}}',
-    failed: 'No se pudo compartir. Inténtalo de nuevo.',
     heading: 'Historial de trabajo en Sunup: {{name}}',
     employer: 'Empleador: {{name}}',
     pay: 'Pago acordado: {{amount}}',

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import {
@@ -22,7 +22,7 @@ async function renderWorkRecord(months: WorkRecordMonth[], locale?: Locale): Pro
 }
 
 async function shareRecord(buttonName: string): Promise<string[] | undefined> {
-  fireEvent.press(await screen.findByRole('button', { name: buttonName }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: buttonName }));
   return shareSpy.mock.lastCall?.[0].message?.split('\n');
 }
 
@@ -93,8 +93,6 @@ it.each([
 });
 
 it('shows an error when the share sheet cannot open', async () => {
-  // The toast animates from a timer, which would otherwise fire outside an act() scope.
-  jest.useFakeTimers();
   shareSpy.mockRejectedValueOnce(new Error('No activity found'));
   await renderWorkRecord([buildWorkRecordMonth()]);
 

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createChatBackend, EMPLOYER_MESSAGE, type ChatBackend } from '../../../test/chatBackend';
 import { renderScreen } from '../../../test/renderScreen';
+import { installFakeTimers } from '../../../test/timers';
 import * as messageTextModule from '../../lib/hooks/useMessageText';
 import { ChatScreen } from './ChatScreen';
 
@@ -22,7 +23,7 @@ async function renderThread(messageCount: number): Promise<ChatBackend> {
   return backend;
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(installFakeTimers);
 
 it('renders no bubble for a keystroke', async () => {
   await renderThread(10);

@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildConversation, buildMe, buildPage } from '../../../test/builders';
-import { createChatBackend, EMPLOYER_MESSAGE } from '../../../test/chatBackend';
+import { createChatBackend, EMPLOYER_MESSAGE, saveFailedMessage } from '../../../test/chatBackend';
 import { createFakeApi, type FakeApi } from '../../../test/fakes/api';
 import { renderScreen } from '../../../test/renderScreen';
 import type { Conversation } from '../../lib/api/models';
-import { saveOutboxEntries } from '../../lib/chat/outboxStorage';
 import { MessagesScreen } from './MessagesScreen';
 
 function createInboxApi(conversations: Conversation[]): FakeApi {
@@ -36,9 +35,7 @@ it.each<[string, Partial<Conversation>]>([
 });
 
 it('shows a failed message in place of the preview', async () => {
-  const message = { conversationId: 'conversation-1', clientId: '1', body: 'Is there parking?' };
-  const createdAt = '2027-01-08T15:00:00.000Z';
-  await saveOutboxEntries('worker-1', [{ message, createdAt, status: 'failed', timeoutCount: 3 }]);
+  await saveFailedMessage('Is there parking?');
 
   await renderScreen(MessagesScreen, { api: createInboxApi([buildConversation()]) });
 

@@ -23,7 +23,7 @@ it.each([
   { kind: 'application_hired', title: 'Dana K. hired you', expectedRoute: 'JobDetail' },
   { kind: 'application_received', title: 'Dana K. applied', expectedRoute: 'Applicants' },
   { kind: 'hire_withdrawn', title: "Dana K. can't come anymore", expectedRoute: 'Applicants' },
-  { kind: 'rating_requested', title: 'How did it go? Leave a rating', expectedRoute: 'Rate' },
+  { kind: 'rating_requested', title: 'Rate how it went', expectedRoute: 'Rate' },
 ] as const)('opens $expectedRoute from $kind', async ({ kind, title, expectedRoute }) => {
   const api = createNotificationApi([buildNotification({ kind })]);
   const { getCurrentRoute } = await renderScreen(NotificationsScreen, { api });
