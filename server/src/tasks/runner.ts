@@ -7,6 +7,8 @@ import { buildQueueOptions } from './queue.ts';
 import { queuedTasks, scheduledTasks } from './taskList.ts';
 
 const TASK_CONCURRENCY = 4;
+const FETCH_BATCH_SIZE = 16;
+const FETCH_DELAY_MS = 100;
 
 export interface TaskRunner {
   /** Waits for the tasks that are running. */
@@ -45,6 +47,15 @@ export async function startTaskRunner(context: AppContext, pool: pg.Pool): Promi
   const runner = await run({
     ...buildQueueOptions(pool, context.logger),
     concurrency: TASK_CONCURRENCY,
+    preset: {
+      worker: {
+        // By default every process queries the queue for each new task, so for each chat message.
+        localQueue: {
+          size: FETCH_BATCH_SIZE,
+          refetchDelay: { durationMs: FETCH_DELAY_MS, threshold: FETCH_BATCH_SIZE },
+        },
+      },
+    },
     taskList: buildTaskList(context),
     parsedCronItems: parseCronItems(buildCronItems()),
   });

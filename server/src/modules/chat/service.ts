@@ -124,17 +124,17 @@ export async function markMessagesRead(
   readerId: string,
   receipt: ReadReceipt,
 ): Promise<void> {
-  await db.transaction().execute(async (transaction) => {
-    const lastMessage = await updateMessagesRead(transaction, readerId, receipt, clock.now());
-    if (!lastMessage) return;
+  // Not a transaction: commits that contain a NOTIFY wait for the disk one at a time, so receipts
+  // would delay messages. If the frame is lost, the next history fetch has readAt.
+  const lastMessage = await updateMessagesRead(db, readerId, receipt, clock.now());
+  if (!lastMessage) return;
 
-    const { senderId, sequenceNumber } = lastMessage;
-    const { conversationId } = receipt;
-    await publishFrames(transaction, [
-      {
-        userIds: [readerId, senderId],
-        frame: { type: 'message:read', conversationId, sequenceNumber, readerId },
-      },
-    ]);
-  });
+  const { senderId, sequenceNumber } = lastMessage;
+  const { conversationId } = receipt;
+  await publishFrames(db, [
+    {
+      userIds: [readerId, senderId],
+      frame: { type: 'message:read', conversationId, sequenceNumber, readerId },
+    },
+  ]);
 }

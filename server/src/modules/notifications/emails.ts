@@ -72,7 +72,10 @@ export function buildNotificationEmail(
   return buildJobEmail(addressee, job, {
     heading: text.headings[kind](formatUserName(actor, addressee.locale)),
     paragraphs: [text.bodies[kind]],
-    action: { label: text.openJob, url: `${publicUrl}/open/jobs/${job.id}` },
+    action: {
+      label: text.openJob,
+      url: `${publicUrl}/open/jobs/${job.id}?lang=${addressee.locale}`,
+    },
   });
 }
 
@@ -86,6 +89,9 @@ export function buildMessageEmail(
   return buildJobEmail(addressee, job, {
     heading: text.headings.message_received(formatUserName(sender, addressee.locale)),
     paragraphs: [`“${quickReplyKey ? text.quickReplies[quickReplyKey] : body}”`],
-    action: { label: text.openChat, url: `${publicUrl}/open/conversations/${conversationId}` },
+    action: {
+      label: text.openChat,
+      url: `${publicUrl}/open/conversations/${conversationId}?lang=${addressee.locale}`,
+    },
   });
 }
