@@ -3,7 +3,7 @@ import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from './errors.ts';
 
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
   codesPerEmail: { points: 5, duration: secondsInHour },
   codesPerIpAddress: { points: 100, duration: secondsInHour },
   jobs: { points: 50, duration: secondsInDay },
@@ -13,7 +13,7 @@ export const RATE_LIMITS = {
   messages: { points: 120, duration: secondsInMinute },
 };
 
-export type RateLimitName = keyof typeof RATE_LIMITS;
+type RateLimitName = keyof typeof RATE_LIMITS;
 
 export interface RateLimiter {
   /**

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createDoneJob, createHire } from '../support/jobs.ts';
@@ -88,9 +87,9 @@ describe('authentication', () => {
   it.each(operations.filter(({ isPublic }) => !isPublic))(
     'returns 401 for $id without a token',
     async ({ method, path }) => {
-      await createClient()
-        [method](path.replace(/\{\w+\}/, randomUUID()))
-        .expect(401);
+      const url = path.replace(/\{\w+\}/, UNKNOWN_ID);
+
+      await createClient()[method](url).expect(401);
     },
   );
 });

@@ -5,7 +5,7 @@ import type { IdentityProvider } from './identityVerifier.ts';
 
 export type Account = Selectable<Accounts>;
 
-export interface IdentityKey {
+interface IdentityKey {
   provider: IdentityProvider;
   subject: string;
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 export type IdentityProvider = 'google' | 'apple';
 
-export interface IdentityCredential {
+interface IdentityCredential {
   provider: IdentityProvider;
   idToken: string;
   /** Apple only: the random value whose SHA-256, in hex, the app put in its request to Apple. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createOptionalTextSchema, createTextSchema, localeSchema } from '../../http/schemas.ts';
 import { meSchema } from '../users/schemas.ts';
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 
 export const codeRequestSchema = z.object({
   email: emailSchema,

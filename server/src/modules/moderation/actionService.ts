@@ -13,7 +13,7 @@ import {
   markUserSuspended,
 } from './actionQueries.ts';
 
-export interface ModerationAction {
+interface ModerationAction {
   kind: ModerationActionKind;
   targetId: string;
   operator: string;

@@ -21,7 +21,7 @@ interface DirectorySearch {
   cursor?: [exactDistanceKm: number, userId: string];
 }
 
-export interface DirectoryRow {
+interface DirectoryRow {
   worker: DirectoryWorker;
   exactDistanceKm: number;
 }
