@@ -27,8 +27,8 @@ export function ProfileDetailsSection({ control }: ProfileDetailsSectionProps): 
       <FormTextField
         control={control}
         name="phone"
-        label={t('profile.edit.phone')}
-        hint={t('profile.edit.phoneHint')}
+        label={t('auth.details.phoneLabel')}
+        hint={t('auth.details.phoneHint')}
         keyboardType="phone-pad"
         autoComplete="tel"
         returnKeyType="done"

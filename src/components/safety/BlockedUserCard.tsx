@@ -25,6 +25,13 @@ export function BlockedUserCard({ user }: BlockedUserCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  name: { flex: 1 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    padding: spacing.md,
+  },
+  // The button wraps onto its own line when the name would be narrower than `flexBasis`.
+  name: { flexGrow: 1, flexBasis: 110 },
 });

@@ -15,7 +15,7 @@ const DEFAULT_ICONS = {
   success: 'checkmark-circle-outline',
 } satisfies Record<string, IconName>;
 
-export type BannerTone = keyof typeof DEFAULT_ICONS;
+type BannerTone = keyof typeof DEFAULT_ICONS;
 
 interface BannerProps {
   message: string;

@@ -13,13 +13,12 @@ const VARIANT_COLORS = {
   outline: { foreground: 'text', background: 'surface' },
   text: { foreground: 'primary', background: 'transparent' },
   danger: { foreground: 'onDanger', background: 'danger' },
-  dangerTinted: tones.danger,
   inverse: { foreground: 'onInverse', background: 'inverse' },
   onBrand: { foreground: 'brand', background: 'onBrand' },
   onBrandMuted: { foreground: 'onBrand', background: 'onBrandMuted' },
 } satisfies Record<string, ColorPair>;
 
-export type ButtonVariant = keyof typeof VARIANT_COLORS;
+type ButtonVariant = keyof typeof VARIANT_COLORS;
 
 interface ButtonProps {
   label: string;

@@ -5,6 +5,7 @@ import { Modal, Portal } from 'react-native-paper';
 
 import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useBlurHandler } from '../../lib/hooks/useBlurHandler';
 import { AppText } from './AppText';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -41,6 +42,7 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  useBlurHandler(isVisible && !isLoading, onCancel);
 
   useEffect(() => {
     if (isVisible) Keyboard.dismiss();

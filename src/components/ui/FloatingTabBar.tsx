@@ -100,6 +100,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     justifyContent: 'center',
     gap: spacing.xxs,
   },
-  label: { minWidth: 50 },
+  label: { minWidth: 42 },
   badge: { position: 'absolute', top: -spacing.xs - spacing.xxs, left: spacing.md + spacing.xxs },
 }));

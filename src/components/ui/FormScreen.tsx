@@ -18,8 +18,6 @@ interface FormScreenProps {
   header?: ReactNode;
   /** The form's buttons. They are placed in an ActionBar that stays above the keyboard. */
   footer?: ReactNode;
-  /** The ActionBar's `note`. */
-  footerNote?: string;
   background?: ScreenBackground;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
@@ -28,7 +26,6 @@ interface FormScreenProps {
 export function FormScreen({
   header,
   footer,
-  footerNote,
   background,
   scrollRef,
   children,
@@ -54,7 +51,7 @@ export function FormScreen({
           offset={{ opened: coveredPadding }}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         >
-          <ActionBar note={footerNote}>{footer}</ActionBar>
+          <ActionBar>{footer}</ActionBar>
         </KeyboardStickyView>
       )}
     </Screen>

@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { renderComponent } from '../../../test/renderScreen';
+import { renderComponent, renderScreen } from '../../../test/renderScreen';
+import type { RootScreenProps } from '../../navigation/types';
 import { Sheet } from './Sheet';
 
 async function renderSheet(isVisible: boolean) {
@@ -24,6 +25,22 @@ it('calls onClose when the backdrop is pressed', async () => {
   const { onClose } = await renderSheet(true);
 
   await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('calls onClose when another screen opens', async () => {
+  const onClose = jest.fn();
+  function NavigatingScreen({ navigation }: RootScreenProps<'Home'>) {
+    return (
+      <Sheet isVisible onClose={onClose} title="Filters">
+        <Text onPress={() => navigation.navigate('Help')}>Help</Text>
+      </Sheet>
+    );
+  }
+  await renderScreen(NavigatingScreen);
+
+  await userEvent.press(screen.getByText('Help'));
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { useBackHandler } from '../../lib/hooks/useBackHandler';
+import { useBlurHandler } from '../../lib/hooks/useBlurHandler';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SHEET_ANIMATION_MS, SheetFrame } from './SheetFrame';
 
@@ -20,6 +21,8 @@ export function Sheet({ isVisible, onClose, ...contentProps }: SheetProps): Reac
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const isClosing = isPanelOpen && !isVisible;
   useBackHandler(isVisible, onClose);
+  // A portal would otherwise cover the screen that a notification or deep link opens.
+  useBlurHandler(isVisible, onClose);
 
   // A layout effect runs before the portal mounts, so an `autoFocus` field inside keeps its focus.
   useLayoutEffect(() => {

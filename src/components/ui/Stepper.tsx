@@ -12,7 +12,6 @@ interface StepperProps {
   value: number;
   min: number;
   max: number;
-  step?: number;
   onChange: (value: number) => void;
   error?: string;
   style?: StyleProp<ViewStyle>;
@@ -23,7 +22,6 @@ export function Stepper({
   value,
   min,
   max,
-  step = 1,
   onChange,
   error,
   style,
@@ -38,7 +36,7 @@ export function Stepper({
           icon="remove"
           label={t('common.decrease', { label })}
           isDisabled={value <= min}
-          onPress={() => onChange(Math.max(min, value - step))}
+          onPress={() => onChange(Math.max(min, value - 1))}
         />
         <AppText
           accessibilityLiveRegion="polite"
@@ -53,7 +51,7 @@ export function Stepper({
           variant="tinted"
           label={t('common.increase', { label })}
           isDisabled={value >= max}
-          onPress={() => onChange(Math.min(max, value + step))}
+          onPress={() => onChange(Math.min(max, value + 1))}
         />
       </View>
     </Field>

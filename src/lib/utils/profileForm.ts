@@ -19,7 +19,7 @@ export interface ProfileFormValues {
 
 export function createProfileSchema(t: TFunction): z.ZodType<ProfileFormValues, ProfileFormValues> {
   return z.object({
-    displayName: createTextSchema(t, LIMITS.displayName.max).min(1, t('profile.edit.nameRequired')),
+    displayName: createTextSchema(t, LIMITS.displayName.max).min(1, t('auth.details.nameRequired')),
     // The server validates the number against the home area's country.
     phone: z.string().trim(),
     homePlace: z.object({ id: z.string(), label: z.string() }),

@@ -23,7 +23,7 @@ export const settings = {
     email: 'By email',
     emailDescription: "Important news you haven't seen after 5 minutes",
     topicsTitle: 'What we tell you about',
-    topicsFooter: 'Whatever you turn off, you can still see it in the app.',
+    topicsFooter: 'You can always see these in the app.',
     topics: {
       messages: { label: 'Messages', description: 'When someone writes to you' },
       applications: { label: 'Applications', description: 'Applicants, invitations and hires' },
@@ -43,7 +43,7 @@ export const settings = {
     visibility: 'Privacy',
     directory: 'Let employers find me',
     directoryDescription: 'Employers near your home area can see your profile and invite you.',
-    footer: 'Nobody else sees your email or your exact location.',
+    footer: 'Other users never see your email or where you are.',
     account: 'Account',
     email: 'Signed in as',
   },
@@ -58,8 +58,6 @@ export const settings = {
   },
   about: {
     title: 'About Sunup',
-    name: 'Sunup',
-    tagline: 'Day work and good help, close to home.',
     version: 'Version {{version}}',
     terms: 'Terms of use',
     privacy: 'Privacy policy',

@@ -26,7 +26,7 @@ export const settings: typeof english = {
     email: 'Por correo',
     emailDescription: 'Lo importante que no hayas visto en 5 minutos',
     topicsTitle: 'De qué te avisamos',
-    topicsFooter: 'Aunque apagues algo, lo sigues viendo en la app.',
+    topicsFooter: 'Siempre puedes verlo todo en la app.',
     topics: {
       messages: { label: 'Mensajes', description: 'Cuando alguien te escribe' },
       applications: {
@@ -55,7 +55,7 @@ export const settings: typeof english = {
     visibility: 'Privacidad',
     directory: 'Dejar que me encuentren',
     directoryDescription: 'Quienes contratan cerca de tu zona pueden ver tu perfil e invitarte.',
-    footer: 'Nadie más ve tu correo ni tu ubicación exacta.',
+    footer: 'Otros usuarios nunca ven tu correo ni dónde estás.',
     account: 'Cuenta',
     email: 'Entraste como',
   },
@@ -70,8 +70,6 @@ export const settings: typeof english = {
   },
   about: {
     title: 'Acerca de Sunup',
-    name: 'Sunup',
-    tagline: 'Trabajo por día y buena ayuda, cerca de casa.',
     version: 'Versión {{version}}',
     terms: 'Términos de uso',
     privacy: 'Política de privacidad',

@@ -30,9 +30,9 @@ export function AboutScreen(): ReactElement {
     <ScrollScreen header={<StackHeader title={t('settings.about.title')} />}>
       <View style={styles.brand}>
         <SunupMark width={88} />
-        <AppText variant="display">{t('settings.about.name')}</AppText>
+        <AppText variant="display">{t('auth.appName')}</AppText>
         <AppText color="textMuted" align="center">
-          {t('settings.about.tagline')}
+          {t('auth.tagline')}
         </AppText>
         {version !== undefined && (
           <AppText variant="caption" color="textMuted">
