@@ -1,30 +1,65 @@
+import { createPrivateKey, type KeyObject } from 'node:crypto';
 import { z } from 'zod';
 
 const commaListSchema = z
   .string()
   .default('')
-  .transform((text) => text.split(',').map((item) => item.trim()).filter(Boolean));
+  .transform((text) =>
+    text
+      .split(',')
+      .map((item) => item.trim())
+      .filter(Boolean),
+  );
+
+function parsePrivateKey(pem: string): KeyObject | undefined {
+  try {
+    // An environment variable often holds a line break as the two characters \n.
+    return createPrivateKey(pem.replaceAll('\\n', '\n'));
+  } catch {
+    return undefined;
+  }
+}
+
+const appleIdentifierSchema = z.string().length(10);
+const applePrivateKeySchema = z
+  .string()
+  .transform(parsePrivateKey)
+  .refine((key) => key?.asymmetricKeyType === 'ec', 'must be the contents of a .p8 key file');
 
 const databaseSettingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
 });
 
-const settingsSchema = databaseSettingsSchema.extend({
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string().includes('@'),
-  SUPPORT_EMAIL: z.email(),
-  AUTH_SECRET: z.string().min(32),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
-  PORT: z.string().regex(/^\d+$/).default('4000').transform(Number).pipe(z.number().max(65_535)),
-  TRUST_PROXY: z
-    .string()
-    .regex(/^\d+$/, 'must be the number of proxies in front of the server')
-    .default('0')
-    .transform(Number),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  GOOGLE_CLIENT_IDS: commaListSchema,
-  APPLE_CLIENT_IDS: commaListSchema,
-});
+const settingsSchema = databaseSettingsSchema
+  .extend({
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.string().includes('@'),
+    SUPPORT_EMAIL: z.email(),
+    AUTH_SECRET: z.string().min(32),
+    PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+    PORT: z.string().regex(/^\d+$/).default('4000').transform(Number).pipe(z.number().max(65_535)),
+    TRUST_PROXY: z
+      .string()
+      .regex(/^\d+$/, 'must be the number of proxies in front of the server')
+      .default('0')
+      .transform(Number),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    GOOGLE_CLIENT_IDS: commaListSchema,
+    APPLE_CLIENT_IDS: commaListSchema,
+    APPLE_TEAM_ID: appleIdentifierSchema.optional(),
+    APPLE_KEY_ID: appleIdentifierSchema.optional(),
+    APPLE_PRIVATE_KEY: applePrivateKeySchema.optional(),
+  })
+  .refine(
+    ({ APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_PRIVATE_KEY }) => {
+      const values = [APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_PRIVATE_KEY];
+      return values.every(Boolean) || !values.some(Boolean);
+    },
+    {
+      path: ['APPLE_PRIVATE_KEY'],
+      error: 'must be set together with APPLE_TEAM_ID and APPLE_KEY_ID',
+    },
+  );
 
 export type Config = z.output<typeof settingsSchema>;
 

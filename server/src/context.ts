@@ -4,6 +4,7 @@ import type { Config } from './config.ts';
 import type { Database } from './db/database.ts';
 import type { RateLimiter } from './http/rateLimiter.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { AppleClient } from './modules/auth/appleClient.ts';
 import type { IdentityVerifier } from './modules/auth/identityVerifier.ts';
 import type { PushService } from './modules/notifications/push.ts';
 
@@ -17,4 +18,5 @@ export interface AppContext {
   pushService: PushService;
   rateLimiter: RateLimiter;
   identityVerifier: IdentityVerifier;
+  appleClient: AppleClient | null;
 }

@@ -18,6 +18,7 @@ import {
 import { createRateLimiter } from './http/rateLimiter.ts';
 import { createLogger } from './logger.ts';
 import { createMailer } from './mail/mailer.ts';
+import { createAppleClient } from './modules/auth/appleClient.ts';
 import { createIdentityVerifier, type IdentityVerifier } from './modules/auth/identityVerifier.ts';
 import { createSocketPushService, type PushService } from './modules/notifications/push.ts';
 import { SocketServer } from './realtime/socketServer.ts';
@@ -57,14 +58,16 @@ export function createServer(config: Config, options: ServerOptions = {}): Serve
   const pool = createPool(config.DATABASE_URL, logger, SERVER_TIMEOUTS);
   const db = createDatabase(pool);
   const createPushService = options.createPushService ?? createSocketPushService;
+  const clock = options.clock ?? systemClock;
   const context: AppContext = {
     config,
     logger,
     db,
-    clock: options.clock ?? systemClock,
+    clock,
     mailer: createMailer(config),
     pushService: createPushService(db),
     rateLimiter: createRateLimiter(pool),
+    appleClient: createAppleClient(config, clock),
     identityVerifier:
       options.identityVerifier ??
       createIdentityVerifier({

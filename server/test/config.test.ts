@@ -1,3 +1,4 @@
+import { generateKeyPairSync } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { buildDevSettings } from '../dev/settings.ts';
 import { parseConfig } from '../src/config.ts';
@@ -19,6 +20,7 @@ describe('parseConfig', () => {
     ['PUBLIC_URL', 'sunup.example'],
     ['PORT', '65536'],
     ['TRUST_PROXY', 'true'],
+    ['APPLE_PRIVATE_KEY', 'AuthKey.p8'],
   ])('rejects %s=%s', (name, value) => {
     expect(() => parseConfig({ ...SETTINGS, [name]: value })).toThrow(`${name}:`);
   });
@@ -30,6 +32,26 @@ describe('parseConfig', () => {
       GOOGLE_CLIENT_IDS: [],
       APPLE_CLIENT_IDS: [],
     });
+  });
+
+  it('rejects an incomplete set of Apple key settings', () => {
+    expect(() => parseConfig({ ...SETTINGS, APPLE_TEAM_ID: 'TEAM123456' })).toThrow(
+      'APPLE_PRIVATE_KEY: must be set together with',
+    );
+  });
+
+  it('reads an APPLE_PRIVATE_KEY with escaped line breaks', () => {
+    const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+    const pem = privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
+
+    const config = parseConfig({
+      ...SETTINGS,
+      APPLE_TEAM_ID: 'TEAM123456',
+      APPLE_KEY_ID: 'KEY1234567',
+      APPLE_PRIVATE_KEY: pem.replaceAll('\n', '\\n'),
+    });
+
+    expect(config.APPLE_PRIVATE_KEY?.equals(privateKey)).toBe(true);
   });
 
   it('splits a list of client ids', () => {

@@ -11,6 +11,7 @@ export interface TaskPayloads {
   emailUnreadMessage: { conversationId: string; recipientId: string };
   emailUnreadNotification: { notificationId: string };
   emailReport: { reportId: string };
+  revokeAppleGrant: { encryptedGrant: string };
   sendJobAlerts: { jobId: string };
 }
 

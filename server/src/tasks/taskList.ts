@@ -1,4 +1,5 @@
 import type { AppContext } from '../context.ts';
+import { revokeAppleGrant } from '../modules/auth/appleGrantService.ts';
 import { deleteExpiredCredentials } from '../modules/auth/service.ts';
 import { deleteOldReports, emailReport } from '../modules/moderation/reportService.ts';
 import {
@@ -34,6 +35,7 @@ export const queuedTasks: QueuedTasks = {
   emailUnreadNotification,
   pushMessage,
   pushNotifications,
+  revokeAppleGrant,
   sendJobAlerts,
 };
 

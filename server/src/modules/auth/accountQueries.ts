@@ -99,3 +99,28 @@ export async function hasSuspension(
 export async function deleteAccountRow(db: Database, accountId: string): Promise<void> {
   await db.deleteFrom('accounts').where('id', '=', accountId).execute();
 }
+
+export async function updateEncryptedGrant(
+  db: Database,
+  identity: IdentityKey,
+  encryptedGrant: string,
+): Promise<void> {
+  await db
+    .updateTable('identities')
+    .set({ encryptedGrant })
+    .where((eb) => eb.and(identity))
+    .execute();
+}
+
+export function findEncryptedGrants(
+  db: Database,
+  accountId: string,
+): Promise<{ encryptedGrant: string }[]> {
+  return db
+    .selectFrom('identities')
+    .select('encryptedGrant')
+    .where('accountId', '=', accountId)
+    .where('encryptedGrant', 'is not', null)
+    .$narrowType<{ encryptedGrant: string }>()
+    .execute();
+}

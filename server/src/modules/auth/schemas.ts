@@ -26,6 +26,9 @@ export const socialSignInSchema = z
     nonce: createTextSchema(1, 256)
       .optional()
       .describe('For Apple: the raw nonce, whose SHA-256 hex digest the app gave to Apple.'),
+    authorizationCode: createTextSchema(1, 1024)
+      .optional()
+      .describe('For Apple: lets the server revoke the grant when the account is deleted.'),
     displayName: createOptionalTextSchema(createTextSchema(0, 200)).describe(
       'Apple gives it only once.',
     ),

@@ -1,5 +1,11 @@
 import type { AppContext } from '../../context.ts';
-import { deleteAccountRow, findAccountByEmail, lockAccount } from '../auth/accountQueries.ts';
+import { enqueueTask } from '../../tasks/queue.ts';
+import {
+  deleteAccountRow,
+  findAccountByEmail,
+  findEncryptedGrants,
+  lockAccount,
+} from '../auth/accountQueries.ts';
 import { consumeCode } from '../auth/codeService.ts';
 import { computeKeyedHash } from '../auth/keyedHash.ts';
 import type { CodeVerification } from '../auth/schemas.ts';
@@ -17,15 +23,18 @@ export async function deleteAccount(
     const account = await lockAccount(transaction, accountId);
     if (!account) return;
 
+    const now = clock.now();
     const userId = await findUserId(transaction, accountId);
     if (userId) {
-      const now = clock.now();
       const emailHash = account.email && computeKeyedHash(config, account.email);
       await closeUserJobsAndApplications(transaction, userId, now);
       await setUserPhoto(transaction, userId, null);
       await eraseUser(transaction, userId, emailHash, now);
       await deleteBlocksOfUser(transaction, userId);
       await deleteNotificationsOfUser(transaction, userId);
+    }
+    for (const grant of await findEncryptedGrants(transaction, accountId)) {
+      await enqueueTask(transaction, 'revokeAppleGrant', grant, now);
     }
     await deleteSessions(transaction, { accountId });
     await deleteAccountRow(transaction, accountId);

@@ -73,7 +73,7 @@ export const en = {
         heading: 'What we store',
         items: [
           'Your email, name, home area, roles and settings. If you add them: your phone number, photo, bio, skills, experience and languages. We remove location data from photos.',
-          'If you sign in with Google or Apple, the identifier and name that they give us.',
+          'If you sign in with Google or Apple, the identifier and name that they give us. For Apple, also an encrypted token that we use only to disconnect Sunup when you delete your account.',
           'Your jobs, with their addresses and arrival notes, and your applications, invitations, messages, ratings, notifications, blocks and reports.',
           'For each device where you are signed in, when it was last used and its notification token.',
           'A keyed hash of your IP address for up to two hours after you ask for a code, to limit abuse.',

@@ -78,7 +78,7 @@ export const es: PageText = {
         heading: 'Qué guardamos',
         items: [
           'Tu correo, nombre, zona, roles y ajustes. Si los agregas: tu teléfono, foto, descripción, habilidades, experiencia e idiomas. Quitamos los datos de ubicación de las fotos.',
-          'Si entras con Google o Apple, el identificador y el nombre que nos dan.',
+          'Si entras con Google o Apple, el identificador y el nombre que nos dan. De Apple, también una clave cifrada que solo usamos para desconectar Sunup cuando eliminas tu cuenta.',
           'Tus trabajos, con sus direcciones e indicaciones para llegar, y tus solicitudes, invitaciones, mensajes, calificaciones, notificaciones, bloqueos y reportes.',
           'De cada dispositivo con tu sesión abierta, cuándo se usó por última vez y su identificador de notificaciones.',
           'Un hash con clave de tu dirección IP, hasta dos horas después de que pides un código, para limitar abusos.',
