@@ -37,6 +37,7 @@ test('job list and its sheets', async ({ server, openApp }) => {
   await page.getByRole('dialog').getByText('14', { exact: true }).click();
   await page.getByRole('dialog').getByText('19', { exact: true }).click();
   await captureScreen(page, 'jobs-filters-range');
+  await page.getByRole('button', { name: t('common.done'), exact: true }).click();
   await page.getByRole('button', { name: t('jobs.filters.submit') }).click();
   await captureScreen(page, 'jobs-filtered');
 

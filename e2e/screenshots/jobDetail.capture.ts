@@ -77,13 +77,21 @@ test('job detail that is closed to the worker', async ({ server, openApp }) => {
   await captureScreen(page, 'job-detail-cancelled');
 });
 
-test('job detail for its employer', async ({ server, openApp }) => {
+test('job detail for its employer, and the location picker', async ({ server, openApp }) => {
+  const t = getTranslator();
   const employer = await createEmployer(server);
   const job = await createJob(employer, { ...getVariantContent().job, ...EXACT_LOCATION });
   await hireWorker(employer, await createWorker(server), job.id);
   const page = await openApp(employer, { path: `/jobs/${job.id}` });
   await page.getByRole('heading', { name: job.title }).waitFor();
   await captureScreen(page, 'job-detail-employer');
+
+  await page.getByRole('button', { name: t('common.edit') }).click();
+  await page.getByText(t('map.picker.privacy')).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: t('map.picker.useDevice') }).click();
+  await captureScreen(page, 'map-location-picker');
+  await page.getByRole('button', { name: t('map.picker.movePin') }).click();
+  await captureScreen(page, 'map-pin-picker');
 });
 
 test('job detail without a job', async ({ server, openApp }) => {

@@ -21,10 +21,14 @@ interface JobDetailsProps {
   isOwnJob: boolean;
 }
 
+// A longer title is set smaller, so that the pay and the date stay on the first screen.
+const MAX_DISPLAY_TITLE_LENGTH = 40;
+
 export function JobDetails({ job, isOwnJob }: JobDetailsProps): ReactElement {
   const { t } = useTranslation();
   const jobText = useJobText();
   const { application } = job;
+  const title = jobText.getTitle(job);
   const description = jobText.getDescription(job);
   const isActive = job.status === 'open' || job.status === 'filled';
   const isHired = application?.displayStatus === 'hired';
@@ -45,8 +49,11 @@ export function JobDetails({ job, isOwnJob }: JobDetailsProps): ReactElement {
             />
           )}
         </View>
-        <AppText role="heading" variant="display">
-          {jobText.getTitle(job)}
+        <AppText
+          role="heading"
+          variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+        >
+          {title}
         </AppText>
       </View>
       {!isOwnJob && <WorkerStatusCard job={job} />}

@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useSearchCentre } from '../../context/JobSearchContext';
 import { useDateFilterLabel } from '../../lib/hooks/useSearchLabels';
 import { getToday } from '../../lib/utils/calendarDate';
-import { DATE_PRESETS, type DatePreset, type JobFilters } from '../../lib/utils/jobFilters';
+import { DATE_PRESETS, type JobFilters } from '../../lib/utils/jobFilters';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Field } from '../ui/Field';
+import { Sheet } from '../ui/Sheet';
 import { DateRangeCalendar } from './DateRangeCalendar';
 
 interface DateFilterFieldProps {
@@ -20,18 +23,11 @@ export function DateFilterField({ value, onChange }: DateFilterFieldProps): Reac
   const { timeZone } = useSearchCentre();
   const valueLabel = useDateFilterLabel(value);
   const range = typeof value === 'string' ? null : value;
-  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-
-  function handlePresetPress(preset: DatePreset): void {
-    setIsCalendarOpen(false);
-    onChange(preset);
-  }
+  const rangeLabel = range ? valueLabel : t('jobs.filters.pickDates');
+  const [isCalendarVisible, setIsCalendarVisible] = useState(false);
 
   return (
-    <Field
-      label={t('jobs.filters.when')}
-      hint={isCalendarOpen ? t('jobs.filters.pickDatesHint') : undefined}
-    >
+    <Field label={t('jobs.filters.when')}>
       <ChipGroup>
         {DATE_PRESETS.map((preset) => (
           <Chip
@@ -39,20 +35,28 @@ export function DateFilterField({ value, onChange }: DateFilterFieldProps): Reac
             role="radio"
             label={t(`jobs.filters.${preset}`)}
             isSelected={value === preset}
-            onPress={() => handlePresetPress(preset)}
+            onPress={() => onChange(preset)}
           />
         ))}
         <Chip
           role="radio"
           icon="calendar-outline"
-          label={range ? valueLabel : t('jobs.filters.pickDates')}
+          label={rangeLabel}
           isSelected={range !== null}
-          onPress={() => setIsCalendarOpen(!isCalendarOpen)}
+          onPress={() => setIsCalendarVisible(true)}
         />
       </ChipGroup>
-      {isCalendarOpen && (
+      <Sheet
+        isVisible={isCalendarVisible}
+        onClose={() => setIsCalendarVisible(false)}
+        title={rangeLabel}
+        footer={<Button label={t('common.done')} onPress={() => setIsCalendarVisible(false)} />}
+      >
+        <AppText variant="small" color="textMuted">
+          {t('jobs.filters.pickDatesHint')}
+        </AppText>
         <DateRangeCalendar range={range} today={getToday(timeZone)} onChange={onChange} />
-      )}
+      </Sheet>
     </Field>
   );
 }

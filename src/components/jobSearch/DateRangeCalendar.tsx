@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Calendar, LocaleConfig, type CalendarProps } from 'react-native-calendars';
 
 import { createCalendarTheme } from '../../constants/libraryThemes';
@@ -75,9 +76,15 @@ export function DateRangeCalendar({
       markingType="period"
       markedDates={range ? buildMarkedDates(range, theme) : undefined}
       hideExtraDays
+      style={styles.calendar}
       disableAllTouchEventsForDisabledDays
       renderArrow={renderArrow}
       onDayPress={({ dateString }) => onChange(selectRangeDate(range, dateString))}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The height of a six-week month, so that the arrows stay in place from month to month.
+  calendar: { minHeight: 368 },
+});

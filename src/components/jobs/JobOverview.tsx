@@ -53,9 +53,7 @@ export function JobOverview({ job, isDateShown = false }: JobOverviewProps): Rea
       <View style={styles.header}>
         <CategoryIcon category={job.category} />
         <View style={styles.titles}>
-          <AppText variant="heading" numberOfLines={3}>
-            {jobText.getTitle(job)}
-          </AppText>
+          <AppText variant="heading">{jobText.getTitle(job)}</AppText>
           <AppText variant="small" color="textMuted">
             {isDateShown
               ? jobText.formatSchedule(job)

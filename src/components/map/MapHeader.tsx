@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../../constants/theme';
 import { useJobSearch } from '../../context/JobSearchContext';
-import { createThemedStyles } from '../../context/ThemeContext';
+import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import type { JobPin } from '../../lib/api/models';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
@@ -24,16 +25,28 @@ interface MapHeaderProps {
   hasSelection: boolean;
 }
 
+const SCRIM_HEIGHT = 84;
+const SCRIM_STOPS = [0.45, 1] as const;
+
 /** The filter chips over the top of the map, and below them the state of the search. */
 export function MapHeader(props: MapHeaderProps): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
 
   return (
-    <View style={[styles.header, { top: top + spacing.sm }]}>
-      <FilterBar />
-      <SearchStatus {...props} />
-    </View>
+    <>
+      {/* Fades the pins beneath the status bar and the chips, which have the same shape as pins. */}
+      <LinearGradient
+        colors={[colors.background, `${colors.background}00`]}
+        locations={SCRIM_STOPS}
+        style={[styles.scrim, { height: top + SCRIM_HEIGHT }]}
+      />
+      <View style={[styles.header, { top: top + spacing.sm }]}>
+        <FilterBar />
+        <SearchStatus {...props} />
+      </View>
+    </>
   );
 }
 
@@ -90,6 +103,7 @@ function SearchStatus({ pinsQuery, region, hasSelection }: MapHeaderProps): Reac
 }
 
 const useStyles = createThemedStyles(({ shadows }) => ({
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   header: { position: 'absolute', left: 0, right: 0, gap: spacing.sm, pointerEvents: 'box-none' },
   banner: { marginHorizontal: spacing.lg, boxShadow: shadows.floating },
   searchButton: {

@@ -5,6 +5,7 @@ import { unwrapData } from '../api/client';
 import { setCachedApplication } from '../api/jobCache';
 import type { Application } from '../api/models';
 import { invalidateResources } from '../api/queryClient';
+import { setCachedHire } from '../api/workerApplicationCache';
 import { playSuccessHaptic } from '../haptics';
 import { useRequestPushPermission } from './usePushPermission';
 
@@ -20,6 +21,7 @@ function useApplicationMutation<Variables>(
     mutationFn: (variables) => unwrapData(sendRequest(variables)),
     onSuccess: (application) => {
       setCachedApplication(queryClient, application);
+      setCachedHire(queryClient, application);
       playSuccessHaptic();
       onSuccess?.();
     },

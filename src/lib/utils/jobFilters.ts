@@ -6,7 +6,7 @@ export const DEFAULT_RADIUS_KM = 25;
 export const MAX_RADIUS_KM = 50;
 export const DATE_PRESETS = ['anyDay', 'today', 'tomorrow', 'next7Days'] as const;
 
-export type DatePreset = (typeof DATE_PRESETS)[number];
+type DatePreset = (typeof DATE_PRESETS)[number];
 
 /** Both ends are included. */
 export interface DateRange {

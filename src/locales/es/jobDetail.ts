@@ -21,7 +21,7 @@ export const jobDetail: typeof english = {
   applyAgain: 'Solicitar de nuevo',
   applied: 'Solicitado',
   applyOffline: 'Sin conexión. Conéctate para solicitar.',
-  browse: 'Ver otros trabajos',
+  browse: 'Ver trabajos',
   message: 'Mensaje',
   confirm: 'Ahí estaré',
   confirmed: 'Confirmado',
@@ -45,7 +45,7 @@ export const jobDetail: typeof english = {
     withdrawn: { title: 'Te retiraste', message: 'Ya no te tendrán en cuenta para este trabajo.' },
     cancelled: {
       title: 'Este trabajo se canceló',
-      message: 'Ya no se hará. No hace falta que vayas.',
+      message: 'No hace falta que vayas.',
     },
     expired: { title: 'Este trabajo venció', message: 'Su fecha ya pasó.' },
     ended_early: {

@@ -10,6 +10,7 @@ import { SafetyMenu } from '../../components/safety/SafetyMenu';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
+import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { hasErrorCode } from '../../lib/api/apiError';
 import { useMe } from '../../lib/hooks/useAccount';
@@ -27,12 +28,11 @@ export function JobDetailScreen({ navigation, route }: RootScreenProps<'JobDetai
 
   if (hasErrorCode(jobQuery.error, 'not_found')) {
     return (
-      <Screen background="surface">
-        <StackHeader />
+      <ScrollScreen background="surface" header={<StackHeader />}>
         <EmptyState icon="briefcase-outline" title={t('jobDetail.unavailable')}>
           <Button label={t('jobDetail.goBack')} onPress={() => navigation.goBack()} />
         </EmptyState>
-      </Screen>
+      </ScrollScreen>
     );
   }
 

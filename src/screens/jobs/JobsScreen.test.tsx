@@ -174,9 +174,10 @@ describe('filters', () => {
     await openFilters();
 
     fireEvent.press(screen.getByRole('radio', { name: 'Pick dates' }));
-    fireEvent.press(screen.getByRole('button', { name: /18 January 2027/ }));
+    fireEvent.press(await screen.findByRole('button', { name: /18 January 2027/ }));
     fireEvent.press(screen.getByRole('button', { name: /22 January 2027/ }));
-    fireEvent.press(screen.getByRole('button', { name: 'Show jobs' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Show jobs' }));
 
     await expectLastQuery(api, { dateFrom: '2027-01-18', dateTo: '2027-01-22' });
   });
