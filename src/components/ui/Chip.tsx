@@ -73,6 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.xs + spacing.xxs,
     minWidth: sizes.compactControl,
+    maxWidth: '100%',
     minHeight: sizes.chip,
     paddingHorizontal: spacing.md,
     borderWidth: 1,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
@@ -15,6 +15,7 @@ interface SegmentProps {
   isSelected: boolean;
   isDisabled?: boolean;
   onPress: () => void;
+  onLayout?: ViewProps['onLayout'];
 }
 
 /** One option of a SegmentedControl or of SegmentedTabs. */
@@ -26,6 +27,7 @@ export function Segment({
   isSelected,
   isDisabled = false,
   onPress,
+  onLayout,
 }: SegmentProps): ReactElement {
   const styles = useStyles();
   const foreground = isSelected ? 'onPrimary' : 'textMuted';
@@ -40,6 +42,7 @@ export function Segment({
       disabled={isDisabled}
       hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
       onPress={onPress}
+      onLayout={onLayout}
       style={[styles.segment, styles[role], isSelected && selectedStyle]}
     >
       {icon && <Icon name={icon} size={18} color={foreground} />}

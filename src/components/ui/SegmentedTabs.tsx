@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { Segment } from './Segment';
+
+/** How much of the previous tab stays visible beside the selected one. */
+const LEADING_CLEARANCE = 48;
 
 interface SegmentedTabsProps<Value> {
   options: readonly { value: Value; label: string; count?: number }[];
@@ -18,9 +21,17 @@ export function SegmentedTabs<Value extends string>({
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const tabOffsets = useRef(new Map<Value, number>());
+
+  useEffect(() => {
+    const offset = tabOffsets.current.get(value) ?? 0;
+    scrollRef.current?.scrollTo({ x: Math.max(offset - LEADING_CLEARANCE, 0) });
+  }, [value]);
 
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
@@ -35,6 +46,7 @@ export function SegmentedTabs<Value extends string>({
             count={option.count}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
+            onLayout={(event) => tabOffsets.current.set(option.value, event.nativeEvent.layout.x)}
           />
         ))}
       </View>
