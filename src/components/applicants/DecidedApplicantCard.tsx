@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import { useDisplayName } from '../../lib/hooks/useDisplayName';
+import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { WorkerHeading } from '../workers/WorkerHeading';
@@ -16,29 +19,46 @@ export const DecidedApplicantCard = memo(function DecidedApplicantCard({
   onDecide,
 }: ApplicantCardProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const navigation = useNavigation();
   const getDisplayName = useDisplayName();
   const { worker, allowedActions, conversationId } = applicant;
 
+  const statusTag = <ApplicantStatusTag applicant={applicant} />;
+  const buttons = (
+    <>
+      {allowedActions.includes('message') && (
+        <IconButton
+          icon="chatbubble"
+          variant="tinted"
+          label={t('applicants.message', { name: getDisplayName(worker) })}
+          onPress={() => navigation.navigate('Chat', { conversationId })}
+        />
+      )}
+      <ApplicantMenu key={applicant.id} applicant={applicant} onDecide={onDecide} />
+    </>
+  );
+
+  if (isNarrow) {
+    return (
+      <Card>
+        <WorkerHeading worker={worker} />
+        <View style={styles.row}>
+          <View style={styles.status}>{statusTag}</View>
+          {buttons}
+        </View>
+      </Card>
+    );
+  }
+
   return (
     <Card>
-      <WorkerHeading
-        worker={worker}
-        subtitle={<ApplicantStatusTag applicant={applicant} />}
-        actions={
-          <>
-            {allowedActions.includes('message') && (
-              <IconButton
-                icon="chatbubble"
-                variant="tinted"
-                label={t('applicants.message', { name: getDisplayName(worker) })}
-                onPress={() => navigation.navigate('Chat', { conversationId })}
-              />
-            )}
-            <ApplicantMenu key={applicant.id} applicant={applicant} onDecide={onDecide} />
-          </>
-        }
-      />
+      <WorkerHeading worker={worker} subtitle={statusTag} actions={buttons} />
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  status: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { Applicant } from '../../lib/api/models';
 import type { ApplicantDecision } from '../../lib/hooks/useApplicants';
+import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -33,22 +34,28 @@ export const WaitingApplicantCard = memo(function WaitingApplicantCard({
   onDecide,
 }: ApplicantCardProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const navigation = useNavigation();
   const styles = useStyles();
   const isOffline = useIsOffline();
   const { worker, allowedActions, conversationId } = applicant;
   const name = worker.displayName;
   const decisionButtons = DECISION_BUTTONS.filter(({ action }) => allowedActions.includes(action));
+  const profileLinkProps = {
+    label: t('applicants.viewProfile'),
+    onPress: () => navigation.navigate('UserProfile', { userId: worker.id }),
+  };
 
   return (
     <Card>
       <WorkerHeading
         worker={worker}
         actions={
-          <TextLink
-            label={t('applicants.viewProfile')}
-            onPress={() => navigation.navigate('UserProfile', { userId: worker.id })}
-          />
+          isNarrow ? (
+            <IconButton {...profileLinkProps} icon="chevron-forward" variant="plain" />
+          ) : (
+            <TextLink {...profileLinkProps} />
+          )
         }
       />
       {(applicant.isNew || applicant.hasScheduleConflict) && (

@@ -7,6 +7,7 @@ import { spacing } from '../../constants/theme';
 import type { Category } from '../../lib/api/models';
 import { useEmployerJobs } from '../../lib/hooks/useEmployerJobs';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
+import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { useJobText } from '../../lib/hooks/useJobText';
 import { flattenPages } from '../../lib/utils/pagination';
 import { CategoryChip } from '../categories/CategoryChip';
@@ -31,6 +32,7 @@ export function OpenJobPicker({
   onPostJob,
 }: OpenJobPickerProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { getTitle } = useJobText();
   const getErrorMessage = useErrorMessage();
   const query = useEmployerJobs('open');
@@ -60,8 +62,8 @@ export function OpenJobPicker({
     <>
       <AppText color="textMuted">{t('invitations.chooseJob')}</AppText>
       {jobs.map((job) => (
-        <View key={job.id} style={styles.row}>
-          <View style={styles.job}>
+        <View key={job.id} style={[styles.job, !isNarrow && styles.row]}>
+          <View style={!isNarrow && styles.heading}>
             <JobHeading job={job} />
           </View>
           <InviteButton
@@ -85,6 +87,7 @@ export function OpenJobPicker({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
-  job: { flex: 1 },
+  job: { gap: spacing.sm, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  heading: { flex: 1 },
 });

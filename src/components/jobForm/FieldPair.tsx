@@ -1,18 +1,48 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { EqualColumns } from '../ui/EqualColumns';
+import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
+import { Field } from '../ui/Field';
 
-/** Places two fields side by side, or stacks them on a narrow screen or with large text. */
-export function FieldPair({ children }: { children: ReactNode }): ReactElement {
+interface FieldPairProps {
+  firstError?: string;
+  secondError?: string;
+  hint?: string;
+  children: [ReactElement, ReactElement];
+}
+
+/** Places two fields side by side above one full-width message, or stacks them in a narrow layout. */
+export function FieldPair({
+  firstError,
+  secondError,
+  hint,
+  children: [first, second],
+}: FieldPairProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+
+  if (isNarrow) {
+    return (
+      <>
+        <Field error={firstError}>{first}</Field>
+        <Field error={secondError} hint={hint}>
+          {second}
+        </Field>
+      </>
+    );
+  }
+
   return (
-    <EqualColumns minColumnWidth={136} style={styles.pair}>
-      {children}
-    </EqualColumns>
+    <Field error={firstError ?? secondError} hint={hint}>
+      <View style={styles.row}>
+        <View style={styles.column}>{first}</View>
+        <View style={styles.column}>{second}</View>
+      </View>
+    </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  pair: { gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
+  column: { flex: 1 },
 });

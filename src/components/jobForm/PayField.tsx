@@ -14,7 +14,7 @@ interface PayFieldProps extends JobFormControlProps {
   payType: PayType;
 }
 
-/** The field is too narrow for its error message, which PaySection shows below the whole row. */
+/** The field is too narrow for its error message, which the enclosing FieldPair shows. */
 export function PayField({ control, currency, payType }: PayFieldProps): ReactElement {
   const { t } = useTranslation();
   const { locale } = useLanguage();

@@ -31,17 +31,15 @@ export const PaySection = memo(function PaySection({ control }: JobFormControlPr
           onChange={payType.onChange}
         />
       </Field>
-      <Field error={(errors.pay ?? errors.workersNeeded)?.message}>
-        <FieldPair>
-          <PayField control={control} currency={currency} payType={payType.value} />
-          <Stepper
-            {...LIMITS.workersNeeded}
-            label={t('jobForm.workers')}
-            value={workersNeeded.value}
-            onChange={workersNeeded.onChange}
-          />
-        </FieldPair>
-      </Field>
+      <FieldPair firstError={errors.pay?.message} secondError={errors.workersNeeded?.message}>
+        <PayField control={control} currency={currency} payType={payType.value} />
+        <Stepper
+          {...LIMITS.workersNeeded}
+          label={t('jobForm.workers')}
+          value={workersNeeded.value}
+          onChange={workersNeeded.onChange}
+        />
+      </FieldPair>
       <PayTotal control={control} currency={currency} />
     </SectionCard>
   );

@@ -7,7 +7,6 @@ import { useFormat } from '../../lib/hooks/useFormat';
 import { useJobText } from '../../lib/hooks/useJobText';
 import { getToday, type CalendarDate } from '../../lib/utils/calendarDate';
 import { getUpcomingStartTime } from '../../lib/utils/jobFormValues';
-import { Field } from '../ui/Field';
 import { SectionCard } from '../ui/SectionCard';
 import { SelectField } from '../ui/SelectField';
 import { Stepper } from '../ui/Stepper';
@@ -48,33 +47,32 @@ export const ScheduleSection = memo(function ScheduleSection({
         error={dateState.error?.message}
         onChange={handleDateChange}
       />
-      <Field
+      <FieldPair
+        firstError={startTimeState.error?.message}
+        secondError={durationState.error?.message}
         hint={`${formatDate(date.value, 'weekdayMonthDay')} · ${timeRange}`}
-        error={(startTimeState.error ?? durationState.error)?.message}
       >
-        <FieldPair>
-          <DateTimePickerTrigger
-            mode="time"
-            title={t('jobForm.startTime')}
-            value={startTime.value}
-            onChange={startTime.onChange}
-          >
-            {(openPicker) => (
-              <SelectField
-                label={t('jobForm.startTime')}
-                value={formatTime(startTime.value)}
-                onPress={openPicker}
-              />
-            )}
-          </DateTimePickerTrigger>
-          <Stepper
-            {...LIMITS.durationHours}
-            label={t('jobForm.hours')}
-            value={duration.value}
-            onChange={duration.onChange}
-          />
-        </FieldPair>
-      </Field>
+        <DateTimePickerTrigger
+          mode="time"
+          title={t('jobForm.startTime')}
+          value={startTime.value}
+          onChange={startTime.onChange}
+        >
+          {(openPicker) => (
+            <SelectField
+              label={t('jobForm.startTime')}
+              value={formatTime(startTime.value)}
+              onPress={openPicker}
+            />
+          )}
+        </DateTimePickerTrigger>
+        <Stepper
+          {...LIMITS.durationHours}
+          label={t('jobForm.hours')}
+          value={duration.value}
+          onChange={duration.onChange}
+        />
+      </FieldPair>
     </SectionCard>
   );
 });

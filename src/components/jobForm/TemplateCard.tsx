@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Category } from '../../lib/api/models';
+import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { CategoryIcon } from '../categories/CategoryIcon';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -14,11 +15,12 @@ interface TemplateCardProps {
 
 export function TemplateCard({ category, onPress }: TemplateCardProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
 
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={isNarrow ? styles.row : styles.tile}>
       <CategoryIcon category={category} size={52} />
-      <View>
+      <View style={styles.text}>
         <AppText variant="heading">{t(`categories.${category}`)}</AppText>
         <AppText variant="small" color="textMuted">
           {t(`templates.${category}.hint`)}
@@ -29,5 +31,7 @@ export function TemplateCard({ category, onPress }: TemplateCardProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: '40%' },
+  tile: { flexGrow: 1, flexBasis: '40%' },
+  row: { width: '100%', flexDirection: 'row', alignItems: 'center' },
+  text: { flexShrink: 1 },
 });

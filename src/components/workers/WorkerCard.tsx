@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { DirectoryWorker } from '../../lib/api/models';
+import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { CategoryGlyph } from '../categories/CategoryGlyph';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -20,6 +21,7 @@ interface WorkerCardProps {
 
 export function WorkerCard({ worker, action }: WorkerCardProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const navigation = useNavigation();
   const distance = t('jobs.distance', { distanceKm: Math.max(worker.distanceKm, 1) });
 
@@ -30,7 +32,7 @@ export function WorkerCard({ worker, action }: WorkerCardProps): ReactElement {
       onPress={() => navigation.navigate('UserProfile', { userId: worker.id })}
     >
       <Card>
-        <WorkerHeading worker={worker} actions={action} />
+        <WorkerHeading worker={worker} actions={!isNarrow && action} />
         {worker.skills.length > 0 && (
           <View style={styles.skills}>
             {worker.skills.map((skill) => (
@@ -57,6 +59,7 @@ export function WorkerCard({ worker, action }: WorkerCardProps): ReactElement {
             </AppText>
           ) : null}
         </View>
+        {isNarrow && action}
       </Card>
     </Pressable>
   );

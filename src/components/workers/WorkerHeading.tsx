@@ -15,8 +15,8 @@ interface WorkerHeadingProps {
   worker: UserSummary;
   /** Replaces the rating and the job count. */
   subtitle?: ReactNode;
-  /** Placed at the end of the row, or below it when the row is too narrow. */
-  actions: ReactNode;
+  /** Placed at the end of the row. */
+  actions?: ReactNode;
 }
 
 /** A worker's photo, name, rating and job count. Pressing them opens the worker's profile. */
@@ -51,26 +51,13 @@ export function WorkerHeading({ worker, subtitle, actions }: WorkerHeadingProps)
           )}
         </View>
       </ScalePressable>
-      <View style={styles.actions}>{actions}</View>
+      {actions}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-  },
-  identity: {
-    flexGrow: 1,
-    flexBasis: 190,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: spacing.xxs },
 });

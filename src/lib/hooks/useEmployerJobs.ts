@@ -22,7 +22,7 @@ import { flattenPages } from '../utils/pagination';
 
 const employerJobKeys = {
   overview: ['jobs', 'employer', 'overview'] as const,
-  list: (status: JobStatus) => ['jobs', 'employer', 'list', status] as const,
+  list: (status: JobStatus) => [...jobKeys.employerLists, status] as const,
 };
 
 export interface JobSubmission {

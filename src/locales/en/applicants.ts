@@ -4,7 +4,7 @@ export const applicants = {
   statuses: {
     applied: 'Applied',
     confirmed: 'Confirmed',
-    unconfirmed: 'Not confirmed yet',
+    unconfirmed: 'Not confirmed',
     done: 'Done',
     declined: 'Declined',
     withdrawn: 'Withdrew',

@@ -121,7 +121,7 @@ describe('ApplicantsScreen', () => {
 
   it.each([
     [true, 'Confirmed'],
-    [false, 'Not confirmed yet'],
+    [false, 'Not confirmed'],
   ])('labels a hired worker with isConfirmed %p', async (isConfirmed, expectedLabel) => {
     await renderApplicants([{ ...HIRED_APPLICANT, isConfirmed }]);
 
