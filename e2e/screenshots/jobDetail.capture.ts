@@ -90,7 +90,7 @@ test('job detail for its employer, and the location picker', async ({ server, op
   await page.getByText(t('map.picker.privacy')).scrollIntoViewIfNeeded();
   await page.getByRole('button', { name: t('map.picker.useDevice') }).click();
   await captureScreen(page, 'map-location-picker');
-  await page.getByRole('button', { name: t('map.picker.movePin') }).click();
+  await page.getByRole('button', { name: t('map.picker.movePin'), exact: true }).click();
   await captureScreen(page, 'map-pin-picker');
 });
 

@@ -11,7 +11,7 @@ const LAND_COLOR = '#E9E6DF';
 const STREET_COLOR = '#FAF9F6';
 const STREET_GRID_SIZE_PX = 4000;
 const STREET_SPACING_PX = 32;
-const DARK_FILTER = 'invert(1) hue-rotate(185deg) saturate(0.55) brightness(1.25) contrast(0.88)';
+const DARK_FILTER = 'invert(0.94) sepia(1) hue-rotate(168deg) saturate(1.6) brightness(0.8)';
 
 export const CameraContext = createContext<Camera>({ x: 0, y: 0, worldSizePx: 0 });
 

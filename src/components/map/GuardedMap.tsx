@@ -34,6 +34,8 @@ export function GuardedMap({
   }, [status]);
 
   function handleLoad(): void {
+    // Google Maps on iOS reports a load after every camera move.
+    if (status === 'loaded') return;
     setStatus('loaded');
     onLoad?.();
   }

@@ -19,9 +19,11 @@ interface MapPillProps {
 
 export function MapPill({ label, variant, leading }: MapPillProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { foreground, background } = VARIANT_COLORS[variant];
-  const borderColor = variant === 'pin' ? colors.border : colors[background];
+  // A shadow is invisible on the dark map, so a pin needs a stronger border there.
+  const pinBorderColor = isDark ? colors.inputBorder : colors.border;
+  const borderColor = variant === 'pin' ? pinBorderColor : colors[background];
 
   return (
     <View collapsable={false} style={styles.bounds}>

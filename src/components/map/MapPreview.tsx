@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+import type { MapViewHandle } from '../../lib/services/map';
 import { formatCoordinates, type Coordinates } from '../../lib/utils/coordinates';
 import { getRegionAround } from '../../lib/utils/mapRegion';
 import { Icon } from '../ui/Icon';
@@ -31,15 +32,17 @@ export function MapPreview({ coordinates, isExact, caption }: MapPreviewProps): 
   const styles = useStyles();
   const { colors } = useTheme();
   const { map } = useServices();
+  const mapRef = useRef<MapViewHandle>(null);
+  const region = getRegionAround(coordinates, isExact ? EXACT_VIEW_RADIUS_KM : AREA_VIEW_RADIUS_KM);
 
   return (
     <View style={[styles.frame, caption !== undefined && styles.captionedFrame]}>
       <GuardedMap
         key={formatCoordinates(coordinates)}
-        initialRegion={getRegionAround(
-          coordinates,
-          isExact ? EXACT_VIEW_RADIUS_KM : AREA_VIEW_RADIUS_KM,
-        )}
+        ref={mapRef}
+        initialRegion={region}
+        // A native map fits initialRegion before its padding is applied.
+        onLoad={() => mapRef.current?.moveToRegion(region)}
         isInteractive={false}
         padding={caption === undefined ? undefined : CAPTION_PADDING}
         renderFallback={() => (
