@@ -1,11 +1,12 @@
 import sharp from 'sharp';
 
-import { BRAND_MARK } from '../src/constants/brandMark';
 import { darkTheme, lightTheme } from '../src/constants/theme';
 
 interface IconDefinition {
   fileName: string;
-  sizePx: number;
+  widthPx: number;
+  /** Defaults to `widthPx`. */
+  heightPx?: number;
   /** The mark's width as a fraction of the image's. */
   markScale: number;
   sunColor: string;
@@ -13,40 +14,47 @@ interface IconDefinition {
   backgroundColor?: string;
 }
 
+const MARK_WIDTH = 112;
+const MARK_HEIGHT = 76;
+
 const { accent, brand, onBrand } = lightTheme.colors;
 const COLORS_ON_BRAND = { sunColor: accent, horizonColor: onBrand };
 // Android reads only the alpha channel of a notification icon and of a themed icon.
 const SILHOUETTE_COLORS = { sunColor: onBrand, horizonColor: onBrand };
 // Launchers may crop an adaptive icon to a circle of 61% of its width.
-const ADAPTIVE_LAYOUT = { sizePx: 1024, markScale: 0.48 };
-const SPLASH_LAYOUT = { sizePx: 1024, markScale: 1, sunColor: accent };
+const ADAPTIVE_LAYOUT = { widthPx: 1024, markScale: 0.48 };
+const SPLASH_LAYOUT = { widthPx: 1024, markScale: 1, sunColor: accent };
+const IN_APP_LAYOUT = { ...SPLASH_LAYOUT, widthPx: MARK_WIDTH * 3, heightPx: MARK_HEIGHT * 3 };
 
 const ICONS: IconDefinition[] = [
   {
     fileName: 'icon.png',
-    sizePx: 1024,
+    widthPx: 1024,
     markScale: 0.7,
     ...COLORS_ON_BRAND,
     backgroundColor: brand,
   },
   { fileName: 'adaptive-icon.png', ...ADAPTIVE_LAYOUT, ...COLORS_ON_BRAND },
   { fileName: 'monochrome-icon.png', ...ADAPTIVE_LAYOUT, ...SILHOUETTE_COLORS },
-  { fileName: 'notification-icon.png', sizePx: 96, markScale: 0.92, ...SILHOUETTE_COLORS },
+  { fileName: 'notification-icon.png', widthPx: 96, markScale: 0.92, ...SILHOUETTE_COLORS },
   { fileName: 'splash.png', ...SPLASH_LAYOUT, horizonColor: lightTheme.colors.primary },
   { fileName: 'splash-dark.png', ...SPLASH_LAYOUT, horizonColor: darkTheme.colors.primary },
+  { fileName: 'mark.png', ...IN_APP_LAYOUT, horizonColor: lightTheme.colors.primary },
+  { fileName: 'mark-dark.png', ...IN_APP_LAYOUT, horizonColor: darkTheme.colors.primary },
 ];
 
-function buildSvg({ sizePx, markScale, sunColor, horizonColor }: IconDefinition): string {
-  const side = BRAND_MARK.width / markScale;
-  const viewBox = [(BRAND_MARK.width - side) / 2, (BRAND_MARK.height - side) / 2, side, side];
+function buildSvg(icon: IconDefinition): string {
+  const { widthPx, heightPx = widthPx, markScale, sunColor, horizonColor } = icon;
+  const width = MARK_WIDTH / markScale;
+  const height = (width * heightPx) / widthPx;
+  const viewBox = [(MARK_WIDTH - width) / 2, (MARK_HEIGHT - height) / 2, width, height];
 
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}"
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${widthPx}" height="${heightPx}"
       viewBox="${viewBox.join(' ')}" stroke-linecap="round">
-    <path d="${BRAND_MARK.sunPath}" fill="${sunColor}"/>
-    <path d="${BRAND_MARK.raysPath}" stroke="${sunColor}"
-      stroke-width="${BRAND_MARK.raysStrokeWidth}"/>
-    <path d="${BRAND_MARK.horizonPath}" stroke="${horizonColor}"
-      stroke-width="${BRAND_MARK.horizonStrokeWidth}"/>
+    <path d="M28 58a28 28 0 0 1 56 0z" fill="${sunColor}"/>
+    <path d="M56 5v14M20 21l10 10M92 21l-10 10M5 52h13M94 52h13"
+      stroke="${sunColor}" stroke-width="7"/>
+    <path d="M12 70h88" stroke="${horizonColor}" stroke-width="8"/>
   </svg>`;
 }
 

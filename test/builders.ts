@@ -144,13 +144,10 @@ export const buildJob = createBuilder<Job>({
 });
 
 export const buildJobPin = createBuilder<JobPin>({
-  category: 'moving',
-  payCents: 2500,
-  payType: 'hourly',
-  currency: 'USD',
   lat: 41.92,
   lng: -87.7,
   jobCount: 1,
+  job: { category: 'moving', payCents: 2500, payType: 'hourly', currency: 'USD' },
 });
 
 export const buildEmployerOverview = createBuilder<EmployerOverview>({

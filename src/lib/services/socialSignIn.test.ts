@@ -81,6 +81,12 @@ describe('Google', () => {
 });
 
 describe('Apple', () => {
+  it('returns the authorization code', async () => {
+    mockSignInWithApple.mockResolvedValue({ identityToken: 'id-token', authorizationCode: 'code' });
+
+    expect(await requestCredential('apple')).toMatchObject({ authorizationCode: 'code' });
+  });
+
   it('gives Apple the SHA-256 digest of the nonce that it returns for the server', async () => {
     mockSignInWithApple.mockResolvedValue({ identityToken: 'id-token', fullName: null });
 

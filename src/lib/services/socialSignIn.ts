@@ -62,7 +62,7 @@ async function requestAppleCredential(): Promise<SocialSignInInput | null> {
   const nonceDigest = await Crypto.digestStringAsync(Crypto.CryptoDigestAlgorithm.SHA256, nonce);
 
   try {
-    const { identityToken, fullName } = await AppleAuthentication.signInAsync({
+    const { identityToken, authorizationCode, fullName } = await AppleAuthentication.signInAsync({
       requestedScopes: [FULL_NAME, EMAIL],
       nonce: nonceDigest,
     });
@@ -70,7 +70,14 @@ async function requestAppleCredential(): Promise<SocialSignInInput | null> {
 
     // Apple gives the name on the first authorization only, and never inside the token.
     const displayName = [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ');
-    return { provider: 'apple', idToken: identityToken, nonce, displayName: displayName || null };
+    return {
+      provider: 'apple',
+      idToken: identityToken,
+      nonce,
+      displayName: displayName || null,
+      // Lets the server revoke the authorization when the account is deleted.
+      authorizationCode: authorizationCode ?? undefined,
+    };
   } catch (error) {
     if (isAppleCancellation(error)) return null;
     throw error;
