@@ -27,7 +27,7 @@ function limitTotalTime(delivery: Promise<unknown>): Promise<unknown> {
   });
 }
 
-export function createMailer(config: Config): Mailer {
+export function createMailer(config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
   const transport = nodemailer.createTransport({
     url: config.SMTP_URL,
     dnsTimeout: STEP_TIMEOUT_MS,

@@ -4,6 +4,9 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Database } from '../db/database.ts';
 
+// graphile-worker logs every completed task at the info level.
+const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
+
 /** The payload of each queued task, by task name. */
 export interface TaskPayloads {
   pushMessage: { messageId: string };
@@ -59,7 +62,7 @@ export function buildQueueOptions(pool: pg.Pool, logger: Logger): RunnerOptions 
     // runAt comes from the server's Clock, so it must not be compared with the database's time.
     useNodeTime: true,
     logger: new WorkerLogger(() => (level, message) => {
-      logger[level === 'error' ? 'error' : 'debug'](message);
+      logger[LOG_LEVELS[level]](message);
     }),
   };
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { sendJobAlerts } from '../../src/modules/notifications/alertTasks.ts';
 import { createHire, createJob } from '../support/jobs.ts';
-import { getNotifications } from '../support/notifications.ts';
+import { createNotification, getNotifications } from '../support/notifications.ts';
 import { clock, context, db, pushes, runDueTasks } from '../support/testServer.ts';
 import { createEmployer, createWorker, type TestUser } from '../support/users.ts';
 
@@ -123,6 +123,17 @@ describe('matching', () => {
 });
 
 describe('daily limit', () => {
+  it('does not count other kinds of notification', async () => {
+    const subscriber = await createSubscriber();
+    for (const job of await createJobs(5)) {
+      await createNotification(subscriber, 'invitation_received', job);
+    }
+
+    await createJob();
+
+    expect(await deliverAlerts(subscriber)).toHaveLength(1);
+  });
+
   it('creates 5 alerts for 8 jobs that are matched at once', async () => {
     const subscriber = await createSubscriber();
     const jobs = await createJobs(8);

@@ -61,6 +61,17 @@ describe('notifications', () => {
     expect(await deliverPushKinds(worker)).toEqual(['job_cancelled']);
   });
 
+  it('pushes a cancellation before an earlier job alert', async () => {
+    const { job } = await createJob();
+    const worker = await createWorker();
+    await createNotification(worker, 'job_alert', job);
+    clock.advanceTime({ seconds: 1 });
+
+    await createNotification(worker, 'job_cancelled', job);
+
+    expect(await deliverPushKinds(worker)).toEqual(['job_cancelled', 'job_alert']);
+  });
+
   it('does not push to a suspended user', async () => {
     const { employer } = await createApplication();
 
