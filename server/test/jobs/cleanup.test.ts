@@ -110,8 +110,18 @@ describe.each([
     expect(await listApplicants(hire.employer, hire.job)).toMatchObject([{ status: 'hired' }]);
   });
 
-  it('a hire for a job that was marked done before its start can still be rated', async () => {
+  it('a job that was marked done before its start stays done', async () => {
     const hire = await createDoneJob({ startTime: '20:00' });
+
+    await blockUser(hire);
+
+    expect(await listApplicants(hire.employer, hire.job)).toMatchObject([
+      { displayStatus: 'done' },
+    ]);
+  });
+
+  it(`the ${blocked} can still rate a done job`, async () => {
+    const hire = await createDoneJob();
 
     await blockUser(hire);
 

@@ -152,3 +152,17 @@ it('keeps every invariant when the scheduled tasks then run twice at once', asyn
 
   expect(await listViolatedInvariants()).toEqual([]);
 });
+
+it('does not deadlock when users who hired one another mark their jobs done at once', async () => {
+  const users = await Promise.all([createWorker(), createWorker()]);
+  const hires = await Promise.all(
+    Array.from({ length: 24 }, (_, index) => {
+      const [employer, worker] = index % 2 === 0 ? users : users.toReversed();
+      return createHire({ employer, worker, date: '2027-01-14' });
+    }),
+  );
+
+  await Promise.all(hires.map((hire) => OPERATIONS.markDone(hire).expect(200)));
+
+  expect(await listViolatedInvariants()).toEqual([]);
+});

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import { expect, it } from 'vitest';
-import type { Point } from '../../src/db/geo.ts';
+import { buildBoundingBoxFilter, buildDistanceKm, type Point } from '../../src/db/geo.ts';
 import type { Jobs } from '../../src/db/schema.ts';
 import { buildJobSchedule } from '../../src/modules/jobs/schedule.ts';
 import type { JobFilters } from '../../src/modules/jobs/schemas.ts';
@@ -111,4 +111,27 @@ it.each([
     },
   );
   await fc.assert(property, { seed: SEED, numRuns: 30 });
+});
+
+it.each([
+  { lat: 42, lng: -88 },
+  { lat: -17, lng: 179.9 },
+  { lat: -17, lng: -179.9 },
+  { lat: -89.25, lng: 0 },
+  { lat: 89.9, lng: 0 },
+])('has no point within 50 km of %o outside the bounding box', async (centre) => {
+  const columns = { lat: 'lat', lng: 'lng' };
+
+  const { rows } = await sql`
+    SELECT lat, lng
+    FROM
+      (SELECT ${centre.lat} + step / 20::float8 AS lat FROM generate_series(-10, 10) AS step) AS lats,
+      (SELECT step / 20::float8 AS lng FROM generate_series(-3600, 3600) AS step) AS lngs
+    WHERE abs(lat) <= 90
+      AND ${buildDistanceKm(columns, centre)} <= 50
+      AND NOT ${buildBoundingBoxFilter(columns, centre, 50)}
+    LIMIT 1
+  `.execute(db);
+
+  expect(rows).toEqual([]);
 });
