@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import type { ClientFrame } from '../../src/lib/api/models';
@@ -8,7 +10,7 @@ import {
   getVariantContent,
   stallRequests,
 } from '../support/capture';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { applyToJob, createJob } from '../support/jobs';
 import { createEmployer, createWorker, signInSeededUser } from '../support/users';
 
@@ -124,4 +126,36 @@ test('a new chat in each state', async ({ server, openApp }) => {
   await stallRequests(secondPage, /\/messages$/);
   await secondPage.getByRole('button', { name: t('common.retry') }).click();
   await captureScreen(secondPage, 'messages-chat-loading');
+});
+
+test('a chat scrolled through three pages of history', async ({ server, openApp }) => {
+  const employer = await createEmployer(server);
+  const worker = await createWorker(server);
+  const { conversationId } = await applyToJob(worker, (await createJob(employer)).id);
+  const path = `/conversations/${conversationId}`;
+  const workerPage = await openApp(worker, { path });
+  const frames = Array.from({ length: 70 }, (_, index) =>
+    JSON.stringify({
+      type: 'message:send',
+      conversationId,
+      clientId: randomUUID(),
+      body: `Box ${index + 1} is loaded.`,
+    }),
+  );
+  await workerPage.evaluate(
+    (input) => {
+      const socket = new WebSocket(input.url, ['bearer', input.token]);
+      socket.onopen = () => input.frames.forEach((frame) => socket.send(frame));
+    },
+    { url: `${server.url.replace('http', 'ws')}/socket`, token: worker.token, frames },
+  );
+  await workerPage.getByText('Box 70 is loaded.').waitFor();
+
+  const page = await openApp(employer, { path });
+  await page.getByText('Box 70 is loaded.').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -600);
+    await expect(page.getByText('Box 1 is loaded.')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 60_000 });
+  await captureScreen(page, 'messages-chat-history');
 });

@@ -93,7 +93,7 @@ export const ConversationRow = memo(function ConversationRow(
           <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.jobTitle}>
             {getTitle(job)}
           </AppText>
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" style={styles.jobDate}>
             {`· ${jobDate}`}
           </AppText>
         </View>
@@ -129,4 +129,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   job: { flexDirection: 'row', gap: spacing.xs },
   jobTitle: { flexShrink: 1 },
+  jobDate: { flexShrink: 0 },
 }));

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { radii, spacing } from '../../constants/theme';
 import type { Conversation } from '../../lib/api/models';
@@ -9,13 +11,18 @@ import { CategoryIcon } from '../categories/CategoryIcon';
 import { WorkerStatusTag } from '../jobs/WorkerStatusTag';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Tag } from '../ui/Tag';
 
-export const JobStrip = memo(function JobStrip({
-  job,
-  displayStatus,
-}: Pick<Conversation, 'job' | 'displayStatus'>): ReactElement {
+// In a shorter window the strip and the keyboard together leave no room for messages.
+const MIN_WINDOW_HEIGHT_WITH_KEYBOARD = 760;
+
+export function JobStrip({ conversation }: { conversation: Conversation }): ReactElement | null {
   const navigation = useNavigation();
   const jobText = useJobText();
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { job } = conversation;
+  if (isKeyboardVisible && height / fontScale < MIN_WINDOW_HEIGHT_WITH_KEYBOARD) return null;
 
   return (
     <Card
@@ -33,11 +40,26 @@ export const JobStrip = memo(function JobStrip({
             {jobText.formatSummary(job)}
           </AppText>
         </View>
-        <WorkerStatusTag status={displayStatus} />
+        <StatusTag conversation={conversation} />
       </View>
     </Card>
   );
-});
+}
+
+function StatusTag({ conversation }: { conversation: Conversation }): ReactElement {
+  const { t } = useTranslation();
+  const { displayStatus: status, otherUser, workerId } = conversation;
+  const isViewerEmployer = otherUser.id === workerId;
+
+  // WorkerStatusTag addresses these two statuses to the worker.
+  if (isViewerEmployer && status === 'hired') {
+    return <Tag label={t('messages.workerHired')} tone="success" icon="checkmark-circle" />;
+  }
+  if (isViewerEmployer && status === 'declined') {
+    return <Tag label={t('applicants.statuses.declined')} tone="neutral" />;
+  }
+  return <WorkerStatusTag status={status} />;
+}
 
 const styles = StyleSheet.create({
   strip: {

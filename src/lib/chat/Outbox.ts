@@ -1,4 +1,4 @@
-import { Emitter } from './Emitter';
+import { Emitter } from '../utils/Emitter';
 import {
   loadOutboxEntries,
   saveOutboxEntries,

@@ -1,6 +1,6 @@
 import type { ClientFrame, ServerFrame } from '../api/models';
 import type { SocketConnection, SocketService } from '../services/socket';
-import { Emitter } from './Emitter';
+import { Emitter } from '../utils/Emitter';
 
 const HANDSHAKE_TIMEOUT_MS = 15_000;
 const HEARTBEAT_INTERVAL_MS = 25_000;

@@ -14,6 +14,7 @@ const LIVE_RESOURCES: Resource[] = [
   'invitations',
   'ratings',
   'workRecord',
+  'me',
 ];
 
 /** Refetches what a socket event has made stale, so that open screens and badges stay current. */

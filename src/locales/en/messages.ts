@@ -19,6 +19,7 @@ export const messages = {
   unreadCount_one: '{{count}} unread message',
   unreadCount_other: '{{count}} unread messages',
   viewProfile: "View {{name}}'s profile",
+  workerHired: 'Hired',
   status: { pending: 'Sending', failed: 'Not sent', sent: 'Sent', read: 'Read' },
   removed: 'This message was removed.',
   offline: "You're offline. Messages will send when you're back.",

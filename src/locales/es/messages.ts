@@ -4,7 +4,7 @@ export const messages: typeof english = {
   title: 'Mensajes',
   filters: { all: 'Todos', unread: 'No leídos' },
   empty: {
-    title: 'Aún no tienes mensajes',
+    title: 'Aún no hay mensajes',
     worker: 'Solicita un trabajo y podrás hablar aquí con quien lo publicó.',
     employer: 'Cuando alguien solicite tu trabajo, podrán hablar aquí.',
     thread:
@@ -22,6 +22,7 @@ export const messages: typeof english = {
   unreadCount_one: '{{count}} mensaje sin leer',
   unreadCount_other: '{{count}} mensajes sin leer',
   viewProfile: 'Ver el perfil de {{name}}',
+  workerHired: 'En tu equipo',
   status: { pending: 'Enviando', failed: 'No se envió', sent: 'Enviado', read: 'Leído' },
   removed: 'Este mensaje fue eliminado.',
   offline: 'Sin conexión. Tus mensajes se enviarán al volver la señal.',

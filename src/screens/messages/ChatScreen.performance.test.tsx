@@ -33,7 +33,7 @@ it('renders no bubble for a keystroke', async () => {
   expect(bubbleRenderSpy).toHaveBeenCalledTimes(0);
 });
 
-it('renders only the new bubble and the one whose time line it takes over', async () => {
+it('renders only the new bubble and the previous one, whose isLastInGroup changes', async () => {
   const { server } = await renderThread(10);
 
   server.publishMessage(EMPLOYER_MESSAGE);

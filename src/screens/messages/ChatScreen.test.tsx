@@ -219,6 +219,20 @@ describe('receiving', () => {
   });
 });
 
+describe('job strip', () => {
+  it.each([
+    { workerId: 'worker-1', expectedLabel: 'Te contrataron' },
+    { workerId: 'other-user', expectedLabel: 'En tu equipo' },
+  ])('labels the hire of $workerId "$expectedLabel"', async ({ workerId, expectedLabel }) => {
+    const otherUser = buildUserSummary({ id: 'other-user' });
+    const conversation = buildConversation({ workerId, otherUser, displayStatus: 'hired' });
+
+    await renderChat(createChatBackend(conversation), { locale: 'es' });
+
+    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  });
+});
+
 describe('safety', () => {
   it('opens Report for a received message', async () => {
     const backend = createChatBackend();

@@ -41,9 +41,7 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>): ReactElement {
     // A notification tap can change `conversationId` while this screen stays mounted.
     <Screen key={conversationId} background="surface">
       {conversation ? <ChatHeader user={conversation.otherUser} /> : <StackHeader />}
-      {conversation && (
-        <JobStrip job={conversation.job} displayStatus={conversation.displayStatus} />
-      )}
+      {conversation && <JobStrip conversation={conversation} />}
       {renderBody()}
     </Screen>
   );
