@@ -74,15 +74,16 @@ test('onboarding', async ({ openApp }) => {
   await captureScreen(page, 'onboarding-area-error');
 });
 
-for (const [name, interceptRequests] of [
-  ['account-loading', stallRequests],
-  ['account-error', failRequests],
-] as const) {
-  test(name, async ({ server, openApp }) => {
-    const page = await openApp(await createWorker(server), {
-      preparePage: (newPage) => interceptRequests(newPage, '/me'),
-    });
-    await page.getByRole(name === 'account-loading' ? 'progressbar' : 'button').waitFor();
-    await captureScreen(page, name);
+test('account loading', async ({ server, openApp }) => {
+  const t = getTranslator();
+  const page = await openApp(await createWorker(server), {
+    preparePage: (newPage) => stallRequests(newPage, '/me'),
   });
-}
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'account-loading');
+
+  await failRequests(page, '/me');
+  await page.reload();
+  await page.getByText(t('errors.accountLoadFailed')).waitFor();
+  await captureScreen(page, 'account-error');
+});
