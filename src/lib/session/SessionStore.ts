@@ -7,7 +7,7 @@ import type { ConnectivityMonitor } from '../api/ConnectivityMonitor';
 import type { SignInResult } from '../api/models';
 import { createQueryClient, ME_QUERY_KEY } from '../api/queryClient';
 import type { Services } from '../services/services';
-import { Emitter } from '../chat/Emitter';
+import { Emitter } from '../utils/Emitter';
 import { clearPendingSignIn, loadPendingSignIn } from './pendingSignIn';
 import { parseStoredSession, type AuthenticatedSession, type Session } from './session';
 
