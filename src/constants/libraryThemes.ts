@@ -1,16 +1,18 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
 import type { CalendarProps } from 'react-native-calendars';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 import { fontFamilies, typography, type Theme } from './theme';
 
 export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  // Paper's Babel plugin has no mapping for MD3DarkTheme: importing it bundles every component.
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, fontWeight: 'normal' } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       background: colors.background,

@@ -121,12 +121,11 @@ export type Tone = keyof typeof tones;
 /** Backgrounds for white initials. */
 export const avatarColors = [
   '#B4530A',
-  '#0B7A80',
   '#8E4A8B',
+  '#B8326B',
   '#1E7A3C',
   '#7A45C2',
-  '#086EAE',
-  '#B8326B',
+  '#0B7A80',
   '#4A5B6B',
 ];
 

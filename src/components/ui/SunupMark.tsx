@@ -1,36 +1,14 @@
 import type { ReactElement } from 'react';
-import { Path, Svg } from 'react-native-svg';
+import { Image } from 'react-native';
 
-import { BRAND_MARK } from '../../constants/brandMark';
+import darkMark from '../../../assets/mark-dark.png';
+import lightMark from '../../../assets/mark.png';
 import { useTheme } from '../../context/ThemeContext';
 
-interface SunupMarkProps {
-  width: number;
-}
+const ASPECT_RATIO = 112 / 76;
 
-export function SunupMark({ width }: SunupMarkProps): ReactElement {
-  const { colors } = useTheme();
+export function SunupMark({ width }: { width: number }): ReactElement {
+  const source = useTheme().isDark ? darkMark : lightMark;
 
-  return (
-    <Svg
-      aria-hidden
-      width={width}
-      height={(width * BRAND_MARK.height) / BRAND_MARK.width}
-      viewBox={`0 0 ${BRAND_MARK.width} ${BRAND_MARK.height}`}
-    >
-      <Path d={BRAND_MARK.sunPath} fill={colors.accent} />
-      <Path
-        d={BRAND_MARK.raysPath}
-        stroke={colors.accent}
-        strokeWidth={BRAND_MARK.raysStrokeWidth}
-        strokeLinecap="round"
-      />
-      <Path
-        d={BRAND_MARK.horizonPath}
-        stroke={colors.primary}
-        strokeWidth={BRAND_MARK.horizonStrokeWidth}
-        strokeLinecap="round"
-      />
-    </Svg>
-  );
+  return <Image source={source} fadeDuration={0} style={{ width, height: width / ASPECT_RATIO }} />;
 }
