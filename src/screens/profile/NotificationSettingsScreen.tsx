@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PushPermissionBanner } from '../../components/notifications/PushPermissionBanner';
+import { JobAlertsRow } from '../../components/profile/JobAlertsRow';
 import { OfflineBanner } from '../../components/query/OfflineBanner';
-import { LinkRow } from '../../components/ui/LinkRow';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { SettingsGroup } from '../../components/ui/SettingsGroup';
 import { StackHeader } from '../../components/ui/StackHeader';
@@ -12,7 +12,6 @@ import { useMe } from '../../lib/hooks/useAccount';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
 import { useSettings } from '../../lib/hooks/useSettings';
 import { toggleItem } from '../../lib/utils/selection';
-import type { RootScreenProps } from '../../navigation/types';
 
 const TOPIC_ROWS = [
   { topic: 'messages', icon: 'chatbubble-outline' },
@@ -21,9 +20,7 @@ const TOPIC_ROWS = [
   { topic: 'reminders', icon: 'alarm-outline' },
 ] as const;
 
-export function NotificationSettingsScreen({
-  navigation,
-}: RootScreenProps<'NotificationSettings'>): ReactElement {
+export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
   const { settings, updateSettings } = useSettings();
@@ -68,14 +65,7 @@ export function NotificationSettingsScreen({
             }
           />
         ))}
-        {me.roles.includes('worker') && (
-          <LinkRow
-            icon="megaphone-outline"
-            label={t('alerts.title')}
-            value={me.jobAlert ? t('settings.notifications.on') : t('settings.notifications.off')}
-            onPress={() => navigation.navigate('JobAlerts')}
-          />
-        )}
+        {me.roles.includes('worker') && <JobAlertsRow />}
       </SettingsGroup>
     </ScrollScreen>
   );

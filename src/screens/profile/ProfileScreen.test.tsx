@@ -23,6 +23,7 @@ describe('links', () => {
     ['Edit profile', 'EditProfile'],
     ['See my public profile', 'UserProfile'],
     ['Work record', 'WorkRecord'],
+    ['Job alerts', 'JobAlerts'],
     ['Notifications', 'NotificationSettings'],
     ['Language', 'Language'],
     ['Privacy and account', 'PrivacySettings'],

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { JobAlertsRow } from '../../components/profile/JobAlertsRow';
 import { ProfileHeader } from '../../components/profile/ProfileHeader';
 import { RatingSummary } from '../../components/profile/RatingSummary';
 import { RoleToggle } from '../../components/profile/RoleToggle';
@@ -52,6 +53,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
               onPress={() => navigation.navigate('WorkRecord')}
             />
           )}
+          {me.roles.includes('worker') && <JobAlertsRow />}
         </SettingsGroup>
         <SettingsGroup>
           <LinkRow
