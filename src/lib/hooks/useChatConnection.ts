@@ -22,7 +22,8 @@ export function useChatConnection(client: ChatClient): void {
     client.start();
     const unsubscribeFunctions = [
       focusManager.subscribe((isFocused) => isFocused && socket.connect()),
-      onlineManager.subscribe((isOnline) => (isOnline ? socket.connect() : socket.disconnect())),
+      // Going offline leaves the socket alone: a link too slow for requests can still carry frames.
+      onlineManager.subscribe((isOnline) => isOnline && !socket.isConnected && socket.connect()),
       subscribeToNetworkSwitch(() => socket.connect()),
     ];
 
