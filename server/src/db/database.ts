@@ -38,6 +38,8 @@ export function buildConnectionConfig(
   return {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Subselects inflate cost estimates, and compiling then takes longer than the query itself.
+    options: '-c jit=off',
     ...overrides,
   };
 }

@@ -13,7 +13,7 @@ import { EventSubscription } from './subscription.ts';
 const SOCKET_PATH = '/socket';
 const MAX_FRAME_BYTES = 16 * 1024;
 const MAX_SOCKETS_PER_USER = 10;
-const SOCKET_LIMIT_RETRY_SECONDS = 30;
+const RETRY_AFTER_SECONDS = 30;
 
 /** An upgrade request has no ServerResponse, so the HTTP response is written as text. */
 function formatRefusal({ status, message, retryAfterSeconds }: ApiError): string {
@@ -84,13 +84,8 @@ export class SocketServer {
       throw new ApiError('service_unavailable', 'this process is not receiving events');
     }
     if (this.registry.getUserConnections(userId).length >= MAX_SOCKETS_PER_USER) {
-      throw new ApiError(
-        'rate_limited',
-        `sockets are limited to ${MAX_SOCKETS_PER_USER} per user`,
-        {
-          retryAfterSeconds: SOCKET_LIMIT_RETRY_SECONDS,
-        },
-      );
+      const message = `sockets are limited to ${MAX_SOCKETS_PER_USER} per user`;
+      throw new ApiError('rate_limited', message, { retryAfterSeconds: RETRY_AFTER_SECONDS });
     }
   }
 

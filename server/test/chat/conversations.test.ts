@@ -135,12 +135,12 @@ describe('GET /conversations/{id}', () => {
 
   it('has no preview of a removed message', async () => {
     const { worker, conversationId } = await createConversation();
-    await createMessage(worker, conversationId);
+    await createMessage(worker, conversationId, { quickReplyKey: 'thank_you' });
     await db.updateTable('messages').set({ isRemoved: true }).execute();
 
     const response = await worker.get(`/conversations/${conversationId}`);
 
-    expect(response.body.lastMessagePreview).toBe('');
+    expect(response.body).toMatchObject({ lastMessagePreview: '', lastMessageQuickReplyKey: null });
   });
 
   it('returns 404 to a user who is not a member', async () => {

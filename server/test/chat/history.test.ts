@@ -51,12 +51,14 @@ describe('GET /conversations/{id}/messages', () => {
 
   it('returns a removed message without its body', async () => {
     const { worker, conversationId } = await createConversation();
-    await createMessage(worker, conversationId);
+    await createMessage(worker, conversationId, { quickReplyKey: 'thank_you' });
     await db.updateTable('messages').set({ isRemoved: true }).execute();
 
     const response = await worker.get(`/conversations/${conversationId}/messages`);
 
-    expect(response.body.items).toMatchObject([{ sequenceNumber: 1, body: '', isRemoved: true }]);
+    expect(response.body.items).toMatchObject([
+      { sequenceNumber: 1, body: '', quickReplyKey: null, isRemoved: true },
+    ]);
   });
 
   it('returns 404 to a user who is not a member', async () => {

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import {
   createConversation,
   createMessage,
@@ -8,7 +8,7 @@ import {
 import { createApplication, createJob } from '../support/jobs.ts';
 import { createNotification, getNotifications } from '../support/notifications.ts';
 import { openSocket } from '../support/socket.ts';
-import { clock, db, pushes, runDueTasks } from '../support/testServer.ts';
+import { clock, context, db, pushes, runDueTasks } from '../support/testServer.ts';
 import { createWorker, type TestUser } from '../support/users.ts';
 
 async function deliverPushes(user: TestUser) {
@@ -70,6 +70,20 @@ describe('notifications', () => {
     await createNotification(worker, 'job_cancelled', job);
 
     expect(await deliverPushKinds(worker)).toEqual(['job_cancelled', 'job_alert']);
+  });
+
+  it('retries only the push of a batch that failed', async () => {
+    const { employer, job, worker: firstWorker } = await createApplication();
+    const { worker: secondWorker } = await createApplication({ employer, job });
+    await employer.post(`/jobs/${job.id}/cancel`).expect(200);
+    const sendPush = context.pushService.send.bind(context.pushService);
+
+    vi.spyOn(context.pushService, 'send')
+      .mockImplementationOnce(sendPush)
+      .mockRejectedValueOnce(new Error('push vendor is unreachable'));
+
+    expect(await deliverPushKinds(firstWorker)).toEqual(['job_cancelled']);
+    expect(await deliverPushKinds(secondWorker)).toEqual(['job_cancelled']);
   });
 
   it('does not push to a suspended user', async () => {

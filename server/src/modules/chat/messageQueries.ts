@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import type { Message, MessageInput, MessageQuery, ReadReceipt } from './schemas.ts';
+import type { Message, MessageInput, MessageQuery, QuickReplyKey, ReadReceipt } from './schemas.ts';
 
 const PREVIEW_LENGTH = 120;
 
@@ -21,6 +21,10 @@ const visibleBody = sql<string>`CASE WHEN NOT messages.is_removed THEN messages.
 
 export const messagePreview = sql<string>`left(${visibleBody}, ${PREVIEW_LENGTH})`;
 
+export const visibleQuickReplyKey = sql<QuickReplyKey | null>`
+  CASE WHEN NOT messages.is_removed THEN messages.quick_reply_key END
+`;
+
 const MESSAGE_COLUMNS = [
   'id',
   'conversationId',
@@ -28,7 +32,7 @@ const MESSAGE_COLUMNS = [
   'clientId',
   'sequenceNumber',
   visibleBody.as('body'),
-  'quickReplyKey',
+  visibleQuickReplyKey.as('quickReplyKey'),
   'isRemoved',
   'createdAt',
   'readAt',

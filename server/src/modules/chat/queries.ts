@@ -5,7 +5,7 @@ import { selectDisplayStatus } from '../applications/statusQueries.ts';
 import { selectJobSummary } from '../jobs/summaryQueries.ts';
 import { buildCanInteract } from '../moderation/interactionQueries.ts';
 import { selectUserSummary } from '../users/summaryQueries.ts';
-import { messagePreview } from './messageQueries.ts';
+import { messagePreview, visibleQuickReplyKey } from './messageQueries.ts';
 import type { Conversation, ConversationQuery } from './schemas.ts';
 
 interface Membership {
@@ -104,7 +104,7 @@ function findConversationsByIds(
       selectDisplayStatus('conversations.jobId', 'conversations.workerId', now).as('displayStatus'),
       messagePreview.as('lastMessagePreview'),
       'messages.senderId as lastMessageSenderId',
-      'messages.quickReplyKey as lastMessageQuickReplyKey',
+      visibleQuickReplyKey.as('lastMessageQuickReplyKey'),
       unreadCount.as('unreadCount'),
       isReadOnly.as('isReadOnly'),
     ])

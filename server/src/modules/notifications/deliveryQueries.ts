@@ -27,8 +27,9 @@ export interface Recipient {
 
 export interface UnreadNotification extends Notification {
   recipient: Recipient | null;
-  /** Of the recipient's application to the job, if there is one. */
-  displayStatus: DisplayStatus | null;
+  /** The status of each party's application to the job; null for a party that has none. */
+  recipientStatus: DisplayStatus | null;
+  actorStatus: DisplayStatus | null;
   /** The job is open, and the recipient can find it. */
   isJobAvailable: boolean;
 }
@@ -80,7 +81,8 @@ export function findUnreadNotifications(
     .select([
       ...NOTIFICATION_COLUMNS,
       selectRecipient('notifications.userId').as('recipient'),
-      selectDisplayStatus('notifications.jobId', 'notifications.userId', now).as('displayStatus'),
+      selectDisplayStatus('notifications.jobId', 'notifications.userId', now).as('recipientStatus'),
+      selectDisplayStatus('notifications.jobId', 'notifications.actorId', now).as('actorStatus'),
       selectIsJobAvailable(now).as('isJobAvailable'),
     ])
     .where('id', 'in', notificationIds)

@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays, setHours, startOfHour } from 'date-fns';
+import type { DisplayStatus } from '../applications/schemas.ts';
 import type { NotificationTopic } from '../users/schemas.ts';
 import type { Recipient, UnreadNotification } from './deliveryQueries.ts';
 import type { InsertedNotification } from './queries.ts';
@@ -47,12 +48,17 @@ export function isEmailedWhenUnread({ kind, isFirstOfKind }: InsertedNotificatio
   return kind === 'application_received' ? isFirstOfKind : isEmailedKind(kind);
 }
 
-/** Whether a later change has made the notification untrue, such as a hire that was undone. */
+function hasApplicationEnded(status: DisplayStatus | null): boolean {
+  return status === 'withdrawn' || status === 'declined' || status === 'cancelled';
+}
+
+/** Whether a later change has made the notification useless, such as a hire that was undone. */
 export function isObsolete(notification: UnreadNotification): boolean {
-  const { kind, job, displayStatus, isJobAvailable } = notification;
-  if (kind === 'job_changed') return job.status === 'cancelled';
-  if (kind === 'application_hired') return displayStatus !== 'hired';
-  if (kind === 'hire_undone') return displayStatus === 'hired';
+  const { kind, recipientStatus, actorStatus, isJobAvailable } = notification;
+  if (kind === 'application_received') return hasApplicationEnded(actorStatus);
+  if (kind === 'job_changed') return hasApplicationEnded(recipientStatus);
+  if (kind === 'application_hired') return recipientStatus !== 'hired';
+  if (kind === 'hire_undone') return recipientStatus === 'hired';
   if (kind === 'invitation_received' || kind === 'job_alert') return !isJobAvailable;
   return false;
 }
