@@ -20,7 +20,7 @@ export const notifications = {
     application_received: '{{name}} applied',
     application_withdrawn: '{{name}} withdrew their application',
     application_hired: '{{name}} hired you',
-    application_declined: "You weren't picked this time",
+    application_declined: "You weren't selected this time",
     hire_undone: '{{name}} took you off this job',
     hire_withdrawn: "{{name}} can't come anymore",
     hire_confirmed: '{{name}} will be there',

@@ -2,7 +2,7 @@ import type { messages as english } from '../en/messages';
 
 export const messages: typeof english = {
   title: 'Mensajes',
-  filters: { all: 'Todos', unread: 'No leídos' },
+  filters: { all: 'Todos', unread: 'Sin leer' },
   empty: {
     title: 'Aún no hay mensajes',
     worker: 'Solicita un trabajo y podrás hablar aquí con quien lo publicó.',
