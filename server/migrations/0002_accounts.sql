@@ -99,8 +99,20 @@ CREATE TABLE users (
 -- Partial, because changing a column of a full unique index takes a FOR UPDATE lock, which would
 -- let account deletion deadlock with the foreign key checks of other transactions.
 CREATE UNIQUE INDEX users_account_index ON users (auth_id) WHERE auth_id IS NOT NULL;
-CREATE INDEX users_directory_index ON users (home_place_id, id) INCLUDE (skills)
+CREATE INDEX users_directory_index ON users (home_place_id, id)
   WHERE is_listed_in_directory AND 'worker' = ANY (roles) AND suspended_at IS NULL;
+-- One more for each skill, so that a search for a rare skill does not read every worker in range.
+DO $$
+DECLARE skill text;
+BEGIN
+  FOREACH skill IN ARRAY enum_range(NULL::category)::text[] LOOP
+    EXECUTE format($index$
+      CREATE INDEX users_directory_%1$s_index ON users (home_place_id, id)
+        WHERE is_listed_in_directory AND 'worker' = ANY (roles) AND suspended_at IS NULL
+          AND %1$L = ANY (skills)
+    $index$, skill);
+  END LOOP;
+END $$;
 
 CREATE TABLE photos (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -68,6 +68,14 @@ describe('GET /workers', () => {
     expect(workerIds).toEqual([painter.id]);
   });
 
+  it('lists a worker with several of the requested skills once', async () => {
+    const worker = await createWorker();
+    const skills = ['painting', 'hauling'];
+    await worker.patch('/me', { skills });
+
+    expect(await listWorkerIds(await createEmployer(), { category: skills })).toEqual([worker.id]);
+  });
+
   it('pages through workers at equal distances without a gap or a repeat', async () => {
     const employer = await createEmployer();
     const nearWorkers = await Promise.all(Array.from({ length: 23 }, () => createWorker()));

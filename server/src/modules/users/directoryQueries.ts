@@ -26,15 +26,27 @@ interface DirectoryRow {
   exactDistanceKm: number;
 }
 
-function buildWorkerFilter({ viewerId, skills, filter }: DirectorySearch): RawBuilder<SqlBool> {
-  // The first line repeats the predicate of users_directory_index.
-  return sql`
-    users.is_listed_in_directory AND 'worker' = ANY (users.roles) AND users.suspended_at IS NULL
-    AND users.id <> ${viewerId}
-    AND NOT ${buildBlockExists(viewerId, sql.ref('users.id'))}
-    AND ${skills ? sql`users.skills && ${skills}` : sql`true`}
-    AND (${filter ?? sql`true`})
-  `;
+/** The ids of the first matching workers of the place in the enclosing statement's `homes`. */
+function selectResidentIds(
+  { viewerId, skills, filter }: DirectorySearch,
+  afterUserId: Expression<string>,
+): RawBuilder<{ id: string }> {
+  // One scan for each skill, since each has its own partial index.
+  const skillFilters = skills?.map((skill) => sql`${skill} = ANY (users.skills)`) ?? [sql`true`];
+  const scans = skillFilters.map(
+    (skillFilter) => sql`(
+      SELECT users.id FROM users
+      WHERE users.home_place_id = homes.id AND users.id > ${afterUserId}
+        AND users.is_listed_in_directory AND 'worker' = ANY (users.roles)
+        AND users.suspended_at IS NULL AND ${skillFilter}
+        AND users.id <> ${viewerId}
+        AND NOT ${buildBlockExists(viewerId, sql.ref('users.id'))}
+        AND (${filter ?? sql`true`})
+      ORDER BY users.id
+      LIMIT ${PAGE_SIZE + 1}
+    )`,
+  );
+  return sql`(${sql.join(scans, sql` UNION `)})`;
 }
 
 /**
@@ -60,17 +72,7 @@ export async function findDirectoryWorkers(
 
   const page = db
     .selectFrom(homes.as('homes'))
-    .crossJoinLateral((eb) =>
-      eb
-        .selectFrom('users')
-        .select('users.id')
-        .whereRef('users.homePlaceId', '=', 'homes.id')
-        .where('users.id', '>', afterUserId)
-        .where(buildWorkerFilter(search))
-        .orderBy('users.id')
-        .limit(PAGE_SIZE + 1)
-        .as('residents'),
-    )
+    .crossJoinLateral(selectResidentIds(search, afterUserId).as('residents'))
     .select(['residents.id', 'homes.label', 'homes.distanceKm'])
     // homes is already in this order, so the scan stops at the place that fills the page. Ordering
     // by id here too would make PostgreSQL read every place and sort.
