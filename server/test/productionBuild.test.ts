@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -14,17 +14,22 @@ import { createClient } from './support/users.ts';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const RELEASE_PATHS = ['package.json', 'assets', 'data', 'migrations'];
+// Without this flag a linked package would resolve its imports in the full node_modules.
+const NODE_FLAGS = ['--preserve-symlinks'];
 const BUILD_TIMEOUT_MS = 300_000;
 
 const runProgram = promisify(execFile);
 const releaseDirectory = await mkdtemp(join(tmpdir(), 'sunup-release-'));
 let serverProcess: ServerProcess;
 
-/** The packages that `npm ci --omit=dev` installs. Copying them needs no network. */
+/** The top-level packages that `npm ci --omit=dev` installs. Linking them needs no network. */
 async function listProductionPackages() {
   const lockFile = JSON.parse(await readFile(join(SERVER_DIRECTORY, 'package-lock.json'), 'utf8'));
   return Object.entries<{ dev?: boolean }>(lockFile.packages)
-    .filter(([path, { dev }]) => path !== '' && !dev && existsSync(join(SERVER_DIRECTORY, path)))
+    .filter(
+      ([path, { dev }]) =>
+        path.lastIndexOf('node_modules/') === 0 && !dev && existsSync(join(SERVER_DIRECTORY, path)),
+    )
     .map(([path]) => path);
 }
 
@@ -33,18 +38,19 @@ async function buildRelease() {
   const buildArguments = ['--noCheck', '--outDir', join(releaseDirectory, 'dist')];
   await runProgram('npm', ['run', 'build', '--', ...buildArguments], { cwd: SERVER_DIRECTORY });
   for (const path of [...RELEASE_PATHS, ...(await listProductionPackages())]) {
-    await cp(join(SERVER_DIRECTORY, path), join(releaseDirectory, path), { recursive: true });
+    await mkdir(dirname(join(releaseDirectory, path)), { recursive: true });
+    await symlink(join(SERVER_DIRECTORY, path), join(releaseDirectory, path));
   }
 }
 
 function runEntry(args: string[], env: Record<string, string> = { DATABASE_URL: databaseUrl }) {
-  return runProgram(process.execPath, args, { cwd: releaseDirectory, env });
+  return runProgram(process.execPath, [...NODE_FLAGS, ...args], { cwd: releaseDirectory, env });
 }
 
 beforeAll(async () => {
   await buildRelease();
   serverProcess = await spawnServer(
-    [join(releaseDirectory, 'dist/main.js')],
+    [...NODE_FLAGS, join(releaseDirectory, 'dist/main.js')],
     buildDevSettings(databaseUrl, inbox.url),
   );
 }, BUILD_TIMEOUT_MS);

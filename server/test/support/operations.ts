@@ -7,13 +7,16 @@ type Fields = Record<string, unknown>;
 
 interface SchemaObject {
   $ref?: string;
-  properties?: Fields;
+  type?: string;
+  format?: string;
+  anyOf?: SchemaObject[];
+  properties?: Record<string, SchemaObject>;
 }
 
 interface OperationObject {
   operationId: string;
   security: unknown[];
-  parameters?: { in: 'path' | 'query'; name: string }[];
+  parameters?: { in: 'path' | 'query'; name: string; schema: SchemaObject }[];
   requestBody?: { content: { 'application/json'?: { schema: SchemaObject } } };
 }
 
@@ -36,14 +39,28 @@ const document: OpenApiDocument = JSON.parse(
   readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'),
 );
 
+function resolveSchema(schema: SchemaObject = {}) {
+  return document.components.schemas[schema.$ref?.split('/').at(-1) ?? ''] ?? schema;
+}
+
+/** The format or type of a field, ignoring whether it is nullable. */
+function getFieldType(schema: SchemaObject) {
+  const { format, type = 'unknown' } = resolveSchema(schema.anyOf?.[0] ?? schema);
+  return format ?? type;
+}
+
 function listFields({ parameters = [], requestBody }: OperationObject) {
-  const schema = requestBody?.content['application/json']?.schema;
-  const referencedSchema = document.components.schemas[schema?.$ref?.split('/').at(-1) ?? ''];
-  const bodyFieldNames = Object.keys((referencedSchema ?? schema)?.properties ?? {});
-  return [
-    ...parameters.map((parameter) => ({ part: parameter.in, name: parameter.name })),
-    ...bodyFieldNames.map((name) => ({ part: 'body' as const, name })),
-  ];
+  const { properties = {} } = resolveSchema(requestBody?.content['application/json']?.schema);
+  const bodyFields = Object.entries(properties).map(([name, schema]) => ({
+    in: 'body' as const,
+    name,
+    schema,
+  }));
+  return [...parameters, ...bodyFields].map((field) => ({
+    part: field.in,
+    name: field.name,
+    type: getFieldType(field.schema),
+  }));
 }
 
 /** Every operation in openapi.json. */
