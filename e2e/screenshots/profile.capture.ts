@@ -53,9 +53,6 @@ test('profile and settings', async ({ server, openApp }) => {
   await captureScreen(page, 'settings-delete-account-error');
   await clickButton(page, t('common.cancel'));
   await captureScreen(page, 'settings-privacy-offline');
-  await clickButton(page, t('common.back'));
-  await page.mouse.wheel(0, -1000);
-  await captureScreen(page, 'profile-offline');
 });
 
 test('edit profile', async ({ server, openApp }) => {

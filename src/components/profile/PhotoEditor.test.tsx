@@ -20,7 +20,7 @@ it('uploads the picked photo as image/jpeg', async () => {
 
   await chooseMenuAction('Choose from your photos');
 
-  await screen.findByText('Photo saved');
+  await screen.findByText('Photo saved.');
   expect(api.getRequests('PUT /me/photo')[0]?.headers.get('Content-Type')).toBe('image/jpeg');
 });
 

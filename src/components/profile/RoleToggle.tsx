@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useIsOffline } from '../../lib/hooks/useIsOffline';
-import { useSettings } from '../../lib/hooks/useSettings';
-import { OfflineBanner } from '../query/OfflineBanner';
+import { useMe } from '../../lib/hooks/useAccount';
+import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
+import { useSwitchRole } from '../../lib/hooks/useSwitchRole';
+import { showErrorToast } from '../../lib/toast';
 import { Card } from '../ui/Card';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
 export function RoleToggle(): ReactElement {
   const { t } = useTranslation();
-  const { settings, updateSettings } = useSettings();
-  const isOffline = useIsOffline();
+  const { activeRole } = useMe();
+  const switchRole = useSwitchRole();
+  const getErrorMessage = useErrorMessage();
 
   return (
     <Card style={styles.card}>
@@ -22,15 +24,15 @@ export function RoleToggle(): ReactElement {
           { value: 'worker', label: t('settings.role.worker'), icon: 'hammer' },
           { value: 'employer', label: t('settings.role.employer'), icon: 'home' },
         ]}
-        value={settings.activeRole}
-        isDisabled={isOffline}
-        onChange={(activeRole) => updateSettings({ activeRole })}
+        value={activeRole}
+        onChange={(role) =>
+          switchRole.mutate(role, { onError: (error) => showErrorToast(getErrorMessage(error)) })
+        }
       />
-      <OfflineBanner message={t('settings.role.offline')} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: spacing.sm },
+  card: { padding: spacing.sm },
 });

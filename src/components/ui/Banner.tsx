@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing, tones } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TextLink } from './TextLink';
@@ -35,6 +36,7 @@ export function Banner({
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   const isAlert = tone === 'warning' || tone === 'danger';
+  useAnnouncement(isAlert ? message : undefined);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
@@ -42,7 +44,7 @@ export function Banner({
       <View style={styles.content}>
         <AppText
           role={isAlert ? 'alert' : undefined}
-          accessibilityLiveRegion="polite"
+
           variant="label"
           color={foreground}
           style={styles.message}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -10,6 +11,7 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message }: FieldErrorProps): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
 
   return (
@@ -19,7 +21,7 @@ export function FieldError({ message }: FieldErrorProps): ReactElement | null {
       </View>
       <AppText
         role="alert"
-        accessibilityLiveRegion="polite"
+
         variant="label"
         color="danger"
         style={styles.message}

@@ -13,7 +13,6 @@ interface SegmentProps {
   icon?: IconName;
   count?: number;
   isSelected: boolean;
-  isDisabled?: boolean;
   onPress: () => void;
   onLayout?: ViewProps['onLayout'];
 }
@@ -25,13 +24,11 @@ export function Segment({
   icon,
   count,
   isSelected,
-  isDisabled = false,
   onPress,
   onLayout,
 }: SegmentProps): ReactElement {
   const styles = useStyles();
   const foreground = isSelected ? 'onPrimary' : 'textMuted';
-  const selectedStyle = isDisabled ? styles.selectedDisabled : styles.selected;
 
   return (
     <ScalePressable
@@ -39,11 +36,10 @@ export function Segment({
       aria-label={count === undefined ? label : `${label}, ${count}`}
       aria-checked={role === 'radio' ? isSelected : undefined}
       aria-selected={role === 'tab' ? isSelected : undefined}
-      disabled={isDisabled}
       hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
       onPress={onPress}
       onLayout={onLayout}
-      style={[styles.segment, styles[role], isSelected && selectedStyle]}
+      style={[styles.segment, styles[role], isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size={18} color={foreground} />}
       <AppText variant="label" color={foreground} align="center" style={styles.label}>
@@ -72,7 +68,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   radio: { flex: 1, paddingHorizontal: spacing.xs },
   tab: { flexGrow: 1, paddingHorizontal: spacing.sm },
   selected: { backgroundColor: colors.primary },
-  selectedDisabled: { backgroundColor: colors.textMuted },
   label: { flexShrink: 1 },
   count: {
     alignItems: 'center',

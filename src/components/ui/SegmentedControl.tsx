@@ -12,7 +12,6 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value;
   onChange: (value: Value) => void;
-  isDisabled?: boolean;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -20,7 +19,6 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-  isDisabled,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
 
@@ -33,7 +31,6 @@ export function SegmentedControl<Value extends string | number>({
           label={option.label}
           icon={option.icon}
           isSelected={option.value === value}
-          isDisabled={isDisabled}
           onPress={() => onChange(option.value)}
         />
       ))}

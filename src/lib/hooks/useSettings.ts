@@ -7,7 +7,7 @@ import { useErrorMessage } from './useErrorMessage';
 
 type Settings = Pick<
   Me,
-  'activeRole' | 'isListedInDirectory' | 'isPushEnabled' | 'isEmailEnabled' | 'mutedTopics'
+  'isListedInDirectory' | 'isPushEnabled' | 'isEmailEnabled' | 'mutedTopics'
 >;
 
 interface SettingsState {

@@ -7,6 +7,7 @@ const mockContext = {
   crop: jest.fn().mockReturnThis(),
   resize: jest.fn().mockReturnThis(),
   renderAsync: jest.fn(),
+  release: jest.fn(),
 };
 
 jest.mock('expo-image-manipulator', () => ({
@@ -22,7 +23,12 @@ function stubPickedImage(width: number, height: number): void {
   };
   jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue(result);
   jest.mocked(ImagePicker.launchCameraAsync).mockResolvedValue(result);
-  mockContext.renderAsync.mockResolvedValue({ width, height, saveAsync: mockSaveAsync });
+  mockContext.renderAsync.mockResolvedValue({
+    width,
+    height,
+    saveAsync: mockSaveAsync,
+    release: jest.fn(),
+  });
 }
 
 function stubCameraPermission(isGranted: boolean): void {

@@ -1,4 +1,9 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageManipulatorContext,
+  type ImageRef,
+} from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 const MAX_PHOTO_SIZE_PX = 800;
@@ -49,23 +54,32 @@ async function pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
 /** Re-encodes on the device, because the server cannot decode HEIC and uploads may be slow. */
 async function encodeSquareJpeg(uri: string): Promise<string> {
   // The picker may report a size of 0, so the dimensions are read from the decoded image.
-  const { width, height } = await ImageManipulator.manipulate(uri).renderAsync();
+  const original = await renderImage(ImageManipulator.manipulate(uri));
+  const { width, height } = original;
   const cropSize = Math.min(width, height);
-  const image = await ImageManipulator.manipulate(uri)
-    .crop({
-      originX: Math.floor((width - cropSize) / 2),
-      originY: Math.floor((height - cropSize) / 2),
-      width: cropSize,
-      height: cropSize,
-    })
-    .resize({ width: Math.min(cropSize, MAX_PHOTO_SIZE_PX) })
-    .renderAsync();
-
-  const { base64 } = await image.saveAsync({
+  const square = await renderImage(
+    ImageManipulator.manipulate(original)
+      .crop({
+        originX: Math.floor((width - cropSize) / 2),
+        originY: Math.floor((height - cropSize) / 2),
+        width: cropSize,
+        height: cropSize,
+      })
+      .resize({ width: Math.min(cropSize, MAX_PHOTO_SIZE_PX) }),
+  );
+  const { base64 } = await square.saveAsync({
     format: SaveFormat.JPEG,
     compress: JPEG_QUALITY,
     base64: true,
   });
+  // A decoded 12-megapixel photo holds about 48 MB of native memory until it is released.
+  original.release();
+  square.release();
+
   if (!base64) throw new Error('saveAsync returned no base64 data');
   return base64;
+}
+
+function renderImage(context: ImageManipulatorContext): Promise<ImageRef> {
+  return context.renderAsync().finally(() => context.release());
 }

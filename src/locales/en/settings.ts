@@ -4,7 +4,6 @@ export const settings = {
     label: 'Use Sunup to',
     worker: 'Find work',
     employer: 'Hire help',
-    offline: "You're offline. Connect to switch.",
   },
   publicProfile: 'See my public profile',
   workRecord: 'Work record',
@@ -43,7 +42,7 @@ export const settings = {
     visibility: 'Privacy',
     directory: 'Let employers find me',
     directoryDescription: 'Employers near your home area can see your profile and invite you.',
-    footer: 'Other users never see your email or where you are.',
+    footer: 'Others see the name of your home area, never your email or exact location.',
     account: 'Account',
     email: 'Signed in as',
   },
@@ -54,7 +53,7 @@ export const settings = {
     message:
       'Your profile is erased, your open and upcoming jobs are cancelled, and your applications are withdrawn. Your ratings and messages stay, from "Former user". This can\'t be undone.',
     confirm: 'Delete my account',
-    done: 'Your account was deleted',
+    done: 'Your account was deleted.',
   },
   about: {
     title: 'About Sunup',

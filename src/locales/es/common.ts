@@ -12,7 +12,7 @@ export const common: typeof english = {
   save: 'Guardar',
   loading: 'Cargando',
   moreOptions: 'Más opciones',
-  openSettings: 'Abrir Configuración',
+  openSettings: 'Abrir Ajustes',
   formerUser: 'Exusuario',
   tooLong: 'Usa {{max}} caracteres o menos.',
   decrease: 'Reducir {{label}}',

@@ -6,7 +6,6 @@ export const settings: typeof english = {
     label: 'Usar Sunup para',
     worker: 'Trabajar',
     employer: 'Contratar',
-    offline: 'Sin conexión. Conéctate para cambiar.',
   },
   publicProfile: 'Ver mi perfil público',
   workRecord: 'Historial de trabajo',
@@ -31,7 +30,7 @@ export const settings: typeof english = {
       messages: { label: 'Mensajes', description: 'Cuando alguien te escribe' },
       applications: {
         label: 'Solicitudes',
-        description: 'Solicitantes, invitaciones y contrataciones',
+        description: 'Novedades, invitaciones y contrataciones',
       },
       job_updates: {
         label: 'Cambios en trabajos',
@@ -53,9 +52,9 @@ export const settings: typeof english = {
   privacy: {
     title: 'Privacidad y cuenta',
     visibility: 'Privacidad',
-    directory: 'Dejar que me encuentren',
+    directory: 'Que puedan encontrarme',
     directoryDescription: 'Quienes contratan cerca de tu zona pueden ver tu perfil e invitarte.',
-    footer: 'Otros usuarios nunca ven tu correo ni dónde estás.',
+    footer: 'Los demás ven el nombre de tu zona, nunca tu correo ni tu ubicación exacta.',
     account: 'Cuenta',
     email: 'Entraste como',
   },
@@ -66,7 +65,7 @@ export const settings: typeof english = {
     message:
       'Se borra tu perfil, se cancelan tus trabajos abiertos y próximos, y se retiran tus solicitudes. Tus calificaciones y mensajes quedan a nombre de "Exusuario". No se puede deshacer.',
     confirm: 'Eliminar mi cuenta',
-    done: 'Tu cuenta fue eliminada',
+    done: 'Tu cuenta fue eliminada.',
   },
   about: {
     title: 'Acerca de Sunup',

@@ -26,7 +26,7 @@ it('sends the edited fields', async () => {
   await userEvent.press(screen.getByRole('checkbox', { name: 'Polski' }));
   await pressSave();
 
-  await screen.findByText('Profile saved');
+  await screen.findByText('Profile saved.');
   expect(api.getRequests('PATCH /me')[0]?.body).toMatchObject({
     displayName: 'Marco Ruiz',
     yearsExperience: 7,
@@ -45,7 +45,7 @@ it.each([
   await userEvent.clear(screen.getByLabelText(label));
   await pressSave();
 
-  await screen.findByText('Profile saved');
+  await screen.findByText('Profile saved.');
   expect(api.getRequests('PATCH /me')[0]?.body).toMatchObject({ [field]: null });
 });
 
@@ -55,7 +55,7 @@ it('accepts a bio of 500 emoji', async () => {
   await userEvent.paste(screen.getByLabelText('A few words'), '👍'.repeat(500));
   await pressSave();
 
-  expect(await screen.findByText('Profile saved')).toBeOnTheScreen();
+  expect(await screen.findByText('Profile saved.')).toBeOnTheScreen();
 });
 
 it.each([

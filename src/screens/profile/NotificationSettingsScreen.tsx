@@ -39,14 +39,16 @@ export function NotificationSettingsScreen(): ReactElement {
           isDisabled={isOffline}
           onChange={(isPushEnabled) => updateSettings({ isPushEnabled })}
         />
-        <SwitchRow
-          icon="mail-outline"
-          label={t('settings.notifications.email')}
-          description={t('settings.notifications.emailDescription')}
-          value={settings.isEmailEnabled}
-          isDisabled={isOffline}
-          onChange={(isEmailEnabled) => updateSettings({ isEmailEnabled })}
-        />
+        {me.email !== null && (
+          <SwitchRow
+            icon="mail-outline"
+            label={t('settings.notifications.email')}
+            description={t('settings.notifications.emailDescription')}
+            value={settings.isEmailEnabled}
+            isDisabled={isOffline}
+            onChange={(isEmailEnabled) => updateSettings({ isEmailEnabled })}
+          />
+        )}
       </SettingsGroup>
       <SettingsGroup
         title={t('settings.notifications.topicsTitle')}

@@ -64,11 +64,25 @@ describe('role toggle', () => {
     expect(screen.getByRole('radio', { name: 'Find work' })).toBeChecked();
   });
 
-  it('is disabled, with the reason, while offline', async () => {
+  it('switches the role while offline', async () => {
     await renderScreen(ProfileScreen, { isOffline: true });
 
-    expect(screen.getByRole('radio', { name: 'Hire help' })).toBeDisabled();
-    expect(screen.getByText("You're offline. Connect to switch.")).toBeOnTheScreen();
+    await userEvent.press(screen.getByRole('radio', { name: 'Hire help' }));
+
+    expect(
+      await screen.findByRole('radio', { name: 'Hire help', checked: true }),
+    ).toBeOnTheScreen();
+  });
+
+  it('sends an offline switch after reconnecting', async () => {
+    const api = createFakeApi();
+    api.on('PATCH /me', buildMe({ activeRole: 'employer' }));
+    const { setOffline } = await renderScreen(ProfileScreen, { api, isOffline: true });
+    await userEvent.press(screen.getByRole('radio', { name: 'Hire help' }));
+
+    setOffline(false);
+
+    await waitFor(() => expect(api.getRequests('PATCH /me')).toHaveLength(1));
   });
 });
 

@@ -54,10 +54,10 @@ describe('overview', () => {
     });
   });
 
-  it('shows the error state when the profile does not exist', async () => {
+  it('shows the unavailable state when the profile does not exist', async () => {
     await renderScreen(UserProfileScreen, { params });
 
-    expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+    expect(await screen.findByText("This person isn't available.")).toBeOnTheScreen();
   });
 });
 
