@@ -53,7 +53,7 @@ test('a done job is posted again in English and its crew confirms in Spanish', a
     await workerPage.getByRole('tab', { name: 'Mi agenda' }).click();
     await expect(workerPage.getByText('Dana S. te invitó')).toBeVisible();
     await expect(
-      workerPage.getByRole('button', { name: /Ayuda con una mudanza.*vie, 15 may/ }),
+      workerPage.getByRole('button', { name: /Ayuda con una mudanza.*vie, 15\smay/ }),
     ).toBeVisible();
     await workerPage.getByRole('button', { name: 'Solicitar' }).click();
   });

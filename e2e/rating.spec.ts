@@ -14,7 +14,6 @@ test("acceptance 9: a done job prompts both sides, and a rating increments the e
   await server.setTime(`${TOMORROW}T22:00:00Z`);
   const employerPage = await openApp(employer);
   const workerPage = await openApp(worker);
-  await workerPage.getByRole('tab', { name: 'My work' }).click();
 
   await employerPage.getByRole('button', { name: 'Mark done' }).click();
   await employerPage.getByRole('dialog').getByRole('button', { name: 'Mark done' }).click();

@@ -8,6 +8,7 @@ import { useJobText } from '../../lib/hooks/useJobText';
 import { HiringProgress } from '../jobs/HiringProgress';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 
 export function ApplicantsSummary({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
@@ -18,13 +19,16 @@ export function ApplicantsSummary({ job }: { job: Job }): ReactElement {
       onPress={() => navigation.navigate('JobDetail', { jobId: job.id }, { pop: true })}
       style={styles.card}
     >
-      <View>
-        <AppText variant="heading" numberOfLines={2}>
-          {getTitle(job)}
-        </AppText>
-        <AppText variant="small" color="textMuted">
-          {formatSummary(job)}
-        </AppText>
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <AppText variant="heading" numberOfLines={2}>
+            {getTitle(job)}
+          </AppText>
+          <AppText variant="small" color="textMuted">
+            {formatSummary(job)}
+          </AppText>
+        </View>
+        <Icon name="chevron-forward" color="textMuted" />
       </View>
       <HiringProgress job={job} />
     </Card>
@@ -33,4 +37,6 @@ export function ApplicantsSummary({ job }: { job: Job }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, marginBottom: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
 });

@@ -50,6 +50,7 @@ export const WaitingApplicantCard = memo(function WaitingApplicantCard({
     <Card>
       <WorkerHeading
         worker={worker}
+        nameTag={applicant.isNew && <Tag tone="warning" label={t('applicants.new')} />}
         actions={
           isNarrow ? (
             <IconButton {...profileLinkProps} icon="chevron-forward" variant="plain" />
@@ -58,13 +59,8 @@ export const WaitingApplicantCard = memo(function WaitingApplicantCard({
           )
         }
       />
-      {(applicant.isNew || applicant.hasScheduleConflict) && (
-        <View style={styles.row}>
-          {applicant.isNew && <Tag tone="warning" label={t('applicants.new')} />}
-          {applicant.hasScheduleConflict && (
-            <Tag tone="danger" icon="alert-circle" label={t('applicants.scheduleConflict')} />
-          )}
-        </View>
+      {applicant.hasScheduleConflict && (
+        <Tag tone="danger" icon="alert-circle" label={t('applicants.scheduleConflict')} />
       )}
       {applicant.note !== null && (
         <View style={styles.note}>

@@ -13,6 +13,8 @@ import { ScalePressable } from '../ui/ScalePressable';
 
 interface WorkerHeadingProps {
   worker: UserSummary;
+  /** Placed after the name. */
+  nameTag?: ReactNode;
   /** Replaces the rating and the job count. */
   subtitle?: ReactNode;
   /** Placed at the end of the row. */
@@ -20,7 +22,12 @@ interface WorkerHeadingProps {
 }
 
 /** A worker's photo, name, rating and job count. Pressing them opens the worker's profile. */
-export function WorkerHeading({ worker, subtitle, actions }: WorkerHeadingProps): ReactElement {
+export function WorkerHeading({
+  worker,
+  nameTag,
+  subtitle,
+  actions,
+}: WorkerHeadingProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getDisplayName = useDisplayName();
@@ -35,9 +42,12 @@ export function WorkerHeading({ worker, subtitle, actions }: WorkerHeadingProps)
       >
         <Avatar name={name} photoUrl={worker.photoUrl} />
         <View style={styles.text}>
-          <AppText variant="heading" numberOfLines={2}>
-            {name}
-          </AppText>
+          <View style={styles.nameRow}>
+            <AppText variant="heading" numberOfLines={2}>
+              {name}
+            </AppText>
+            {nameTag}
+          </View>
           {subtitle ?? (
             <RatingSummary
               ratingAvg={worker.ratingAvg}
@@ -59,5 +69,6 @@ export function WorkerHeading({ worker, subtitle, actions }: WorkerHeadingProps)
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   text: { flex: 1, gap: spacing.xxs },
 });

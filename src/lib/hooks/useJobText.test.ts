@@ -40,12 +40,12 @@ describe('useJobText', () => {
   );
 
   it.each([
-    ['formatSummary', 'en', 'Fri, Jan 15 · 8:00 AM · $25/hr'],
-    ['formatSummary', 'es', 'vie, 15 ene · 8:00 a.m. · $25/h'],
-    ['formatTimeRange', 'en', '8:00 AM to 12:00 PM'],
+    ['formatSummary', 'en', 'Fri, Jan\u00a015 · 8:00\u00a0AM · $25/hr'],
+    ['formatSummary', 'es', 'vie, 15\u00a0ene · 8:00\u00a0a.m. · $25/h'],
+    ['formatTimeRange', 'en', '8:00\u00a0AM to 12:00\u00a0PM'],
     ['formatPayTotal', 'en', '$100 total'],
     ['formatDuration', 'es', '4 horas'],
-    ['formatDatedTitle', 'en', 'Help move a 2-bedroom · Jan 15'],
+    ['formatDatedTitle', 'en', 'Help move a 2-bedroom · Jan\u00a015'],
   ] as const)('describes an hourly job with %s in %s', async (functionName, language, expected) => {
     const jobText = await renderJobText(language);
 
@@ -62,8 +62,8 @@ describe('useJobText', () => {
   });
 
   it.each([
-    ['America/Los_Angeles', 'Tomorrow, Fri, Jan 15'],
-    ['Australia/Brisbane', 'Today, Fri, Jan 15'],
+    ['America/Los_Angeles', 'Tomorrow, Fri, Jan\u00a015'],
+    ['Australia/Brisbane', 'Today, Fri, Jan\u00a015'],
   ])('computes the relative day in the time zone of a job in %s', async (timeZone, expected) => {
     const { formatDay } = await renderJobText('en');
     jest.useFakeTimers({ now: new Date('2027-01-15T01:00:00Z') });

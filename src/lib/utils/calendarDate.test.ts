@@ -72,11 +72,11 @@ describe('getRelativeDay', () => {
 describe('formatCalendarDate', () => {
   it.each([
     ['weekday', 'en', 'Fri'],
-    ['monthDay', 'en', 'Jan 15'],
-    ['monthDay', 'es', '15 ene'],
-    ['weekdayMonthDay', 'en', 'Fri, Jan 15'],
-    ['weekdayMonthDay', 'es', 'vie, 15 ene'],
-    ['monthDayYear', 'en', 'Jan 15, 2027'],
+    ['monthDay', 'en', 'Jan\u00a015'],
+    ['monthDay', 'es', '15\u00a0ene'],
+    ['weekdayMonthDay', 'en', 'Fri, Jan\u00a015'],
+    ['weekdayMonthDay', 'es', 'vie, 15\u00a0ene'],
+    ['monthDayYear', 'en', 'Jan\u00a015, 2027'],
     ['shortMonthYear', 'en', 'Jan 2027'],
     ['longMonthYear', 'es', 'enero de 2027'],
   ] as const)('formats the %s style in %s', (style, language, expected) => {
@@ -86,11 +86,11 @@ describe('formatCalendarDate', () => {
 
 describe('formatClockTime', () => {
   it.each([
-    ['07:00', 'en', 'en-US', '7:00 AM'],
-    ['02:30', 'en', 'en-US', '2:30 AM'],
-    ['00:00', 'en', 'en-US', '12:00 AM'],
-    ['08:00', 'es', 'es-US', '8:00 a.m.'],
-    ['14:30', 'es', 'es-US', '2:30 p.m.'],
+    ['07:00', 'en', 'en-US', '7:00\u00a0AM'],
+    ['02:30', 'en', 'en-US', '2:30\u00a0AM'],
+    ['00:00', 'en', 'en-US', '12:00\u00a0AM'],
+    ['08:00', 'es', 'es-US', '8:00\u00a0a.m.'],
+    ['14:30', 'es', 'es-US', '2:30\u00a0p.m.'],
     ['14:30', 'es', 'es-ES', '14:30'],
   ] as const)('formats %s in %s for the locale %s', (time, language, locale, expected) => {
     expect(formatClockTime(time, language, locale)).toBe(expected);

@@ -15,16 +15,17 @@ export type CalendarDate = string;
 export type ClockTime = string;
 
 // date-fns patterns give the same text on every device; Intl output varies with the OS version.
+// U+00A0 is a no-break space, which keeps a day with its month and a time with its period.
 const DATE_PATTERNS = {
   weekday: { en: 'EEE', es: 'EEE' },
   month: { en: 'MMMM', es: 'MMMM' },
-  monthDay: { en: 'MMM d', es: 'd MMM' },
-  weekdayMonthDay: { en: 'EEE, MMM d', es: 'EEE, d MMM' },
-  monthDayYear: { en: 'MMM d, yyyy', es: 'd MMM yyyy' },
+  monthDay: { en: 'MMM\u00a0d', es: 'd\u00a0MMM' },
+  weekdayMonthDay: { en: 'EEE, MMM\u00a0d', es: 'EEE, d\u00a0MMM' },
+  monthDayYear: { en: 'MMM\u00a0d, yyyy', es: 'd\u00a0MMM yyyy' },
   shortMonthYear: { en: 'MMM yyyy', es: 'MMM yyyy' },
   longMonthYear: { en: 'MMMM yyyy', es: "MMMM 'de' yyyy" },
 } satisfies Record<string, Record<Language, string>>;
-const TIME_PATTERNS: Record<Language, string> = { en: 'h:mm a', es: 'h:mm aaaa' };
+const TIME_PATTERNS: Record<Language, string> = { en: 'h:mm\u00a0a', es: 'h:mm\u00a0aaaa' };
 const LOCALES = { en: enUS, es };
 
 export type DateStyle = keyof typeof DATE_PATTERNS;
@@ -71,7 +72,8 @@ const getZonedFormatter = memoize(
       day: '2-digit',
       hour: '2-digit',
       minute: '2-digit',
-      hourCycle: 'h23',
+      // Hermes on Android counts 1 to 24 for h23 too, so h24 makes every engine agree.
+      hourCycle: 'h24',
     }),
 );
 
@@ -87,7 +89,7 @@ export function getToday(timeZone: string, now: Date = new Date()): CalendarDate
 
 export function getCurrentTime(timeZone: string, now: Date = new Date()): ClockTime {
   const { hour, minute } = getZonedParts(timeZone, now);
-  return [hour, minute].join(':');
+  return [hour === '24' ? '00' : hour, minute].join(':');
 }
 
 export function getRelativeDay(

@@ -27,7 +27,7 @@ export const jobForm: typeof english = {
   where: 'Dónde',
   place: 'Ciudad, barrio o código postal',
   address: 'Dirección',
-  addressPlaceholder: 'Número, calle y unidad',
+  addressPlaceholder: 'Número, calle y apartamento',
   change: 'Cambiar',
   changeAddress: 'Cambiar la dirección',
   arrivalNotes: 'Indicaciones para llegar (opcional)',

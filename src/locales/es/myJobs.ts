@@ -21,7 +21,7 @@ export const myJobs: typeof english = {
     invite: 'Invitar gente',
     edit: 'Editar',
     cancel: 'Cancelar trabajo',
-    mark_done: 'Terminar trabajo',
+    mark_done: 'Marcar terminado',
     rate: 'Calificar',
     repost: 'Repetir',
   },

@@ -2,15 +2,15 @@ import type { workers as english } from '../en/workers';
 
 export const workers: typeof english = {
   title: 'Personal',
-  jobCount_one: '{{count}} trabajo',
-  jobCount_other: '{{count}} trabajos',
+  jobCount_one: '{{count}}\u00a0trabajo',
+  jobCount_other: '{{count}}\u00a0trabajos',
   experience_one: '{{count}} año de oficio',
   experience_other: '{{count}} años de oficio',
   area: { title: 'Dónde buscar', place: 'Cerca de', submit: 'Ver trabajadores' },
   empty: {
     title: 'No hay trabajadores aquí',
     message: 'Amplía la zona. La gente cercana igual puede solicitar tus trabajos.',
-    widen: 'Buscar a {{radiusKm}} km',
+    widen: 'Buscar hasta {{radiusKm}} km',
     clearSkills: 'Ver todos los oficios',
     changeArea: 'Cambiar de zona',
   },

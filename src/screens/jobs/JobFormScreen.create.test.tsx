@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { buildPage } from '../../../test/builders';
 import { buildEmployerJob } from '../../../test/employerJobs';
 import {
   fillField,
@@ -9,6 +10,7 @@ import {
   renderJobForm,
 } from '../../../test/jobForm';
 import * as appTextModule from '../../components/ui/AppText';
+import { jobKeys } from '../../lib/api/jobCache';
 
 describe('JobFormScreen in create mode', () => {
   it("publishes the template's values for tomorrow in the home area", async () => {
@@ -43,6 +45,21 @@ describe('JobFormScreen in create mode', () => {
       expect(getCurrentRoute()).toEqual({
         name: 'Home',
         params: { screen: 'MyJobs', params: { status: 'open' } },
+      }),
+    );
+  });
+
+  it('adds the published job to the cached Open list before any refetch', async () => {
+    const { queryClient } = await renderJobForm();
+    const listKey = [...jobKeys.employerLists, 'open'];
+    queryClient.setQueryData(listKey, { pages: [buildPage([])], pageParams: [undefined] });
+    await fillRequiredFields();
+
+    await pressPublish();
+
+    await waitFor(() =>
+      expect(queryClient.getQueryData(listKey)).toMatchObject({
+        pages: [{ items: [{ id: 'job-1' }] }],
       }),
     );
   });
