@@ -51,7 +51,7 @@ describe('system notifications', () => {
     {
       frame: HIRE_PUSH,
       title: 'Dana K. hired you',
-      body: 'Help move a 2-bedroom\nFri, Jan 15 · 8:00 AM · $25/hr',
+      body: 'Help move a 2-bedroom\nFri, Jan\u00a015 · 8:00\u00a0AM · $25/hr',
     },
     { frame: MESSAGE_PUSH, title: 'Dana K.', body: 'Hello' },
   ])('shows "$title" for a push:new frame', async ({ frame, title, body }) => {

@@ -74,7 +74,7 @@ it('shares one job as text', async () => {
     'Sunup work record: Marco R.',
     '',
     'Help move a 2-bedroom',
-    'Jan 15, 2027 · 8:00 AM · 4 hours',
+    'Jan\u00a015, 2027 · 8:00\u00a0AM · 4 hours',
     'Logan Square, IL',
     'Employer: Dana K.',
     'Agreed pay: $100 ($25/hr)',
