@@ -37,15 +37,16 @@ export const cursorTimestampSchema = z.iso
 export const timestampCursorSchema = createCursorSchema(z.tuple([cursorTimestampSchema, idSchema]));
 export type TimestampCursor = z.output<typeof timestampCursorSchema>;
 
-/** Builds a page from rows that were selected with `LIMIT PAGE_SIZE + 1`. */
+/** Builds a page from rows that were selected with `LIMIT pageSize + 1`. */
 export function buildPage<Row, Item>(
   rows: Row[],
   getSortKey: (row: Row) => (string | number | Date)[],
   buildItem: (row: Row) => Item,
+  pageSize: number = PAGE_SIZE,
 ): Page<Item> {
-  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
   return {
-    items: rows.slice(0, PAGE_SIZE).map(buildItem),
+    items: rows.slice(0, pageSize).map(buildItem),
     nextCursor: lastRow
       ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString('base64url')
       : null,
