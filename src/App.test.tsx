@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import {
   buildConversation,
@@ -16,6 +15,16 @@ import { createFakeTokenStorage } from '../test/fakes/tokenStorage';
 import { renderApp } from '../test/renderApp';
 import type { Job } from './lib/api/models';
 import type { Services } from './lib/services/services';
+
+let mockLinkingUrl: string | null = null;
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual<object>('expo-linking'),
+  getLinkingURL: () => mockLinkingUrl,
+  clearInitialURL() {
+    mockLinkingUrl = null;
+  },
+}));
 
 function buildFutureJob(title: string): Job {
   return buildJob({ title, date: '2099-01-15' });
@@ -103,7 +112,7 @@ describe('navigation', () => {
   it('opens a job from a deep link', async () => {
     const api = createWorkerApi();
     api.on('GET /jobs/{id}', ({ params }) => buildFutureJob(`Job ${params.id}`));
-    jest.mocked(Linking).getInitialURL.mockResolvedValueOnce('sunup://jobs/42');
+    mockLinkingUrl = 'sunup://jobs/42';
 
     await renderSignedInApp(api);
 
@@ -114,18 +123,31 @@ describe('navigation', () => {
     const api = createWorkerApi();
     const otherUser = buildUserSummary({ displayName: 'Dana K.' });
     api.on('GET /conversations/{id}', buildConversation({ id: '7', otherUser }));
-    jest.mocked(Linking).getInitialURL.mockResolvedValueOnce('sunup://conversations/7');
+    mockLinkingUrl = 'sunup://conversations/7';
 
     await renderSignedInApp(api);
 
     expect(await screen.findByText('Dana K.')).toBeOnTheScreen();
   });
 
-  it('goes back from a linked screen to the tabs', async () => {
-    jest.mocked(Linking).getInitialURL.mockResolvedValueOnce('sunup://jobs/42');
-    await renderSignedInApp(createWorkerApi());
+  it('does not follow a link again when the navigator remounts', async () => {
+    mockLinkingUrl = 'sunup://jobs/42';
+    const { restartApp } = await renderSignedInApp(createWorkerApi());
+    await screen.findByRole('button', { name: 'Back' });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Back' }));
+    await restartApp();
+
+    expect(await screen.findByRole('tab', { name: 'Jobs' })).toBeOnTheScreen();
+  });
+
+  it('goes back from a linked screen to the tabs', async () => {
+    const api = createWorkerApi();
+    api.on('GET /jobs/{id}', buildFutureJob('Unload a truck'));
+    mockLinkingUrl = 'sunup://jobs/42';
+    await renderSignedInApp(api);
+    await screen.findByText('Unload a truck');
+
+    await userEvent.press(screen.getByRole('button', { name: 'Back' }));
 
     expect(await screen.findByText('Paint a fence')).toBeOnTheScreen();
   });

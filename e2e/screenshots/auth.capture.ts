@@ -53,6 +53,8 @@ test('onboarding', async ({ openApp }) => {
   await page
     .getByLabel(t('auth.details.nameLabel'))
     .fill(getVariantContent().user.displayName ?? 'Marco R.');
+  await continueButton.click();
+  await captureScreen(page, 'onboarding-terms-invalid');
   await page.getByRole('checkbox').click();
   await continueButton.click();
   await captureScreen(page, 'onboarding-area');
@@ -69,6 +71,7 @@ test('onboarding', async ({ openApp }) => {
 
   await result.click();
   await page.getByRole('button', { name: t('auth.area.useLocation') }).click();
+  await page.getByText(t('auth.area.locationDenied')).waitFor();
   await page.setOffline(true);
   await page.getByRole('button', { name: t('auth.area.finish') }).click();
   await captureScreen(page, 'onboarding-area-error');

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
 import { ApplicantsScreen } from '../screens/applications/ApplicantsScreen';
 import { InviteWorkersScreen } from '../screens/applications/InviteWorkersScreen';
@@ -24,46 +24,48 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** With `getId`, a link to another job or chat opens a new screen instead of reusing this one's state. */
+/**
+ * Navigating to the current screen only replaces its params, so the key resets the screen's state.
+ * `getId` is no alternative: it reorders the stack, which the native stack does not support.
+ */
+function renderKeyedScreen({
+  route,
+  children,
+}: {
+  route: { params?: object };
+  children: ReactElement;
+}): ReactElement {
+  return <Fragment key={JSON.stringify(route.params)}>{children}</Fragment>;
+}
+
 export function MainStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />
-      <Stack.Screen
-        name="JobDetail"
-        component={JobDetailScreen}
-        getId={({ params }) => params.jobId}
-      />
-      <Stack.Screen name="JobAlerts" component={JobAlertsScreen} />
-      <Stack.Screen name="JobForm" component={JobFormScreen} />
-      <Stack.Screen
-        name="Applicants"
-        component={ApplicantsScreen}
-        getId={({ params }) => params.jobId}
-      />
-      <Stack.Screen name="InviteWorkers" component={InviteWorkersScreen} />
-      <Stack.Screen
-        name="Chat"
-        component={ChatScreen}
-        getId={({ params }) => params.conversationId}
-      />
-      <Stack.Screen name="Notifications" component={NotificationsScreen} />
-      <Stack.Screen name="WorkRecord" component={WorkRecordScreen} />
-      <Stack.Screen
-        name="UserProfile"
-        component={UserProfileScreen}
-        getId={({ params }) => params.userId}
-      />
-      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
-      <Stack.Screen name="Language" component={LanguageScreen} />
-      <Stack.Screen name="PrivacySettings" component={PrivacySettingsScreen} />
-      <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
-      <Stack.Screen name="Help" component={HelpScreen} />
-      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Group screenLayout={renderKeyedScreen}>
+        <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+        <Stack.Screen name="JobAlerts" component={JobAlertsScreen} />
+        <Stack.Screen name="JobForm" component={JobFormScreen} />
+        <Stack.Screen name="Applicants" component={ApplicantsScreen} />
+        <Stack.Screen name="InviteWorkers" component={InviteWorkersScreen} />
+        <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="WorkRecord" component={WorkRecordScreen} />
+        <Stack.Screen name="UserProfile" component={UserProfileScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+        <Stack.Screen name="Language" component={LanguageScreen} />
+        <Stack.Screen name="PrivacySettings" component={PrivacySettingsScreen} />
+        <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+        <Stack.Screen name="Help" component={HelpScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Group>
       {/* Not presentation: 'modal', which would cover the sheets, dialogs and toasts. */}
-      <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
-        <Stack.Screen name="Rate" component={RateScreen} getId={({ params }) => params.jobId} />
+      <Stack.Group
+        screenLayout={renderKeyedScreen}
+        screenOptions={{ animation: 'slide_from_bottom' }}
+      >
+        <Stack.Screen name="Rate" component={RateScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
       </Stack.Group>
     </Stack.Navigator>

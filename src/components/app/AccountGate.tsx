@@ -3,7 +3,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSession } from '../../context/SessionContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useMeQuery } from '../../lib/hooks/useAccount';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
@@ -18,7 +17,6 @@ export function AccountGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const getErrorMessage = useErrorMessage();
-  const { signOut } = useSession();
   const isRestoring = useIsRestoring();
   const { data: me, error, refetch } = useMeQuery();
 
@@ -29,11 +27,6 @@ export function AccountGate({ children }: PropsWithChildren): ReactNode {
       <Screen>
         <EmptyState title={t('errors.accountLoadFailed')} message={getErrorMessage(error)}>
           <Button icon="refresh" label={t('common.retry')} onPress={() => void refetch()} />
-          <Button
-            variant="text"
-            label={t('settings.signOut.action')}
-            onPress={() => void signOut()}
-          />
         </EmptyState>
       </Screen>
     );

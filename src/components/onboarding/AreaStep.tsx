@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useImperativeHandle, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,11 +10,18 @@ import { Card } from '../ui/Card';
 import { SwitchRow } from '../ui/SwitchRow';
 import { LocationPermissionCard } from './LocationPermissionCard';
 
-export function AreaStep({ control }: { control: OnboardingControl }): ReactElement {
+interface AreaStepProps {
+  control: OnboardingControl;
+  onHomePlaceError: () => void;
+}
+
+export function AreaStep({ control, onHomePlaceError }: AreaStepProps): ReactElement {
   const { t } = useTranslation();
   const roleChoice = useWatch({ control, name: 'roleChoice' });
   const { field: homePlace, fieldState } = useController({ control, name: 'homePlace' });
   const { field: listing } = useController({ control, name: 'isListedInDirectory' });
+  // react-hook-form calls `focus` on the first invalid field.
+  useImperativeHandle(homePlace.ref, () => ({ focus: onHomePlaceError }));
 
   return (
     <View style={styles.fields}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useImperativeHandle, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,12 +16,19 @@ import { FormTextField } from '../ui/FormTextField';
 interface DetailsStepProps {
   control: OnboardingControl;
   onNameSubmit: () => void;
+  onTermsError: () => void;
 }
 
-export function DetailsStep({ control, onNameSubmit }: DetailsStepProps): ReactElement {
+export function DetailsStep({
+  control,
+  onNameSubmit,
+  onTermsError,
+}: DetailsStepProps): ReactElement {
   const { t } = useTranslation();
   const { field: terms, fieldState } = useController({ control, name: 'hasAcceptedTerms' });
   const termsError = fieldState.error?.message;
+  // react-hook-form calls `focus` on the first invalid field.
+  useImperativeHandle(terms.ref, () => ({ focus: onTermsError }));
 
   return (
     <View style={styles.fields}>
@@ -49,26 +56,28 @@ export function DetailsStep({ control, onNameSubmit }: DetailsStepProps): ReactE
         enterKeyHint="done"
         maxLength={LIMITS.phone.max}
       />
-      <View style={styles.terms}>
-        <Card variant="outlined" style={styles.termsCard}>
-          <ChoiceRow
-            role="checkbox"
-            label={t('auth.details.termsLabel')}
-            description={t('auth.details.termsDescription')}
-            isChecked={terms.value}
-            onPress={() => terms.onChange(!terms.value)}
-          />
-          <Divider />
-          <LegalLinks />
-        </Card>
-        {termsError !== undefined && <FieldError message={termsError} />}
-      </View>
+      <Card variant="outlined" style={styles.termsCard}>
+        <ChoiceRow
+          role="checkbox"
+          label={t('auth.details.termsLabel')}
+          description={t('auth.details.termsDescription')}
+          isChecked={terms.value}
+          onPress={() => terms.onChange(!terms.value)}
+        />
+        {termsError !== undefined && (
+          <View style={styles.termsError}>
+            <FieldError message={termsError} />
+          </View>
+        )}
+        <Divider />
+        <LegalLinks />
+      </Card>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.xl },
-  terms: { gap: spacing.sm },
+  termsError: { paddingBottom: spacing.sm },
   termsCard: { gap: 0, paddingTop: spacing.xs, paddingBottom: 0 },
 });

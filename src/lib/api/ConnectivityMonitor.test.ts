@@ -42,12 +42,12 @@ describe('ConnectivityMonitor', () => {
     expect(onlineManager.isOnline()).toBe(false);
   });
 
-  it('goes offline when the probe gets no response within 5 s', async () => {
+  it('goes offline when the probe gets no response within 15 s', async () => {
     const { api, monitor } = startMonitor();
     api.on('GET /health', stallRequest);
 
     monitor.reportFailure();
-    await jest.advanceTimersByTimeAsync(5_000);
+    await jest.advanceTimersByTimeAsync(15_000);
 
     expect(onlineManager.isOnline()).toBe(false);
   });

@@ -4,7 +4,6 @@ import { AppState } from 'react-native';
 
 import { sendRequest, type Fetch } from './transport';
 
-const PROBE_TIMEOUT_MS = 5_000;
 const PROBE_INTERVAL_MS = 3_000;
 
 /**
@@ -56,7 +55,7 @@ export class ConnectivityMonitor {
     clearTimeout(this.probeTimer);
     try {
       const request = new Request(`${this.server.apiUrl}/health`);
-      await sendRequest(this.server.fetch, request, PROBE_TIMEOUT_MS);
+      await sendRequest(this.server.fetch, request);
       this.reportResponse();
     } catch {
       this.handleProbeFailure();

@@ -5,8 +5,6 @@ import type { ConnectivityMonitor } from './ConnectivityMonitor';
 import type { paths } from './schema';
 import { sendRequest, type BufferedResponse, type Fetch } from './transport';
 
-const REQUEST_TIMEOUT_MS = 15_000;
-
 export type ApiClient = Client<paths>;
 
 interface ApiClientOptions {
@@ -23,7 +21,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
   async function sendMonitoredRequest(request: Request): Promise<BufferedResponse> {
     try {
-      const response = await sendRequest(fetch, request, REQUEST_TIMEOUT_MS);
+      const response = await sendRequest(fetch, request);
       connectivity.reportResponse();
       return response;
     } catch (error) {

@@ -1,5 +1,7 @@
 import { ApiError } from './apiError';
 
+const REQUEST_TIMEOUT_MS = 15_000;
+
 export type Fetch = (request: Request, init: { signal: AbortSignal }) => Promise<Response>;
 
 export interface BufferedResponse {
@@ -8,16 +10,12 @@ export interface BufferedResponse {
 }
 
 /**
- * Sends `request` and reads the whole response body within `timeoutMs`: on a weak signal the body
+ * Sends `request` and reads the whole response body within the timeout: on a weak signal the body
  * can stall after the headers have arrived.
  */
-export async function sendRequest(
-  fetch: Fetch,
-  request: Request,
-  timeoutMs: number,
-): Promise<BufferedResponse> {
+export async function sendRequest(fetch: Fetch, request: Request): Promise<BufferedResponse> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   request.signal.addEventListener('abort', () => controller.abort());
 
   try {

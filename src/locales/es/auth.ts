@@ -25,7 +25,7 @@ export const auth: typeof english = {
     resent: 'Te enviamos otro código.',
   },
   role: {
-    title: '¿Qué te trae por aquí?',
+    title: '¿Qué buscas?',
     subtitle: 'Puedes cambiarlo cuando quieras en tu perfil.',
     worker: {
       title: 'Quiero trabajar',
@@ -54,7 +54,7 @@ export const auth: typeof english = {
     homeHint: 'Los demás solo ven el nombre de la zona.',
     homeRequired: 'Elige tu zona.',
     locationTitle: 'Busca desde donde estés',
-    locationDescription: 'Sunup usa tu ubicación solo mientras la app está abierta.',
+    locationDescription: 'Solo se usa con la app abierta.',
     useLocation: 'Usar mi ubicación',
     locationGranted: 'La ubicación está activada.',
     locationDenied: 'No hay problema. Buscaremos desde tu zona.',

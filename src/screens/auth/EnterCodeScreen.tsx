@@ -17,6 +17,9 @@ import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { clearPendingSignIn } from '../../lib/session/pendingSignIn';
 import type { RootScreenProps } from '../../navigation/types';
 
+/** Lets a long email address wrap before its @ instead of inside the domain. */
+const ZERO_WIDTH_SPACE = '\u200B';
+
 export function EnterCodeScreen({ route, navigation }: RootScreenProps<'EnterCode'>): ReactElement {
   const { email, sentAtMs } = route.params;
   const { t } = useTranslation();
@@ -51,7 +54,7 @@ export function EnterCodeScreen({ route, navigation }: RootScreenProps<'EnterCod
           {t('auth.code.sentTo')}
         </AppText>
         <AppText variant="bodyStrong" align="center" style={styles.email}>
-          {email}
+          {email.replace('@', `${ZERO_WIDTH_SPACE}@`)}
         </AppText>
       </View>
       <CodeInput value={code} isInvalid={isCodeRejected} onChange={handleCodeChange} />

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AreaStep } from '../../components/onboarding/AreaStep';
 import { DetailsStep } from '../../components/onboarding/DetailsStep';
@@ -22,14 +23,21 @@ export function OnboardingScreen(): ReactElement {
   const { control, step, stepIndex, mutation, submitStep, openPreviousStep, focusPhone } =
     useOnboardingForm();
   const [isLeaveDialogVisible, setIsLeaveDialogVisible] = useState(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const isFirstStep = stepIndex === 0;
   useBackHandler(!isFirstStep, openPreviousStep);
+
+  function scrollToTerms(): void {
+    Keyboard.dismiss();
+    scrollRef.current?.scrollToEnd();
+  }
 
   return (
     <FormScreen
       // Each step starts scrolled to the top.
       key={step.name}
       background="surface"
+      scrollRef={scrollRef}
       header={
         <StepHeader
           stepNumber={stepIndex + 1}
@@ -52,8 +60,15 @@ export function OnboardingScreen(): ReactElement {
         <AppText color="textMuted">{t(`auth.${step.name}.subtitle`)}</AppText>
       </View>
       {step.name === 'role' && <RoleStep control={control} />}
-      {step.name === 'details' && <DetailsStep control={control} onNameSubmit={focusPhone} />}
-      {step.name === 'area' && <AreaStep control={control} />}
+      {step.name === 'details' && (
+        <DetailsStep control={control} onNameSubmit={focusPhone} onTermsError={scrollToTerms} />
+      )}
+      {step.name === 'area' && (
+        <AreaStep
+          control={control}
+          onHomePlaceError={() => scrollRef.current?.scrollTo({ y: 0 })}
+        />
+      )}
       <ConfirmDialog
         isVisible={isLeaveDialogVisible}
         title={t('auth.leave.title')}

@@ -70,7 +70,8 @@ describe('SignInScreen', () => {
 
     await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
-    expect(await screen.findByText('maria@example.com')).toBeOnTheScreen();
+    await screen.findByLabelText('6-digit code');
+    expect(api.getRequests('POST /auth/code')[1]?.body.email).toBe('maria@example.com');
   });
 
   it('switches to Spanish', async () => {
