@@ -121,6 +121,13 @@ describe('POST /jobs/{id}/applications', () => {
     expect(response.body).toMatchObject({ status: 409, code: 'job_date_passed' });
   });
 
+  it('accepts a repeat of the 200th application of a day', async () => {
+    const { job, worker } = await createApplication();
+    await context.rateLimiter.consumePoints('applications', worker.id, 199);
+
+    await worker.post(`/jobs/${job.id}/applications`).expect(201);
+  });
+
   it('returns 429 for the 201st application of a day', async () => {
     const { worker } = await createApplication();
     await context.rateLimiter.consumePoints('applications', worker.id, 199);

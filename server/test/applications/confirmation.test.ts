@@ -7,6 +7,7 @@ import {
   getJob,
   JOB_START_TIME,
 } from '../support/jobs.ts';
+import { runOperatorCommand } from '../support/moderation.ts';
 import { clock, context } from '../support/testServer.ts';
 
 const REMINDER_TIME = '2027-01-14T18:00:00-06:00';
@@ -54,6 +55,13 @@ describe('POST /applications/{id}/confirm', () => {
     await worker.post(`/applications/${application.id}/confirm`).expect(409);
   });
 
+  it('returns 403 while the employer is suspended', async () => {
+    const { employer, worker, application } = await createHire();
+    await runOperatorCommand('suspend', employer.id);
+
+    await worker.post(`/applications/${application.id}/confirm`).expect(403);
+  });
+
   it('returns 403 for the employer, also once it is confirmed', async () => {
     const { employer, worker, application } = await createHire();
     await worker.post(`/applications/${application.id}/confirm`).expect(200);
@@ -78,6 +86,15 @@ describe('sendConfirmationReminders', () => {
 
   it('does not remind an applicant', async () => {
     const { worker } = await createApplication();
+
+    await runRemindersAt(REMINDER_TIME);
+
+    expect(await countNotifications(worker, 'confirmation_requested')).toBe(0);
+  });
+
+  it('does not remind the workers of a suspended employer', async () => {
+    const { employer, worker } = await createHire();
+    await runOperatorCommand('suspend', employer.id);
 
     await runRemindersAt(REMINDER_TIME);
 

@@ -97,6 +97,13 @@ describe('POST /jobs/{id}/invitations', () => {
     expect(response.body).toMatchObject({ status: 409, code: 'job_filled' });
   });
 
+  it('accepts a repeat of the 100th invitation of a day', async () => {
+    const { employer, job, worker } = await createInvitation();
+    await context.rateLimiter.consumePoints('invitations', employer.id, 99);
+
+    await inviteWorker(employer, job, worker.id).expect(201);
+  });
+
   it('returns 429 for the 101st invitation of a day', async () => {
     const { employer, job } = await createInvitation();
     await context.rateLimiter.consumePoints('invitations', employer.id, 99);

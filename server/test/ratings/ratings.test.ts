@@ -29,8 +29,9 @@ describe('POST /jobs/{id}/ratings', () => {
   it('rounds an average of 4.25 up to 4.3', async () => {
     const worker = await createWorker();
 
-    for (const stars of [4, 4, 4, 5])
+    for (const stars of [4, 4, 4, 5]) {
       await rateWorker(await createDoneJob({ worker }), { stars }).expect(201);
+    }
 
     expect(await getProfile(worker)).toMatchObject({ ratingCount: 4, ratingAvg: 4.3 });
   });

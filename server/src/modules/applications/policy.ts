@@ -91,6 +91,7 @@ export const applicationPolicy = createActionPolicy<ApplicationAction, Applicati
     JOB_IS_ACTIVE,
     IS_HIRED,
     HIRE_IS_UNCONFIRMED,
+    COUNTERPART_IS_AVAILABLE,
     HIRE_IS_NOT_IN_PROGRESS,
   ],
   hire: [

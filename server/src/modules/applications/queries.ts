@@ -34,12 +34,13 @@ export interface ApplicationRow extends ApplicationParties {
   counterpartPhone: string | null;
 }
 
+const PARTIES_CAN_INTERACT = buildCanInteract(
+  sql.ref('applications.workerId'),
+  sql.ref('applications.employerId'),
+);
+
 /** One JSON value, from the `applications` and `jobs` tables of the enclosing statement. */
 export function buildApplicationRow(viewerId: string, now: Date): RawBuilder<ApplicationRow> {
-  const canInteract = buildCanInteract(
-    sql.ref('applications.workerId'),
-    sql.ref('applications.employerId'),
-  );
   return sql`json_build_object(
     'id', applications.id,
     'jobId', applications.job_id,
@@ -57,7 +58,7 @@ export function buildApplicationRow(viewerId: string, now: Date): RawBuilder<App
     'isInProgress', ${buildIsHireInProgress(now)},
     'isRatingWindowOpen', ${buildIsRatingWindowOpen(now)},
     'isRatingPending', ${buildIsRatingPending(viewerId, now)},
-    'canInteract', ${canInteract},
+    'canInteract', ${PARTIES_CAN_INTERACT},
     'counterpartPhone', (SELECT phone FROM users WHERE id = ${buildCounterpartId(viewerId)})
   )`;
 }
@@ -89,4 +90,36 @@ export function findParties(
     .where('jobId', '=', db.fn.any(sql.val(jobIds)))
     .where('status', 'in', statuses)
     .execute();
+}
+
+export function findHiresToRemind(db: Database, jobIds: string[]): Promise<ApplicationParties[]> {
+  return db
+    .selectFrom('applications')
+    .select(['jobId', 'workerId', 'employerId'])
+    .where('jobId', '=', db.fn.any(sql.val(jobIds)))
+    .where('status', '=', 'hired')
+    .where(PARTIES_CAN_INTERACT)
+    .execute();
+}
+
+export function buildHasApplied(
+  jobId: string | RawBuilder<string>,
+  workerIdRef: string,
+): RawBuilder<boolean> {
+  return sql`EXISTS (
+    SELECT FROM applications
+    WHERE applications.job_id = ${jobId}
+      AND applications.worker_id = ${sql.ref(workerIdRef)}
+      AND applications.status <> 'withdrawn'
+  )`;
+}
+
+export async function hasApplied(db: Database, jobId: string, workerId: string): Promise<boolean> {
+  const worker = await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', workerId)
+    .where(buildHasApplied(jobId, 'users.id'))
+    .executeTakeFirst();
+  return worker !== undefined;
 }

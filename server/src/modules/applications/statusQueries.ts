@@ -1,6 +1,7 @@
 import { subMinutes } from 'date-fns';
 import { sql, type RawBuilder } from 'kysely';
 import { buildCurrentStatus, buildIsPositionFilled } from '../jobs/statusQueries.ts';
+import { SUSPENDED_USER_IDS } from '../moderation/interactionQueries.ts';
 import type { ApplicationGroup, DisplayStatus } from './schemas.ts';
 
 // The build functions read the `applications` and `jobs` tables of the enclosing statement.
@@ -45,9 +46,14 @@ export function buildApplicationGroup(now: Date): RawBuilder<ApplicationGroup> {
   END)`;
 }
 
+/** A suspended worker's application is hidden from the employer until the worker is restored. */
+export const AWAITS_DECISION = sql<boolean>`(
+  applications.status = 'applied' AND applications.worker_id NOT IN ${SUSPENDED_USER_IDS}
+)`;
+
 export function buildIsNewApplication(now: Date): RawBuilder<boolean> {
   return sql`(
-    applications.status = 'applied'
+    ${AWAITS_DECISION}
     AND NOT applications.is_seen_by_employer
     AND ${buildCurrentStatus(now)} = 'open'
   )`;

@@ -1,11 +1,13 @@
 import { sql, type AliasedSelectQueryBuilder, type NotNull } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import { PAGE_SIZE } from '../../http/pagination.ts';
 import { selectJobRows, type JobRow } from '../jobs/queries.ts';
 import type { ApplicationRow } from './queries.ts';
 import { applicationGroupSchema, type ApplicationGroup } from './schemas.ts';
 import { buildApplicationGroup } from './statusQueries.ts';
 import type { WorkerApplicationQuery } from './workerSchemas.ts';
+
+// An item is an application and a whole job, so 20 of them would exceed 4 KB gzipped.
+export const APPLICATION_PAGE_SIZE = 15;
 
 interface GroupedApplication {
   jobId: string;
@@ -59,12 +61,13 @@ export function findAppliedJobs(
     .orderBy('groupIndex')
     .orderBy('sortValue')
     .orderBy('jobId')
-    .limit(PAGE_SIZE + 1);
+    .limit(APPLICATION_PAGE_SIZE + 1);
   if (group) page = page.where('applicationGroup', '=', group);
-  if (cursor)
+  if (cursor) {
     page = page.where(
       sql<boolean>`(${GROUP_INDEX}, ${SORT_VALUE}, job_id) > (${sql.join(cursor)})`,
     );
+  }
 
   return selectJobRows(db, workerId, now)
     .innerJoin(page.as('page'), 'page.jobId', 'jobs.id')

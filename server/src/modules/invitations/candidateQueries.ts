@@ -3,11 +3,12 @@ import type { Database } from '../../db/database.ts';
 import { buildDistanceKm, type Point } from '../../db/geo.ts';
 import type { DB } from '../../db/schema.ts';
 import { PAGE_SIZE } from '../../http/pagination.ts';
+import { buildHasApplied } from '../applications/queries.ts';
 import type { JobRecord } from '../jobs/queries.ts';
 import { findDirectoryWorkers } from '../users/directoryQueries.ts';
 import type { DirectoryWorker } from '../users/schemas.ts';
 import { selectUserSummary } from '../users/summaryQueries.ts';
-import { buildHasApplied, buildIsInvitable } from './queries.ts';
+import { buildIsInvitable } from './queries.ts';
 import type { CandidateSortKey } from './schemas.ts';
 
 const DIRECTORY_RADIUS_KM = 50;
@@ -45,8 +46,9 @@ export async function findEarlierHires(
     // Sorted before the joins, so that they stop after one page.
     .orderBy('lastHiredAt', 'desc')
     .orderBy('workerId', 'desc');
-  if (cursor)
+  if (cursor) {
     hires = hires.having(sql<boolean>`(max(hired_at), worker_id) < (${sql.join(cursor)})`);
+  }
 
   const rows = await db
     .selectFrom(hires.as('hires'))

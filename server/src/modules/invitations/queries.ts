@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { PAGE_SIZE, type TimestampCursor } from '../../http/pagination.ts';
+import { buildHasApplied } from '../applications/queries.ts';
 import { selectJobRows, type JobRecord, type JobRow } from '../jobs/queries.ts';
 import { buildCurrentStatus } from '../jobs/statusQueries.ts';
 import { buildCanInteract } from '../moderation/interactionQueries.ts';
@@ -9,18 +10,6 @@ import type { Invitation } from './schemas.ts';
 /** True for a row of `users` that the employer may invite to a job. */
 export function buildIsInvitable(employerId: string): RawBuilder<boolean> {
   return sql`(users.id <> ${employerId} AND ${buildCanInteract(employerId, sql.ref('users.id'))})`;
-}
-
-export function buildHasApplied(
-  jobId: string | RawBuilder<string>,
-  workerIdRef: string,
-): RawBuilder<boolean> {
-  return sql`EXISTS (
-    SELECT FROM applications
-    WHERE applications.job_id = ${jobId}
-      AND applications.worker_id = ${sql.ref(workerIdRef)}
-      AND applications.status <> 'withdrawn'
-  )`;
 }
 
 /** Skips workers who are invited, have applied or cannot be invited. Returns the others' ids. */

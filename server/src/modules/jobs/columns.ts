@@ -27,8 +27,9 @@ function assertDateInRange(date: string, timeZone: string, now: Date): void {
   const today = getLocalDate(now, timeZone);
   const lastDate = addCalendarDays(today, MAX_DAYS_AHEAD);
   if (date < today) throw createFieldError('date', 'date_in_past', `must be ${today} or later`);
-  if (date > lastDate)
+  if (date > lastDate) {
     throw createFieldError('date', 'date_too_far', `must be ${lastDate} or earlier`);
+  }
 }
 
 async function resolveExactPoint(

@@ -2,7 +2,11 @@ import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from '
 import type { Database } from '../../db/database.ts';
 import type { DB, Jobs } from '../../db/schema.ts';
 import { buildApplicationRow, type ApplicationRow } from '../applications/queries.ts';
-import { buildIsNewApplication, buildIsRatingPending } from '../applications/statusQueries.ts';
+import {
+  AWAITS_DECISION,
+  buildIsNewApplication,
+  buildIsRatingPending,
+} from '../applications/statusQueries.ts';
 import { buildCanInteract } from '../moderation/interactionQueries.ts';
 import type { Place } from '../places/schemas.ts';
 import type { UserSummary } from '../users/schemas.ts';
@@ -77,7 +81,7 @@ export function selectJobRecords(
 export function selectApplicantCount(now: Date): RawBuilder<number> {
   return sql`(jobs.hired_count + CASE
     WHEN ${buildIsPositionFilled(now)} THEN 0
-    ELSE (SELECT count(*) FROM applications WHERE job_id = jobs.id AND status = 'applied')
+    ELSE (SELECT count(*) FROM applications WHERE job_id = jobs.id AND ${AWAITS_DECISION})
   END)`;
 }
 

@@ -3,6 +3,7 @@ import type { Database } from '../../db/database.ts';
 import { buildBoundingBoxFilter, buildDistanceKm } from '../../db/geo.ts';
 import type { DB } from '../../db/schema.ts';
 import { PAGE_SIZE } from '../../http/pagination.ts';
+import { SUSPENDED_USER_IDS } from '../moderation/interactionQueries.ts';
 import { selectJobRows, type JobRow } from './queries.ts';
 import { listBookableDates } from './schedule.ts';
 import type { JobFilters, JobPin, JobSearch } from './schemas.ts';
@@ -15,7 +16,7 @@ function selectHiddenEmployerIds(viewerId: string): RawBuilder<string> {
   return sql`(
     SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
     UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}
-    UNION ALL SELECT id FROM users WHERE suspended_at IS NOT NULL
+    UNION ALL ${SUSPENDED_USER_IDS}
   )`;
 }
 

@@ -95,8 +95,9 @@ export function findPendingRatings(
     .orderBy('id', 'desc')
     .limit(PAGE_SIZE + 1);
   if (jobId) page = page.where('jobId', '=', jobId);
-  if (cursor)
+  if (cursor) {
     page = page.where((eb) => eb(eb.refTuple('ratingDeadline', 'id'), '<', eb.tuple(...cursor)));
+  }
 
   return db
     .selectFrom(page.as('page'))
@@ -138,6 +139,7 @@ export function findReviews(
     ])
     .where('ratings.rateeId', '=', rateeId)
     .where('ratee.deletedAt', 'is', null)
+    .where('ratee.suspendedAt', 'is', null)
     .where('ratings.publishedAt', 'is not', null)
     .orderBy('ratings.publishedAt', 'desc')
     .orderBy('ratings.id', 'desc')
