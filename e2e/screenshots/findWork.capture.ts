@@ -20,6 +20,10 @@ test('job list and its sheets', async ({ server, openApp }) => {
   });
   const page = await openApp(await signInSeededUser(server, 'worker'));
   await page.getByRole('heading', { name: t('format.today') }).waitFor();
+  await captureScreen(page, 'jobs-rate-prompt');
+  await page.getByRole('button', { name: t('ratings.prompt.dismiss') }).click();
+  await page.reload();
+  await page.getByRole('heading', { name: t('format.today') }).waitFor();
   await captureScreen(page, 'jobs');
 
   await page.getByRole('button', { name: /25 km$/ }).click();

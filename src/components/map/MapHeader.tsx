@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,9 +11,12 @@ import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import type { JobPin } from '../../lib/api/models';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
+import { useCentreLabel } from '../../lib/hooks/useSearchLabels';
 import { roundCoordinates } from '../../lib/utils/coordinates';
 import { MAX_RADIUS_KM } from '../../lib/utils/jobFilters';
 import { isPannedAway, type MapRegion } from '../../lib/utils/mapRegion';
+import { AREA_ICONS, AreaButton } from '../jobSearch/AreaButton';
+import { AreaSheet } from '../jobSearch/AreaSheet';
 import { FilterBar } from '../jobSearch/FilterBar';
 import { OfflineBanner } from '../query/OfflineBanner';
 import { Banner } from '../ui/Banner';
@@ -28,11 +31,12 @@ interface MapHeaderProps {
 const SCRIM_HEIGHT = 84;
 const SCRIM_STOPS = [0.45, 1] as const;
 
-/** The filter chips over the top of the map, and below them the state of the search. */
+/** The filter chips over the top of the map, and below them the search's area or its state. */
 export function MapHeader(props: MapHeaderProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  const [isAreaSheetVisible, setIsAreaSheetVisible] = useState(false);
 
   return (
     <>
@@ -44,16 +48,23 @@ export function MapHeader(props: MapHeaderProps): ReactElement {
       />
       <View style={[styles.header, { top: top + spacing.sm }]}>
         <FilterBar />
-        <SearchStatus {...props} />
+        <SearchStatus {...props} onAreaPress={() => setIsAreaSheetVisible(true)} />
       </View>
+      <AreaSheet isVisible={isAreaSheetVisible} onClose={() => setIsAreaSheetVisible(false)} />
     </>
   );
 }
 
-function SearchStatus({ pinsQuery, region, hasSelection }: MapHeaderProps): ReactElement | null {
+function SearchStatus({
+  pinsQuery,
+  region,
+  hasSelection,
+  onAreaPress,
+}: MapHeaderProps & { onAreaPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { centre, filters, setArea, updateFilters } = useJobSearch();
+  const centreLabel = useCentreLabel();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const isLoading = pinsQuery.isPending || pinsQuery.isPlaceholderData;
@@ -99,13 +110,31 @@ function SearchStatus({ pinsQuery, region, hasSelection }: MapHeaderProps): Reac
       />
     );
   }
-  return null;
+  return (
+    <View style={styles.areaPill}>
+      <AreaButton
+        icon={AREA_ICONS[centre.source]}
+        areaLabel={centreLabel}
+        radiusKm={filters.radiusKm}
+        onPress={onAreaPress}
+      />
+    </View>
+  );
 }
 
-const useStyles = createThemedStyles(({ shadows }) => ({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   header: { position: 'absolute', left: 0, right: 0, gap: spacing.sm, pointerEvents: 'box-none' },
   banner: { marginHorizontal: spacing.lg, boxShadow: shadows.floating },
+  areaPill: {
+    alignSelf: 'center',
+    maxWidth: '90%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
   searchButton: {
     alignSelf: 'center',
     paddingHorizontal: spacing.lg,

@@ -21,7 +21,7 @@ interface MapViewport {
 }
 
 // The card of a pin with several jobs reaches above the centre of the map.
-const TALL_CARD_OFFSET_RATIO = 0.2;
+const TALL_CARD_OFFSET_RATIO = 0.27;
 
 /** Controls the camera of the Map tab. `pins` is undefined until the current search has results. */
 export function useMapViewport(pins: JobPin[] | undefined): MapViewport {

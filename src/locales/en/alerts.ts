@@ -3,7 +3,7 @@ export const alerts = {
   headline: 'Hear about jobs first',
   intro: "We'll tell you when a new job is posted near {{homeLabel}}, your home area.",
   anyCategory: 'Choose none to hear about every type of work.',
-  limits: 'At most 5 alerts a day.\nNo notifications from 9 PM to 6 AM.',
+  limits: 'At most 5 alerts a day.\nNone on your phone from 9\u00a0PM to 6\u00a0AM.',
   isOn: 'Alerts are on',
   turnOn: 'Turn on alerts',
   turnOff: 'Turn off',

@@ -5,7 +5,7 @@ export const alerts: typeof english = {
   headline: 'Entérate primero',
   intro: 'Te avisaremos cuando publiquen un trabajo cerca de {{homeLabel}}, tu zona.',
   anyCategory: 'Si no eliges ninguno, te avisamos de todos.',
-  limits: 'Máximo 5 alertas al día.\nSin avisos de 9 p.m. a 6 a.m.',
+  limits: 'Máximo 5 alertas al día.\nNinguna en tu teléfono de 9\u00a0p.m. a 6\u00a0a.m.',
   isOn: 'Alertas activadas',
   turnOn: 'Activar alertas',
   turnOff: 'Desactivar',

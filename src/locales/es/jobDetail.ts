@@ -49,7 +49,7 @@ export const jobDetail: typeof english = {
     },
     expired: { title: 'Este trabajo venció', message: 'Su fecha ya pasó.' },
     ended_early: {
-      title: 'Terminó antes',
+      title: 'Interrumpido',
       message: '{{name}} terminó tu contratación con el trabajo ya empezado.',
     },
     done: { title: 'Este trabajo terminó', message: 'El trabajo se marcó como terminado.' },

@@ -56,7 +56,7 @@ export const jobs: typeof english = {
     position_filled: 'Puesto cubierto',
     cancelled: 'Cancelado',
     expired: 'Vencido',
-    ended_early: 'Terminó antes',
+    ended_early: 'Interrumpido',
     done: 'Terminado',
   },
 };

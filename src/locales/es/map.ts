@@ -25,7 +25,7 @@ export const map: typeof english = {
     movePin: 'Mover punto',
     removePin: 'Quitar punto',
     useDevice: 'Estoy ahí',
-    title: 'Marca el punto exacto',
+    title: 'Punto exacto',
     instructions: 'Mueve el mapa hasta que el punto quede en la entrada.',
     confirm: 'Usar este punto',
     failureMessage: 'Puedes publicar sin el punto. Quienes contrates recibirán la dirección.',

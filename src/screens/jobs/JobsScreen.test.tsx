@@ -58,7 +58,7 @@ describe('list', () => {
     );
 
     const headings = screen.getAllByRole('heading').map((heading) => heading.children.at(0));
-    expect(headings).toEqual(['Jobs near you', 'Today', 'Tomorrow', 'Mon, Jan 18']);
+    expect(headings).toEqual(['Jobs near you', 'Today', 'Tomorrow', 'Mon, Jan\u00a018']);
   });
 
   it('tags a job that the worker applied to', async () => {

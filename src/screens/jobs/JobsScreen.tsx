@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { JobCard } from '../../components/jobs/JobCard';
 import { AREA_ICONS, AreaButton } from '../../components/jobSearch/AreaButton';
@@ -9,10 +10,12 @@ import { EmptyJobList } from '../../components/jobSearch/EmptyJobList';
 import { FilterBar } from '../../components/jobSearch/FilterBar';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { QueryList } from '../../components/query/QueryList';
+import { RatePrompt } from '../../components/ratings/RatePrompt';
 import { Screen } from '../../components/ui/Screen';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { SkeletonList } from '../../components/ui/SkeletonList';
 import { TabHeader } from '../../components/ui/TabHeader';
+import { spacing } from '../../constants/theme';
 import { useJobSearch } from '../../context/JobSearchContext';
 import { useJobList } from '../../lib/hooks/useJobs';
 import { useCentreLabel } from '../../lib/hooks/useSearchLabels';
@@ -58,6 +61,7 @@ export function JobsScreen(): ReactElement {
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
+        ListHeaderComponent={<RatePrompt style={styles.ratePrompt} />}
         empty={<EmptyJobList onChangeArea={() => setIsAreaSheetVisible(true)} />}
         skeleton={
           <>
@@ -70,3 +74,7 @@ export function JobsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  ratePrompt: { marginBottom: spacing.md },
+});

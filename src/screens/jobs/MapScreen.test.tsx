@@ -141,10 +141,12 @@ describe('search', () => {
     expect(map.moveToRegion.mock.calls).toMatchObject([[{ lat: 41.85, lng: -87.65 }]]);
   });
 
-  it('shows no "Search this area" button before a pan', async () => {
+  it('names the search centre before a pan', async () => {
     await renderMap([buildJobPin()]);
 
-    expect(screen.queryByRole('button', { name: 'Search this area' })).toBeNull();
+    expect(
+      screen.getByRole('button', { name: /^Change search area: Chicago, IL/ }),
+    ).toBeOnTheScreen();
   });
 
   it('searches from the rounded centre of a panned map without moving the camera', async () => {

@@ -11,17 +11,18 @@ import { MapFailure } from '../../components/map/MapFailure';
 import { MapFooter } from '../../components/map/MapFooter';
 import { MapHeader } from '../../components/map/MapHeader';
 import { Screen } from '../../components/ui/Screen';
-import { sizes } from '../../constants/theme';
 import type { JobPin } from '../../lib/api/models';
 import { useBottomInset } from '../../lib/hooks/useBottomInset';
 import { useJobPins } from '../../lib/hooks/useJobs';
 import { useMapViewport } from '../../lib/hooks/useMapViewport';
 import { formatCoordinates } from '../../lib/utils/coordinates';
 
+const HEADER_HEIGHT = 104;
+
 export function MapScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const padding = { top: useSafeAreaInsets().top + sizes.control, bottom: useBottomInset() };
+  const padding = { top: useSafeAreaInsets().top + HEADER_HEIGHT, bottom: useBottomInset() };
   const pinsQuery = useJobPins();
   const { mapRef, revealPin, ...viewport } = useMapViewport(
     pinsQuery.isPlaceholderData ? undefined : pinsQuery.data,
