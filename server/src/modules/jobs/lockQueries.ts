@@ -1,4 +1,4 @@
-import type { ExpressionOrFactory, SqlBool } from 'kysely';
+import type { ExpressionOrFactory, SelectQueryBuilder, SqlBool } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { acquireTransactionLock } from '../../db/locks.ts';
 import type { DB } from '../../db/schema.ts';
@@ -14,6 +14,7 @@ import { selectJobRecords, type JobRecord } from './queries.ts';
 const BATCH_SIZE = 200;
 
 type JobFilter = ExpressionOrFactory<DB, 'jobs', SqlBool>;
+type JobIdQuery = SelectQueryBuilder<DB, 'jobs', { id: string }>;
 
 export async function lockUsers(transaction: Database, userIds: string[]): Promise<void> {
   for (const userId of userIds.toSorted()) {
@@ -83,12 +84,13 @@ export function lockJobsOfUser(
 }
 
 /**
- * Calls `processBatch` in one short transaction after another until no job matches `filter`, so
- * it must make its jobs stop matching. A job that is locked elsewhere waits for the next run.
+ * Calls `processBatch` in one short transaction after another until no job is due, so it must make
+ * its jobs stop being due. A job that is locked elsewhere waits for the next run. A filter on an
+ * indexed range must also sort by that index, or the LIMIT makes PostgreSQL scan the whole table.
  */
 export async function processJobsInBatches(
   db: Database,
-  filter: JobFilter,
+  filterDueJobs: (query: JobIdQuery) => JobIdQuery,
   processBatch: (transaction: Database, jobIds: string[]) => Promise<void>,
 ): Promise<void> {
   let jobCount: number;
@@ -97,7 +99,7 @@ export async function processJobsInBatches(
       const jobs = await transaction
         .selectFrom('jobs')
         .select('jobs.id')
-        .where(filter)
+        .$call(filterDueJobs)
         .limit(BATCH_SIZE)
         .forNoKeyUpdate()
         .skipLocked()

@@ -15,7 +15,8 @@ export function expireJobs({ db, clock }: AppContext): Promise<void> {
   const now = clock.now();
   return processJobsInBatches(
     db,
-    (eb) => eb('status', '=', 'open').and('expiresAt', '<=', now),
+    (query) =>
+      query.where('status', '=', 'open').where('expiresAt', '<=', now).orderBy('expiresAt'),
     async (transaction, jobIds) => {
       const jobs = await updateStaffing(transaction, jobIds, now);
       const expiredJobs = jobs.filter((job) => job.status === 'cancelled');
@@ -37,10 +38,13 @@ export function completeOverdueJobs({ db, clock }: AppContext): Promise<void> {
   const now = clock.now();
   return processJobsInBatches(
     db,
-    (eb) =>
-      eb('status', 'in', ['open', 'filled'])
-        .and('hiredCount', '>', 0)
-        .and('expiresAt', '<=', subHours(now, COMPLETION_DELAY_HOURS)),
+    (query) =>
+      query
+        .where('status', 'in', ['open', 'filled'])
+        .where('hiredCount', '>', 0)
+        .where('expiresAt', '<=', subHours(now, COMPLETION_DELAY_HOURS))
+        .orderBy('status')
+        .orderBy('expiresAt'),
     async (transaction, jobIds) => {
       const hires = await completeJobs(transaction, jobIds, now);
       const hireByJobId = new Map(hires.map((hire) => [hire.jobId, hire]));
@@ -53,7 +57,7 @@ export function sendConfirmationReminders({ db, clock }: AppContext): Promise<vo
   const now = clock.now();
   return processJobsInBatches(
     db,
-    (eb) => eb('reminderAt', '<=', now),
+    (query) => query.where('reminderAt', '<=', now).orderBy('reminderAt'),
     async (transaction, jobIds) => {
       const jobs = await clearReminders(transaction, jobIds);
       const upcomingJobIds = jobs.filter((job) => !hasJobStarted(job, now)).map((job) => job.id);

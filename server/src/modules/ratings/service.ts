@@ -65,10 +65,14 @@ export function createRating(
 /** Publishes the ratings whose window ended without a rating from the other side. */
 export function publishUnansweredRatings({ db, clock }: AppContext): Promise<void> {
   const now = clock.now();
-  return processJobsInBatches(db, buildHasDueRatings(now), async (transaction, jobIds) => {
-    const publishedRatings = await publishDueRatings(transaction, jobIds, now);
-    await incrementUserCounters(transaction, buildPayTallyIncrements(publishedRatings));
-  });
+  return processJobsInBatches(
+    db,
+    (query) => query.where(buildHasDueRatings(now)),
+    async (transaction, jobIds) => {
+      const publishedRatings = await publishDueRatings(transaction, jobIds, now);
+      await incrementUserCounters(transaction, buildPayTallyIncrements(publishedRatings));
+    },
+  );
 }
 
 export async function listPendingRatings(
