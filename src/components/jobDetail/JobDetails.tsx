@@ -7,6 +7,7 @@ import type { Job } from '../../lib/api/models';
 import { useJobText } from '../../lib/hooks/useJobText';
 import { formatAddress } from '../../lib/utils/jobLocation';
 import { CategoryTag } from '../categories/CategoryTag';
+import { ConfirmedCountTag } from '../jobs/ConfirmedCountTag';
 import { AppText } from '../ui/AppText';
 import { Tag } from '../ui/Tag';
 import { DetailRow } from './DetailRow';
@@ -48,6 +49,7 @@ export function JobDetails({ job, isOwnJob }: JobDetailsProps): ReactElement {
               }
             />
           )}
+          {isOwnJob && <ConfirmedCountTag job={job} />}
         </View>
         <AppText
           role="heading"

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { fontFamilies, spacing, typography } from '../../constants/theme';
 import type { Job } from '../../lib/api/models';
 import { useFormat } from '../../lib/hooks/useFormat';
+import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { useJobText } from '../../lib/hooks/useJobText';
 import { useDistanceLabel } from '../../lib/hooks/useSearchLabels';
 import { getPlaceName } from '../../lib/utils/jobLocation';
@@ -21,18 +22,16 @@ export interface JobOverviewProps {
   isDateShown?: boolean;
 }
 
-// Beyond these limits the pay moves below the title, which would otherwise be too narrow to read.
-const MIN_INLINE_PAY_WIDTH = 340;
+// A longer amount moves below the title, which would otherwise be too narrow to read.
 const MAX_INLINE_PAY_LENGTH = 6;
 
 /** The rows of a job card. Its parent supplies the surface and the gap between the rows. */
 export function JobOverview({ job, isDateShown = false }: JobOverviewProps): ReactElement {
   const jobText = useJobText();
   const { formatTime } = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const amount = jobText.formatPayAmount(job);
-  const isPayInline =
-    width / fontScale >= MIN_INLINE_PAY_WIDTH && amount.length <= MAX_INLINE_PAY_LENGTH;
+  const isPayInline = !isNarrow && amount.length <= MAX_INLINE_PAY_LENGTH;
 
   const pay = (
     <View style={isPayInline ? styles.inlinePay : styles.stackedPay}>

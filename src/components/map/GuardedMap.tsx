@@ -1,7 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsScreenVisible } from '../../lib/hooks/useIsScreenVisible';
 import type { MapViewProps } from '../../lib/services/map';
 import { ErrorBoundary } from '../ErrorBoundary';
 
@@ -24,14 +26,16 @@ export function GuardedMap({
 }: GuardedMapProps): ReactNode {
   const { map, crashReporter } = useServices();
   const { isDark } = useTheme();
+  const isScreenVisible = useIsScreenVisible();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'timedOut'>('loading');
 
   // react-native-maps has no error callback, so a missing load event is the only sign of failure.
   useEffect(() => {
-    if (status !== 'loading') return;
+    // A map that is not visible draws no tiles.
+    if (status !== 'loading' || !isScreenVisible) return;
     const timer = setTimeout(() => setStatus('timedOut'), LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [status]);
+  }, [status, isScreenVisible]);
 
   function handleLoad(): void {
     // Google Maps on iOS reports a load after every camera move.
@@ -48,8 +52,15 @@ export function GuardedMap({
       renderFallback={renderFallback}
       onError={(error) => crashReporter.recordError(error)}
     >
-      <map.MapView {...mapProps} colorScheme={isDark ? 'dark' : 'light'} onLoad={handleLoad} />
+      <View style={[StyleSheet.absoluteFill, !mapProps.isInteractive && styles.inert]}>
+        <map.MapView {...mapProps} colorScheme={isDark ? 'dark' : 'light'} onLoad={handleLoad} />
+      </View>
       {overlay}
     </ErrorBoundary>
   );
 }
+
+const styles = StyleSheet.create({
+  // A native map would otherwise capture the scroll gesture of its screen.
+  inert: { pointerEvents: 'none' },
+});

@@ -34,6 +34,14 @@ describe('LocationPicker', () => {
     expect(onChange).toHaveBeenCalledWith(POINT);
   });
 
+  it('disables confirmation until the map leaves the centre of the place', async () => {
+    await renderPicker(null);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Set pin' }));
+
+    expect(screen.getByRole('button', { name: 'Use this spot' })).toBeDisabled();
+  });
+
   it('returns the unrounded position of the device', async () => {
     const onChange = await renderPicker(null, { currentPosition: POINT });
 

@@ -90,7 +90,8 @@ export function LocationPicker({
       </View>
       {isModalVisible && (
         <PinPickerModal
-          initialPoint={value ?? place}
+          place={place}
+          value={value}
           onConfirm={handleConfirm}
           onClose={() => setIsModalVisible(false)}
         />

@@ -45,9 +45,14 @@ export function MapPreview({ coordinates, isExact, caption }: MapPreviewProps): 
         onLoad={() => mapRef.current?.moveToRegion(region)}
         isInteractive={false}
         padding={caption === undefined ? undefined : CAPTION_PADDING}
-        renderFallback={() => (
+        renderFallback={(onRetry) => (
           <View style={styles.fallback}>
-            <Icon name="map-outline" size={48} color="inputBorder" />
+            <Icon
+              name={isExact ? 'location-sharp' : 'map-outline'}
+              size={40}
+              color={isExact ? 'primary' : 'inputBorder'}
+            />
+            {onRetry && <TextLink label={t('map.reload')} onPress={onRetry} />}
           </View>
         )}
       >
@@ -79,10 +84,15 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surfaceMuted,
     overflow: 'hidden',
-    pointerEvents: 'none',
   },
   captionedFrame: { height: 176 },
-  fallback: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 40 },
+  fallback: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    paddingBottom: 36,
+  },
   caption: {
     position: 'absolute',
     top: spacing.sm,

@@ -14,22 +14,27 @@ import { LocationPin } from './LocationPin';
 import { MapFailure } from './MapFailure';
 
 interface PinPickerModalProps {
-  initialPoint: Coordinates;
+  place: Coordinates;
+  value: Coordinates | null;
   onConfirm: (point: Coordinates) => void;
   onClose: () => void;
 }
 
 const VIEW_RADIUS_KM = 0.8;
+const MIN_MOVE_KM = 0.01;
 
 /** The pin stays at the centre of the screen, and the user moves the map beneath it. */
 export function PinPickerModal({
-  initialPoint,
+  place,
+  value,
   onConfirm,
   onClose,
 }: PinPickerModalProps): ReactElement {
   const { t } = useTranslation();
+  const initialPoint = value ?? place;
   const [point, setPoint] = useState<Coordinates>({ lat: initialPoint.lat, lng: initialPoint.lng });
-  const [isMapLoaded, setIsMapLoaded] = useState(false);
+  // Saving the centre of the place as an exact point would misdirect hired workers.
+  const isAtPlaceCentre = value === null && getDistanceKm(point, place) < MIN_MOVE_KM;
 
   return (
     <Modal
@@ -44,7 +49,6 @@ export function PinPickerModal({
           <GuardedMap
             initialRegion={getRegionAround(initialPoint, VIEW_RADIUS_KM)}
             isInteractive
-            onLoad={() => setIsMapLoaded(true)}
             onRegionChange={({ lat, lng }) => setPoint({ lat, lng })}
             overlay={
               <View style={styles.pinLayer}>
@@ -63,7 +67,7 @@ export function PinPickerModal({
         <ActionBar note={t('map.picker.instructions')}>
           <Button
             label={t('map.picker.confirm')}
-            isDisabled={!isMapLoaded}
+            isDisabled={isAtPlaceCentre}
             onPress={() => onConfirm(point)}
           />
         </ActionBar>

@@ -10,6 +10,7 @@ export const map = {
   viewJob: 'View job',
   showMore: 'Show more',
   noLongerOpen: 'These jobs are no longer open.',
+  reload: 'Load the map',
   failure: {
     title: "The map didn't load.",
     message: 'The same jobs are in the list.',

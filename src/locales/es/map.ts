@@ -12,6 +12,7 @@ export const map: typeof english = {
   viewJob: 'Ver trabajo',
   showMore: 'Ver más',
   noLongerOpen: 'Estos trabajos ya no están abiertos.',
+  reload: 'Cargar el mapa',
   failure: {
     title: 'El mapa no cargó.',
     message: 'Los mismos trabajos están en la lista.',
