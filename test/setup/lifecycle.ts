@@ -6,8 +6,8 @@ import { act, configure } from '@testing-library/react-native';
 
 import { initializeI18n } from '../../src/lib/i18n';
 
-// The default of 1 s is too short when other test workers compete for the CPU.
-configure({ asyncUtilTimeout: 10_000 });
+// With an empty transform cache, a wait can include compiling a lazily imported library.
+configure({ asyncUtilTimeout: 30_000 });
 
 // TanStack Query notifies its observers from a timer, outside the act() scope of the user event.
 notifyManager.setNotifyFunction((notify) => {
