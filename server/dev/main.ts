@@ -14,10 +14,15 @@ await runCommand(async () => {
   const inbox = await startSmtpInbox({
     onEmail: (email) => console.log(`Email to ${email.to}: ${email.subject}`),
   });
-  const server = createDevServer(buildDevSettings(databaseUrl, inbox.url, '4000'), {
-    createPushService: (db) =>
-      createRecordingPushService(db, (push) => console.log(`Push to ${push.userId}: ${push.kind}`)),
-  });
+  const server = createDevServer(
+    buildDevSettings(databaseUrl, inbox.url, process.env.PORT ?? '4000'),
+    {
+      createPushService: (db) =>
+        createRecordingPushService(db, (push) =>
+          console.log(`Push to ${push.userId}: ${push.kind}`),
+        ),
+    },
+  );
   await migrateDatabase(databaseUrl, server.context.logger);
   await seedDatabase(server.context);
   await server.startTasks();

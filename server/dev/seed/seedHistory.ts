@@ -7,6 +7,7 @@ import { SAMPLE_JOBS, type SampleJob } from './sampleJobs.ts';
 import type { UserKey } from './sampleUsers.ts';
 import { seedConversation } from './seedConversation.ts';
 import { getSeedDate, setClockToDay, type SeedContext } from './seedContext.ts';
+import { seedOnce } from './seedOnce.ts';
 
 // Terrell is left out, so that one worker shows as new.
 const WORKER_ROTATION: UserKey[] = ['marco', 'luis', 'ana', 'tomasz', 'keisha', 'diego', 'samuel'];
@@ -24,6 +25,10 @@ const EMPLOYER_COMMENTS = [
   null,
 ];
 
+function buildClientId(index: number): string {
+  return `history-${index}`;
+}
+
 async function seedDoneJob(context: SeedContext, sample: SampleJob, index: number): Promise<void> {
   const dayOffset = -4 - 2 * index;
   const dayBefore = setClockToDay(context, dayOffset - 1, 12);
@@ -38,7 +43,7 @@ async function seedDoneJob(context: SeedContext, sample: SampleJob, index: numbe
 
   const job = await createJob(dayBefore, employerId, {
     ...sample.input,
-    clientId: `history-${index}`,
+    clientId: buildClientId(index),
     date: getSeedDate(context, dayOffset),
   });
   for (const worker of workers) {
@@ -73,7 +78,7 @@ async function seedDoneJob(context: SeedContext, sample: SampleJob, index: numbe
 /** Seven weeks of done and rated jobs, which fill the profiles and the work record. */
 export async function seedHistory(context: SeedContext): Promise<void> {
   for (const [index, sample] of SAMPLE_JOBS.slice(0, 24).entries()) {
-    await seedDoneJob(context, sample, index);
+    await seedOnce(context, buildClientId(index), () => seedDoneJob(context, sample, index));
   }
   for (const userId of Object.values(context.userIds)) {
     await markNotificationsRead(context, userId, {});

@@ -15,13 +15,11 @@ import { PLACE_IDS } from './places.ts';
 import type { UserKey } from './sampleUsers.ts';
 import { getSeedDate, rewindClock, setClockToDay, type SeedContext } from './seedContext.ts';
 import { seedConversation } from './seedConversation.ts';
+import { seedOnce } from './seedOnce.ts';
 
 type JobOverrides = Pick<JobInput, 'category' | 'title' | 'description'> & Partial<JobInput>;
 
-export function buildScenarioClientId(
-  context: SeedContext,
-  category: JobInput['category'],
-): string {
+function buildClientId(context: SeedContext, category: JobInput['category']): string {
   return `scenario-${getSeedDate(context, 0)}-${category}`;
 }
 
@@ -35,7 +33,7 @@ function postJob(
     setClockToDay(context, Math.min(dayOffset, 0) - 1, 9),
     context.userIds[employer],
     {
-      clientId: buildScenarioClientId(context, overrides.category),
+      clientId: buildClientId(context, overrides.category),
       date: getSeedDate(context, dayOffset),
       startTime: '08:00',
       durationHours: 4,
@@ -169,9 +167,11 @@ async function seedCancelledJob(context: SeedContext): Promise<void> {
 
 /** Gives the two test logins something in every state. */
 export async function seedScenarios(context: SeedContext): Promise<void> {
-  await seedJobWithApplicants(context);
-  await seedUpcomingHire(context);
-  await seedUnratedJob(context);
-  await seedInvitation(context);
-  await seedCancelledJob(context);
+  await seedOnce(context, buildClientId(context, 'moving'), async () => {
+    await seedJobWithApplicants(context);
+    await seedUpcomingHire(context);
+    await seedUnratedJob(context);
+    await seedInvitation(context);
+    await seedCancelledJob(context);
+  });
 }

@@ -1,0 +1,30 @@
+import { expect, it } from 'vitest';
+import { seedDatabase } from '../dev/seed/seedDatabase.ts';
+import { clock, context, db } from './support/testServer.ts';
+
+async function countUpcomingJobs() {
+  const jobs = await db
+    .selectFrom('jobs')
+    .select('id')
+    .where('status', '=', 'open')
+    .where('expiresAt', '>', clock.now())
+    .execute();
+  return jobs.length;
+}
+
+it('adds no job when it runs again on the same day', async () => {
+  await seedDatabase(context);
+
+  await seedDatabase(context);
+
+  expect(await countUpcomingJobs()).toBe(45);
+});
+
+it('adds a current week to a database that is a month old', async () => {
+  await seedDatabase(context);
+  clock.advanceTime({ days: 30 });
+
+  await seedDatabase(context);
+
+  expect(await countUpcomingJobs()).toBe(45);
+});
