@@ -90,6 +90,23 @@ export function findUnreadNotifications(
     .execute();
 }
 
+/** Ignores withdrawn applications. */
+export async function findFirstApplicantId(
+  db: Database,
+  jobId: string,
+): Promise<string | undefined> {
+  const application = await db
+    .selectFrom('applications')
+    .select('workerId')
+    .where('jobId', '=', jobId)
+    .where('status', '<>', 'withdrawn')
+    .orderBy('createdAt')
+    .orderBy('id')
+    .limit(1)
+    .executeTakeFirst();
+  return application?.workerId;
+}
+
 /** Ignores a message that was removed, or whose conversation has become read-only. */
 function findUnreadMessageWhere(
   db: Database,

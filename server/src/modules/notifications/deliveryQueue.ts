@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns';
 import { splitIntoBatches } from '../../batches.ts';
 import type { Database } from '../../db/database.ts';
 import { enqueueTasks, type Task } from '../../tasks/queue.ts';
-import { isEmailedWhenUnread } from './deliveryRules.ts';
+import { isEmailedKind } from './deliveryRules.ts';
 import type { InsertedNotification } from './queries.ts';
 import type { Notification, NotificationKind } from './schemas.ts';
 
@@ -38,14 +38,14 @@ export function buildPushTasks(
 function buildNotificationEmailTask(
   notification: InsertedNotification,
 ): Task<'emailUnreadNotification'> {
-  const { id, userId, kind, job, createdAt } = notification;
+  const { id, userId, kind, job, actor, createdAt } = notification;
   return {
     name: 'emailUnreadNotification',
     payload: { notificationId: id },
     runAt: addMinutes(createdAt, EMAIL_DELAY_MINUTES),
     priority: PRIORITIES.email,
     // Several edits of a job in quick succession send one email.
-    key: `${kind}:${job.id}:${userId}`,
+    key: [kind, job.id, userId, actor?.id].join(':'),
   };
 }
 
@@ -69,7 +69,9 @@ export function enqueueNotificationDelivery(
   notifications: InsertedNotification[],
   now: Date,
 ): Promise<void> {
-  const emailTasks = notifications.filter(isEmailedWhenUnread).map(buildNotificationEmailTask);
+  const emailTasks = notifications
+    .filter(({ kind }) => isEmailedKind(kind))
+    .map(buildNotificationEmailTask);
   return enqueueTasks(transaction, [...buildPushTasks(notifications, now), ...emailTasks]);
 }
 

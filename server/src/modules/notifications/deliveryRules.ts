@@ -3,7 +3,6 @@ import { addDays, setHours, startOfHour } from 'date-fns';
 import type { DisplayStatus } from '../applications/schemas.ts';
 import type { NotificationTopic } from '../users/schemas.ts';
 import type { Recipient, UnreadNotification } from './deliveryQueries.ts';
-import type { InsertedNotification } from './queries.ts';
 import type { NotificationKind, PushKind } from './schemas.ts';
 
 const QUIET_START_HOUR = 21;
@@ -41,11 +40,6 @@ export type EmailedKind = (typeof EMAILED_KINDS)[number];
 
 export function isEmailedKind(kind: NotificationKind): kind is EmailedKind {
   return EMAILED_KINDS.some((emailedKind) => emailedKind === kind);
-}
-
-/** Of a job's applications, only the first is emailed. */
-export function isEmailedWhenUnread({ kind, isFirstOfKind }: InsertedNotification): boolean {
-  return kind === 'application_received' ? isFirstOfKind : isEmailedKind(kind);
 }
 
 function hasApplicationEnded(status: DisplayStatus | null): boolean {

@@ -1,6 +1,10 @@
 import type { AppContext } from '../../context.ts';
 import type { TaskPayloads } from '../../tasks/queue.ts';
-import { findFirstUnreadMessage, findUnreadNotifications } from './deliveryQueries.ts';
+import {
+  findFirstApplicantId,
+  findFirstUnreadMessage,
+  findUnreadNotifications,
+} from './deliveryQueries.ts';
 import { acceptsEmail, isEmailedKind, isObsolete } from './deliveryRules.ts';
 import { buildMessageEmail, buildNotificationEmail } from './emails.ts';
 
@@ -25,6 +29,10 @@ export async function emailUnreadNotification(
   if (!notification || isObsolete(notification)) return;
   const { recipient, kind, job, actor } = notification;
   if (!recipient?.email || !isEmailedKind(kind) || !acceptsEmail(recipient, kind)) return;
+  if (kind === 'application_received') {
+    const firstApplicantId = await findFirstApplicantId(db, job.id);
+    if (actor?.id !== firstApplicantId) return;
+  }
 
   const addressee = { to: recipient.email, locale: recipient.locale };
   await mailer.sendEmail(

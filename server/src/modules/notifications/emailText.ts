@@ -30,7 +30,7 @@ const english: EmailText = {
   },
   bodies: {
     application_received:
-      'Your job has its first applicant. See their profile, chat and hire in Sunup.',
+      'Someone wants to do your job. See their profile, chat and hire in Sunup.',
     application_hired: 'The job is yours. Open Sunup to see the address.',
     hire_undone: "You're no longer hired for this job, so there's no need to go.",
     job_cancelled: "This job won't take place, so there's no need to go.",
@@ -78,7 +78,7 @@ const spanish: EmailText = {
   },
   bodies: {
     application_received:
-      'Tu trabajo recibió su primera solicitud. Revisa el perfil, conversa y contrata en Sunup.',
+      'Alguien quiere hacer tu trabajo. Revisa su perfil, conversa y contrata en Sunup.',
     application_hired: 'El trabajo es tuyo. Abre Sunup para ver la dirección.',
     hire_undone: 'Ya no tienes este trabajo, así que no hace falta que vayas.',
     job_cancelled: 'Este trabajo ya no se hará, así que no hace falta que vayas.',

@@ -8,8 +8,6 @@ import type { Notification, NotificationInput, ReadFilter, UnreadCounts } from '
 
 export interface InsertedNotification extends Notification {
   userId: string;
-  /** The user had no notification of this kind about this job. */
-  isFirstOfKind: boolean;
 }
 
 const actor: RawBuilder<UserSummary | null> = selectUserSummary('notifications.actorId');
@@ -36,17 +34,11 @@ export function insertNotifications(
       AS input("userId" uuid, kind notification_kind, "jobId" uuid, "actorId" uuid)
     WHERE (SELECT deleted_at FROM users WHERE id = input."userId") IS NULL
   `;
-  // A statement does not see the rows that it inserts.
-  const isFirstOfKind = sql<boolean>`NOT EXISTS (
-    SELECT FROM notifications AS earlier
-    WHERE (earlier.job_id, earlier.user_id, earlier.kind)
-      = (notifications.job_id, notifications.user_id, notifications.kind)
-  )`;
   return db
     .insertInto('notifications')
     .columns(['userId', 'kind', 'jobId', 'actorId', 'createdAt'])
     .expression(rows)
-    .returning([...NOTIFICATION_COLUMNS, 'userId', isFirstOfKind.as('isFirstOfKind')])
+    .returning([...NOTIFICATION_COLUMNS, 'userId'])
     .execute();
 }
 
