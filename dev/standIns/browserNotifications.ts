@@ -1,13 +1,21 @@
-import type { NotificationService } from '../../src/lib/services/notifications';
+import type {
+  NotificationPermission,
+  NotificationService,
+} from '../../src/lib/services/notifications';
 
-/** Grants the permission and prints each banner to the console. */
+/** Granted unless the localStorage key `sunup.blockNotifications` is set. */
+function getPermission(): Promise<NotificationPermission> {
+  return Promise.resolve(localStorage.getItem('sunup.blockNotifications') ? 'blocked' : 'granted');
+}
+
+/** Prints each banner to the console. */
 export function createBrowserNotificationService(): NotificationService {
   const deviceToken = `preview-${crypto.randomUUID()}`;
 
   return {
     configure: () => Promise.resolve(),
-    getPermission: () => Promise.resolve('granted'),
-    requestPermission: () => Promise.resolve('granted'),
+    getPermission,
+    requestPermission: getPermission,
     getDeviceToken: () => Promise.resolve(deviceToken),
     showNotification: ({ title, body }) => {
       console.info(`[notification] ${title}: ${body}`);

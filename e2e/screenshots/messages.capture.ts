@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import type { ClientFrame } from '../../src/lib/api/models';
+import type { ClientFrame, MessagePage } from '../../src/lib/api/models';
 import {
   captureScreen,
   failRequests,
@@ -31,6 +31,17 @@ function interceptSendFrames(page: Page) {
       }
       if (body !== UNACKNOWLEDGED_TEXT) serverSocket.send(data);
     });
+  });
+}
+
+function markFirstMessageRemoved(page: Page) {
+  return page.route('**/conversations/*/messages*', async (route) => {
+    const response = await route.fetch();
+    const json = (await response.json()) as MessagePage;
+    json.items = json.items.map((message) =>
+      message.sequenceNumber === 1 ? { ...message, body: '', isRemoved: true } : message,
+    );
+    await route.fulfill({ response, json });
   });
 }
 
@@ -65,12 +76,23 @@ test('messages, chat and notifications with data', async ({ server, openApp }) =
   await captureScreen(page, 'messages-chat-menu');
   await page.getByRole('button', { name: t('messages.actions.report') }).click();
   await page.goBack();
-  await page.getByRole('button', { name: t('common.back') }).click();
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
   await captureScreen(page, 'messages-inbox-unsent');
 
   await page.getByRole('button', { name: t('notifications.title') }).click();
   await page.getByRole('button', { name: t('notifications.markAllRead') }).waitFor();
   await captureScreen(page, 'notifications-list');
+
+  await page.evaluate(() => localStorage.setItem('sunup.blockNotifications', 'true'));
+  await page.getByRole('button', { name: t('notifications.markAllRead') }).click();
+  await page.getByText(t('notifications.permission.message')).waitFor();
+  await captureScreen(page, 'notifications-permission-blocked');
+
+  await markFirstMessageRemoved(page);
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+  await page.getByText(REFUSED_TEXT).click();
+  await page.getByText(t('messages.removed')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'messages-chat-removed');
 });
 
 test('messages and notifications without data', async ({ server, openApp }) => {

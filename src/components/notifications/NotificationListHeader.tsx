@@ -8,7 +8,7 @@ import { useIsOffline } from '../../lib/hooks/useIsOffline';
 import { useMarkNotificationsRead } from '../../lib/hooks/useNotifications';
 import { useUnreadCounts } from '../../lib/hooks/useUnreadCounts';
 import { showErrorToast } from '../../lib/toast';
-import { AppText } from '../ui/AppText';
+import { Tag } from '../ui/Tag';
 import { TextLink } from '../ui/TextLink';
 import { PushPermissionBanner } from './PushPermissionBanner';
 
@@ -28,9 +28,7 @@ export function NotificationListHeader(): ReactElement {
       <PushPermissionBanner style={styles.banner} />
       {count > 0 && (
         <View style={styles.row}>
-          <AppText role="heading" variant="heading">
-            {t('notifications.unreadCount', { count })}
-          </AppText>
+          <Tag label={t('notifications.unreadCount', { count })} />
           <TextLink
             label={t('notifications.markAllRead')}
             isDisabled={isOffline || isPending}

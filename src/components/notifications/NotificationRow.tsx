@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import { radii, spacing, type Tone } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { Notification } from '../../lib/api/models';
-import { useFormatTimestamp } from '../../lib/hooks/useFormatTimestamp';
+import { useFormat } from '../../lib/hooks/useFormat';
 import { useJobText } from '../../lib/hooks/useJobText';
 import { useNotificationText } from '../../lib/hooks/useNotificationText';
 import { useOpenNotification } from '../../lib/hooks/useOpenNotification';
+import { toClockTime } from '../../lib/utils/calendarDate';
 import { getTargetScreen } from '../../lib/utils/notificationTarget';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -42,14 +43,14 @@ export const NotificationRow = memo(function NotificationRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const jobText = useJobText();
-  const formatTimestamp = useFormatTimestamp();
+  const { formatTime } = useFormat();
   const getNotificationText = useNotificationText();
   const openNotification = useOpenNotification();
 
   const { id, kind, job, createdAt, readAt } = notification;
   const isUnread = readAt === null;
   const { title } = getNotificationText(kind, notification);
-  const time = formatTimestamp(createdAt);
+  const time = formatTime(toClockTime(new Date(createdAt)));
   const labelParts = [title, jobText.getTitle(job), jobText.formatSummary(job), time];
 
   return (

@@ -23,7 +23,7 @@ export function PushPermissionBanner({ style }: PushPermissionBannerProps): Reac
 
   return (
     <Banner
-      tone="neutral"
+      tone="primary"
       icon="notifications-off-outline"
       message={t('notifications.permission.message')}
       action={action}

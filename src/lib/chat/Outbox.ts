@@ -50,7 +50,7 @@ export class Outbox extends Emitter {
     if (this.isRestored) return;
     this.isRestored = true;
     const entries = [...storedEntries, ...this.entries];
-    // Saving an empty list after a failed read would delete entries that a later start could read.
+    // After a failed read, the unread value stays in storage until a new message replaces it.
     if (entries.length > 0) this.setEntries(entries);
   }
 

@@ -1,4 +1,9 @@
-import { addCalendarDays, toCalendarDate, toClockTime } from '../utils/calendarDate';
+import {
+  addCalendarDays,
+  toCalendarDate,
+  toClockTime,
+  type CalendarDate,
+} from '../utils/calendarDate';
 import { useFormat } from './useFormat';
 
 /** Returns a function that shortens a past timestamp: "9:38 AM", "Yesterday", "Sat" or "Jan 4". */
@@ -14,4 +19,12 @@ export function useFormatTimestamp(): (timestamp: string) => string {
     const isThisWeek = date > addCalendarDays(today, -7);
     return formatRelativeDay(date, today) ?? formatDate(date, isThisWeek ? 'weekday' : 'monthDay');
   };
+}
+
+/** Returns a function that names a day for a heading: "Today", "Yesterday" or "Mon, Jan 4". */
+export function useFormatDayHeading(): (date: CalendarDate) => string {
+  const { formatDate, formatRelativeDay } = useFormat();
+
+  return (date) =>
+    formatRelativeDay(date, toCalendarDate(new Date())) ?? formatDate(date, 'weekdayMonthDay');
 }

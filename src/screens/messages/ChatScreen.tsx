@@ -38,8 +38,7 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>): ReactElement {
   }
 
   return (
-    // A notification tap can change `conversationId` while this screen stays mounted.
-    <Screen key={conversationId} background="surface">
+    <Screen background="surface">
       {conversation ? <ChatHeader user={conversation.otherUser} /> : <StackHeader />}
       {conversation && <JobStrip conversation={conversation} />}
       {renderBody()}

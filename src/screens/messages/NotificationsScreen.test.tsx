@@ -33,6 +33,22 @@ it.each([
   expect(getCurrentRoute()).toEqual({ name: expectedRoute, params: { jobId: 'job-1' } });
 });
 
+it('shows one heading for each day', async () => {
+  const api = createNotificationApi([
+    buildNotification({ id: '3', createdAt: '2025-01-14T23:59' }),
+    buildNotification({ id: '2', createdAt: '2025-01-14T00:01' }),
+    buildNotification({ id: '1', createdAt: '2025-01-13T23:59' }),
+  ]);
+
+  await renderScreen(NotificationsScreen, { api });
+
+  const headings = await screen.findAllByRole('heading', { name: /Jan/ });
+  expect(headings.map((heading): unknown => heading.props.children)).toEqual([
+    'Tue, Jan\u00a014',
+    'Mon, Jan\u00a013',
+  ]);
+});
+
 it('marks a pressed notification as read', async () => {
   const api = createNotificationApi([buildNotification()]);
   await renderScreen(NotificationsScreen, { api });

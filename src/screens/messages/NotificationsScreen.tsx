@@ -9,17 +9,15 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
+import { SectionHeader } from '../../components/ui/SectionHeader';
 import { SkeletonList } from '../../components/ui/SkeletonList';
 import { StackHeader } from '../../components/ui/StackHeader';
-import type { Notification } from '../../lib/api/models';
 import { useMe } from '../../lib/hooks/useAccount';
+import { useFormatDayHeading } from '../../lib/hooks/useFormatTimestamp';
 import { useNotifications } from '../../lib/hooks/useNotifications';
+import { buildNotificationRows, type NotificationListRow } from '../../lib/utils/notificationRows';
 import { flattenPages } from '../../lib/utils/pagination';
 import type { RootScreenProps } from '../../navigation/types';
-
-function renderRow({ item }: ListRenderItemInfo<Notification>): ReactElement {
-  return <NotificationRow notification={item} />;
-}
 
 export function NotificationsScreen({
   navigation,
@@ -27,6 +25,7 @@ export function NotificationsScreen({
   const { t } = useTranslation();
   const { activeRole } = useMe();
   const notifications = useNotifications();
+  const formatDayHeading = useFormatDayHeading();
 
   const emptyAction =
     activeRole === 'worker'
@@ -35,6 +34,11 @@ export function NotificationsScreen({
           label: t('messages.empty.postJob'),
           onPress: () => navigation.popTo('Home', { screen: 'PostJob' }),
         };
+
+  function renderRow({ item: row }: ListRenderItemInfo<NotificationListRow>): ReactElement {
+    if (row.type === 'day') return <SectionHeader title={formatDayHeading(row.id)} />;
+    return <NotificationRow notification={row.notification} />;
+  }
 
   return (
     <Screen>
@@ -50,9 +54,10 @@ export function NotificationsScreen({
       />
       <QueryList
         query={notifications}
-        items={flattenPages(notifications.data)}
+        items={buildNotificationRows(flattenPages(notifications.data))}
         renderItem={renderRow}
-        keyExtractor={(notification) => notification.id}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => row.type}
         ListHeaderComponent={<NotificationListHeader />}
         skeleton={<SkeletonList count={5} />}
         empty={
