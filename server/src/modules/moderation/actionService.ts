@@ -1,7 +1,7 @@
 import type { Database } from '../../db/database.ts';
 import type { ModerationActionKind } from '../../db/schema.ts';
 import { deleteSessions } from '../auth/sessionQueries.ts';
-import { removeJob } from '../jobs/cleanupService.ts';
+import { endUpcomingHires, removeJob } from '../jobs/cleanupService.ts';
 import { setUserPhoto } from '../users/photoQueries.ts';
 import {
   clearProfileText,
@@ -29,6 +29,7 @@ async function removeProfileContent(transaction: Database, userId: string): Prom
 
 /** The job list and the worker directory read suspendedAt, so restoring needs to undo only that. */
 async function suspendUser(transaction: Database, userId: string, now: Date): Promise<void> {
+  await endUpcomingHires(transaction, userId, now);
   const accountId = await markUserSuspended(transaction, userId, now);
   await deleteSessions(transaction, { accountId });
 }

@@ -21,7 +21,7 @@ const USAGE = `Usage: npm run moderate -- COMMAND [ID] [--note TEXT] [--operator
   remove-profile USER_ID      Replace a user's name, and remove the bio and photo
   remove-message MESSAGE_ID   Hide a message from both users
   remove-rating RATING_ID     Remove a review's comment; its stars stay
-  suspend USER_ID             End a user's sessions, refuse sign-in and hide the user's jobs
+  suspend USER_ID             End a user's sessions and upcoming hires, and hide the user's jobs
   restore USER_ID             Lift a suspension
   log                         List the last ${LOG_ROW_COUNT} actions
 
