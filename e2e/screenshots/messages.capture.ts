@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import type { ClientFrame, MessagePage } from '../../src/lib/api/models';
+import type { ClientFrame, Message } from '../../src/lib/api/models';
 import {
   captureScreen,
   failRequests,
@@ -37,7 +37,7 @@ function interceptSendFrames(page: Page) {
 function markFirstMessageRemoved(page: Page) {
   return page.route('**/conversations/*/messages*', async (route) => {
     const response = await route.fetch();
-    const json = (await response.json()) as MessagePage;
+    const json = (await response.json()) as { items: Message[] };
     json.items = json.items.map((message) =>
       message.sequenceNumber === 1 ? { ...message, body: '', isRemoved: true } : message,
     );

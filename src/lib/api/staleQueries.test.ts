@@ -2,12 +2,12 @@ import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
 
 import { buildNotification } from '../../../test/builders';
 import { jobKeys } from './jobCache';
-import type { NotificationKind } from './models';
+import type { Notification } from './models';
 import { getStaleQueryKeys } from './staleQueries';
 import { workerApplicationKeys } from './workerApplicationCache';
 
 function isInvalidated(kind: string, queryKey: QueryKey): boolean {
-  const notification = buildNotification({ kind: kind as NotificationKind });
+  const notification = buildNotification({ kind: kind as Notification['kind'] });
   return getStaleQueryKeys(notification).some((prefix) => partialMatchKey(queryKey, prefix));
 }
 

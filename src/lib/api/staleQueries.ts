@@ -1,7 +1,7 @@
 import type { QueryKey } from '@tanstack/react-query';
 
 import { jobKeys } from './jobCache';
-import type { Notification, NotificationKind } from './models';
+import type { Notification } from './models';
 import { workerApplicationKeys } from './workerApplicationCache';
 
 const EMPLOYER_KEYS: QueryKey[] = [
@@ -13,7 +13,7 @@ const WORKER_KEYS: QueryKey[] = [workerApplicationKeys.lists, ['conversations']]
 const ENDED_WORK_KEYS: QueryKey[] = [['ratings', 'pending'], ['workRecord']];
 
 // Search results are included where a card changes: it shows the viewer's application status.
-const STALE_KEYS_BY_KIND: Record<NotificationKind, QueryKey[]> = {
+const STALE_KEYS_BY_KIND: Record<Notification['kind'], QueryKey[]> = {
   application_received: [...EMPLOYER_KEYS, ['invitations']],
   application_withdrawn: EMPLOYER_KEYS,
   hire_withdrawn: EMPLOYER_KEYS,
