@@ -34,7 +34,7 @@ export function ApplicantMenu({ applicant, onDecide }: ApplicantCardProps): Reac
   if (workerPhone !== undefined) {
     actions.push({
       label: t('applicants.call'),
-      description: workerPhone,
+      description: applicant.workerPhoneLabel,
       icon: 'call-outline',
       onPress: () => openUrl(`tel:${workerPhone}`),
     });

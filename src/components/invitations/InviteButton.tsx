@@ -6,18 +6,23 @@ import { useInviteWorker } from '../../lib/hooks/useInvitationCandidates';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
 import { showErrorToast } from '../../lib/toast';
 import { Button } from '../ui/Button';
+import { Tag } from '../ui/Tag';
 
 interface InviteButtonProps {
   jobId: string;
   workerId: string;
+  isInvited: boolean;
+  hasApplied: boolean;
   'aria-label': string;
   onInvited: () => void;
 }
 
-/** Sends one invitation in one tap. */
+/** Sends one invitation in one tap. A tag replaces it once the worker is invited or has applied. */
 export function InviteButton({
   jobId,
   workerId,
+  isInvited,
+  hasApplied,
   'aria-label': accessibleName,
   onInvited,
 }: InviteButtonProps): ReactElement {
@@ -32,6 +37,9 @@ export function InviteButton({
       onError: (error) => showErrorToast(getErrorMessage(error)),
     });
   }
+
+  if (hasApplied) return <Tag label={t('applicants.statuses.applied')} />;
+  if (isInvited) return <Tag tone="success" icon="checkmark" label={t('invitations.invited')} />;
 
   return (
     <Button

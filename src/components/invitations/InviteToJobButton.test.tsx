@@ -4,14 +4,15 @@ import { buildPage, buildReceivedInvitation } from '../../../test/builders';
 import { buildEmployerJob } from '../../../test/employerJobs';
 import { createFakeApi } from '../../../test/fakes/api';
 import { renderComponent } from '../../../test/renderScreen';
-import type { Job } from '../../lib/api/models';
+import type { InvitationStates, Job } from '../../lib/api/models';
 import { InviteToJobButton } from './InviteToJobButton';
 
 const WORKER = { id: 'worker-7', displayName: 'Ana C.' };
 
-async function renderOpenSheet(openJobs: Job[]) {
+async function renderOpenSheet(openJobs: Job[], states: Partial<InvitationStates> = {}) {
   const api = createFakeApi();
   api.on('GET /me/jobs', buildPage(openJobs));
+  api.on('GET /me/invitation-states/{id}', { invitedJobIds: [], appliedJobIds: [], ...states });
   api.on('POST /jobs/{id}/invitations', buildReceivedInvitation());
   const controls = await renderComponent(<InviteToJobButton worker={WORKER} />, { api });
   await userEvent.press(screen.getByRole('button', { name: 'Invite to a job' }));
@@ -31,6 +32,15 @@ describe('InviteToJobButton', () => {
     expect(api.getRequests('POST /jobs/{id}/invitations')).toMatchObject([
       { params: { id: 'job-2' }, body: { workerId: 'worker-7' } },
     ]);
+  });
+
+  it.each([
+    ['Invited', { invitedJobIds: ['job-1'] }],
+    ['Applied', { appliedJobIds: ['job-1'] }],
+  ])("shows %s in place of a job's button", async (expectedLabel, states) => {
+    await renderOpenSheet([buildEmployerJob()], states);
+
+    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
   });
 
   it('omits a job whose allowedActions does not include invite', async () => {

@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { CATEGORIES } from '../../constants/categories';
-import { spacing } from '../../constants/theme';
 import type { Category } from '../../lib/api/models';
 import { useEmployerJobs } from '../../lib/hooks/useEmployerJobs';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
-import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
+import { useInvitationStates } from '../../lib/hooks/useInvitationCandidates';
 import { useJobText } from '../../lib/hooks/useJobText';
 import { flattenPages } from '../../lib/utils/pagination';
 import { CategoryChip } from '../categories/CategoryChip';
-import { JobHeading } from '../jobs/JobHeading';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';
 import { SkeletonList } from '../ui/SkeletonList';
 import { InviteButton } from './InviteButton';
+import { OpenJobCard } from './OpenJobCard';
 
 interface OpenJobPickerProps {
   workerId: string;
@@ -32,13 +30,15 @@ export function OpenJobPicker({
   onPostJob,
 }: OpenJobPickerProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowLayout();
   const { getTitle } = useJobText();
   const getErrorMessage = useErrorMessage();
   const query = useEmployerJobs('open');
   const jobs = flattenPages(query.data).filter((job) => job.allowedActions.includes('invite'));
+  const statesQuery = useInvitationStates(workerId);
+  // If the states fail to load, every job offers Invite, which is safe to repeat.
+  const { invitedJobIds = [], appliedJobIds = [] } = statesQuery.data ?? {};
 
-  if (query.isPending) return <SkeletonList variant="row" count={3} />;
+  if (query.isPending || statesQuery.isPending) return <SkeletonList variant="row" count={3} />;
 
   if (query.isLoadingError) {
     const retry = { label: t('common.retry'), onPress: () => void query.refetch() };
@@ -62,17 +62,20 @@ export function OpenJobPicker({
     <>
       <AppText color="textMuted">{t('invitations.chooseJob')}</AppText>
       {jobs.map((job) => (
-        <View key={job.id} style={[styles.job, !isNarrow && styles.row]}>
-          <View style={!isNarrow && styles.heading}>
-            <JobHeading job={job} />
-          </View>
-          <InviteButton
-            jobId={job.id}
-            workerId={workerId}
-            aria-label={t('invitations.inviteTo', { title: getTitle(job) })}
-            onInvited={onInvited}
-          />
-        </View>
+        <OpenJobCard
+          key={job.id}
+          job={job}
+          action={
+            <InviteButton
+              jobId={job.id}
+              workerId={workerId}
+              isInvited={invitedJobIds.includes(job.id)}
+              hasApplied={appliedJobIds.includes(job.id)}
+              aria-label={t('invitations.inviteTo', { title: getTitle(job) })}
+              onInvited={onInvited}
+            />
+          }
+        />
       ))}
       {query.hasNextPage && (
         <Button
@@ -85,9 +88,3 @@ export function OpenJobPicker({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  job: { gap: spacing.sm, paddingVertical: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  heading: { flex: 1 },
-});

@@ -21,7 +21,7 @@ const SECTIONS = [
 
 type SectionName = (typeof SECTIONS)[number]['name'];
 
-interface SectionScrolling {
+export interface SectionScrolling {
   scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
   recordSectionOffset: (name: SectionName, event: LayoutChangeEvent) => void;
   scrollToSection: (name: SectionName) => void;

@@ -12,7 +12,8 @@ import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 
 import { useApi } from '../../context/ApiContext';
-import { unwrapData } from '../api/client';
+import { hasErrorCode } from '../api/apiError';
+import { unwrapData, type ApiClient } from '../api/client';
 import { cursorPagination } from '../api/cursorPagination';
 import { jobKeys, type JobPages } from '../api/jobCache';
 import type { EmployerOverview, Job, JobStatus } from '../api/models';
@@ -95,18 +96,29 @@ function useJobMutation<Variables>(
 export function usePublishJob(): JobMutation<JobSubmission> {
   const api = useApi();
   const [clientId] = useState(randomUUID);
-  const attemptedFields = useRef(new Set<string>());
+  const attemptedSubmissions = useRef(new Set<string>());
 
-  return useJobMutation(async ({ fields, invitedWorkerIds }) => {
-    attemptedFields.current.add(JSON.stringify(fields));
+  return useJobMutation(async (submission) => {
+    const { fields, invitedWorkerIds } = submission;
+    attemptedSubmissions.current.add(JSON.stringify(submission));
     const job = await unwrapData(
       api.POST('/jobs', { body: { ...fields, clientId, invitedWorkerIds } }),
     );
-    if (attemptedFields.current.size === 1) return { data: job };
+    if (attemptedSubmissions.current.size === 1) return { data: job };
 
     // The job may come from an earlier attempt whose response was lost, without the later edits.
+    await Promise.all(invitedWorkerIds.map((workerId) => inviteIfAvailable(api, job.id, workerId)));
     return api.PATCH('/jobs/{id}', { params: { path: { id: job.id } }, body: fields });
   });
+}
+
+/** Skips a worker who can no longer be invited, as publishing does. A repeat has no effect. */
+async function inviteIfAvailable(api: ApiClient, id: string, workerId: string): Promise<void> {
+  try {
+    await api.POST('/jobs/{id}/invitations', { params: { path: { id } }, body: { workerId } });
+  } catch (error) {
+    if (!hasErrorCode(error, 'user_unavailable')) throw error;
+  }
 }
 
 export function useUpdateJob(id: string): JobMutation<JobSubmission> {

@@ -1,9 +1,14 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildApplicant, buildPage, buildUserSummary } from '../../../test/builders';
+import {
+  buildApplicant,
+  buildPage,
+  buildReceivedInvitation,
+  buildUserSummary,
+} from '../../../test/builders';
 import { buildEmployerJob } from '../../../test/employerJobs';
 import { createFakeApi } from '../../../test/fakes/api';
-import { fillField, publishJob, renderJobForm } from '../../../test/jobForm';
+import { fillField, pressPublish, publishJob, renderJobForm } from '../../../test/jobForm';
 import type { Applicant, Job } from '../../lib/api/models';
 
 function renderExistingJobForm(mode: 'edit' | 'repost', job: Job, applicants: Applicant[] = []) {
@@ -90,6 +95,27 @@ describe('JobFormScreen in repost mode', () => {
     ]);
 
     expect(await publishJob(api)).toMatchObject({ invitedWorkerIds: ['ana'] });
+  });
+
+  it('invites a worker who was selected after a lost response', async () => {
+    const { api } = await renderExistingJobForm('repost', doneJob, [
+      buildNamedApplicant('Ana', 'hired'),
+    ]);
+    api.on('POST /jobs', () => Promise.reject(new TypeError('Network request failed')));
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Ana' }));
+    await pressPublish();
+    await screen.findByRole('alert');
+    api.on('POST /jobs', buildEmployerJob());
+    api.on('POST /jobs/{id}/invitations', buildReceivedInvitation());
+
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Ana' }));
+    await pressPublish();
+
+    await waitFor(() =>
+      expect(api.getRequests('POST /jobs/{id}/invitations')).toMatchObject([
+        { body: { workerId: 'ana' } },
+      ]),
+    );
   });
 
   it('does not invite a deselected worker', async () => {
