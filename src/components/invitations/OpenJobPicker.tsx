@@ -23,7 +23,7 @@ interface OpenJobPickerProps {
   onPostJob: (category: Category) => void;
 }
 
-/** Lists the employer's open jobs with an Invite button each, or the templates if there is none. */
+/** Lists the employer's open jobs with an Invite button each, and the templates for a new job. */
 export function OpenJobPicker({
   workerId,
   onInvited,
@@ -45,22 +45,9 @@ export function OpenJobPicker({
     return <Banner tone="danger" message={getErrorMessage(query.error)} action={retry} />;
   }
 
-  if (jobs.length === 0) {
-    return (
-      <>
-        <AppText color="textMuted">{t('invitations.noOpenJobs')}</AppText>
-        <ChipGroup>
-          {CATEGORIES.map((category) => (
-            <CategoryChip key={category} category={category} onPress={() => onPostJob(category)} />
-          ))}
-        </ChipGroup>
-      </>
-    );
-  }
-
   return (
     <>
-      <AppText color="textMuted">{t('invitations.chooseJob')}</AppText>
+      {jobs.length > 0 && <AppText color="textMuted">{t('invitations.chooseJob')}</AppText>}
       {jobs.map((job) => (
         <OpenJobCard
           key={job.id}
@@ -85,6 +72,14 @@ export function OpenJobPicker({
           onPress={() => void query.fetchNextPage()}
         />
       )}
+      <AppText color="textMuted">
+        {jobs.length > 0 ? t('invitations.postNewJob') : t('invitations.noOpenJobs')}
+      </AppText>
+      <ChipGroup>
+        {CATEGORIES.map((category) => (
+          <CategoryChip key={category} category={category} onPress={() => onPostJob(category)} />
+        ))}
+      </ChipGroup>
     </>
   );
 }

@@ -8,6 +8,7 @@ export const invitations = {
   inviteTo: 'Invite to {{title}}',
   inviteToJob: 'Invite to a job',
   chooseJob: "Choose a job. They're notified and can apply in one tap.",
+  postNewJob: 'Or invite them to a new job:',
   moreJobs: 'Show more jobs',
   noOpenJobs:
     "You have no open jobs. Pick the kind of work, and we'll send the invitation when you publish.",

@@ -10,6 +10,7 @@ export const invitations: typeof english = {
   inviteTo: 'Invitar a {{title}}',
   inviteToJob: 'Invitar a un trabajo',
   chooseJob: 'Elige un trabajo. Le avisamos y puede solicitarlo con un toque.',
+  postNewJob: 'O publica un trabajo nuevo con su invitación:',
   moreJobs: 'Ver más trabajos',
   noOpenJobs:
     'No tienes trabajos abiertos. Elige el tipo de trabajo y enviaremos la invitación cuando lo publiques.',
