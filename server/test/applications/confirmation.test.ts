@@ -55,8 +55,9 @@ describe('POST /applications/{id}/confirm', () => {
     await worker.post(`/applications/${application.id}/confirm`).expect(409);
   });
 
-  it('returns 403 while the employer is suspended', async () => {
+  it('returns 403 if the employer was suspended after the start', async () => {
     const { employer, worker, application } = await createHire();
+    clock.setTime(JOB_START_TIME);
     await runOperatorCommand('suspend', employer.id);
 
     await worker.post(`/applications/${application.id}/confirm`).expect(403);

@@ -241,3 +241,17 @@ describe('GET /jobs/{id}/invitation-candidates', () => {
     await worker.get(`/jobs/${job.id}/invitation-candidates`).expect(403);
   });
 });
+
+describe('GET /me/invitation-states/{id}', () => {
+  it("returns the worker's invitations and applications among the viewer's open jobs", async () => {
+    const { employer, job, worker } = await createInvitation();
+    const applied = await createApplication({ employer, worker });
+    await createApplication({ employer });
+    await createApplication({ worker });
+    await createHire({ employer, worker });
+
+    const response = await employer.get(`/me/invitation-states/${worker.id}`).expect(200);
+
+    expect(response.body).toEqual({ invitedJobIds: [job.id], appliedJobIds: [applied.job.id] });
+  });
+});

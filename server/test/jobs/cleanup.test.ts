@@ -132,6 +132,36 @@ describe.each([
 });
 
 describe('suspension', () => {
+  it.each([
+    ['employer', 'worker', 'hire_undone'],
+    ['worker', 'employer', 'hire_withdrawn'],
+  ] as const)("ends the %s's upcoming hire and sends the %s %s", async (suspended, other, kind) => {
+    const hire = await createHire();
+
+    await runOperatorCommand('suspend', hire[suspended].id);
+
+    expect(await getJob(hire[other], hire.job)).toMatchObject({ status: 'open', hiredCount: 0 });
+    expect(await countNotifications(hire[other], kind)).toBe(1);
+  });
+
+  it("keeps a co-worker's hire", async () => {
+    const { employer, job, worker } = await createHire({ workersNeeded: 2 });
+    await createHire({ employer, job });
+
+    await runOperatorCommand('suspend', worker.id);
+
+    expect(await getJob(employer, job)).toMatchObject({ hiredCount: 1 });
+  });
+
+  it('keeps a hire on a job that has started', async () => {
+    const { employer, job, worker } = await createHire();
+    clock.setTime(JOB_START_TIME);
+
+    await runOperatorCommand('suspend', employer.id);
+
+    expect(await getJob(worker, job)).toMatchObject({ hiredCount: 1 });
+  });
+
   it("refuses an application to the suspended employer's job", async () => {
     const { employer, job } = await createJob();
     const worker = await createWorker();

@@ -130,14 +130,16 @@ describe("a job's private fields", () => {
 describe("a worker's phone", () => {
   async function listWorkerPhones({ employer, job }: Hire) {
     const applicants = await listApplicants(employer, job);
-    return applicants.flatMap((applicant) => applicant.workerPhone ?? []);
+    return applicants
+      .flatMap((applicant) => [applicant.workerPhone, applicant.workerPhoneLabel])
+      .filter((phone) => phone !== undefined);
   }
 
   it('reaches the employer only for a hired worker', async () => {
     const hire = await createHireWithPrivateFields();
     await createApplication({ ...hire, worker: await createWorker({ phone: '+12125550199' }) });
 
-    expect(await listWorkerPhones(hire)).toEqual([WORKER_PHONE]);
+    expect(await listWorkerPhones(hire)).toEqual([WORKER_PHONE, '(212) 555-0188']);
   });
 
   it.each(['undo', 'cancel', 'done'] as const)('is absent after %s', async (action) => {

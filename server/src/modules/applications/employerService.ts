@@ -1,3 +1,4 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { AppContext } from '../../context.ts';
 import { buildPage, type Page } from '../../http/pagination.ts';
 import { jobPolicy } from '../jobs/policy.ts';
@@ -26,13 +27,17 @@ export async function listApplicants(
   return buildPage(
     await findApplicants(db, employerId, jobId, cursor, state.now),
     (row) => [row.statusIndex, row.createdAt, row.application.id],
-    ({ application, worker, hasScheduleConflict, isNew }) => ({
-      ...buildApplication({ ...state, application }),
-      worker,
-      workerPhone: getPrivateFields(state.job, application, employerId).counterpartPhone,
-      hasScheduleConflict,
-      isNew,
-    }),
+    ({ application, worker, hasScheduleConflict, isNew }) => {
+      const phone = getPrivateFields(state.job, application, employerId).counterpartPhone;
+      return {
+        ...buildApplication({ ...state, application }),
+        worker,
+        workerPhone: phone,
+        workerPhoneLabel: phone && parsePhoneNumberFromString(phone)?.formatNational(),
+        hasScheduleConflict,
+        isNew,
+      };
+    },
   );
 }
 

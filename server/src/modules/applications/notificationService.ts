@@ -44,3 +44,16 @@ export async function notifyOfWithdrawals(
   await notifyEmployers(transaction, 'hire_withdrawn', hires, now);
   await notifyEmployers(transaction, 'application_withdrawn', waitingApplications, now);
 }
+
+/** Notifies the other party of each hire that was ended on the side of `userId`. */
+export async function notifyOfEndedHires(
+  transaction: Database,
+  hires: ApplicationParties[],
+  userId: string,
+  now: Date,
+): Promise<void> {
+  const undoneHires = hires.filter((hire) => hire.employerId === userId);
+  const withdrawnHires = hires.filter((hire) => hire.workerId === userId);
+  await notifyWorkers(transaction, 'hire_undone', undoneHires, now);
+  await notifyEmployers(transaction, 'hire_withdrawn', withdrawnHires, now);
+}

@@ -92,16 +92,6 @@ export function findParties(
     .execute();
 }
 
-export function findHiresToRemind(db: Database, jobIds: string[]): Promise<ApplicationParties[]> {
-  return db
-    .selectFrom('applications')
-    .select(['jobId', 'workerId', 'employerId'])
-    .where('jobId', '=', db.fn.any(sql.val(jobIds)))
-    .where('status', '=', 'hired')
-    .where(PARTIES_CAN_INTERACT)
-    .execute();
-}
-
 export function buildHasApplied(
   jobId: string | RawBuilder<string>,
   workerIdRef: string,

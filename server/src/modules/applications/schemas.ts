@@ -61,6 +61,7 @@ export const applicantSchema = applicationSchema
       .string()
       .optional()
       .describe('Only while the worker is hired and the job has not ended.'),
+    workerPhoneLabel: z.string().optional().describe('workerPhone in its national format.'),
     hasScheduleConflict: z.boolean().describe('The worker is hired elsewhere at that time.'),
     isNew: z.boolean(),
   })

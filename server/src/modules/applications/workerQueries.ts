@@ -7,7 +7,7 @@ import { buildApplicationGroup } from './statusQueries.ts';
 import type { WorkerApplicationQuery } from './workerSchemas.ts';
 
 // An item is an application and a whole job, so 20 of them would exceed 4 KB gzipped.
-export const APPLICATION_PAGE_SIZE = 15;
+export const APPLICATION_PAGE_SIZE = 12;
 
 interface GroupedApplication {
   jobId: string;

@@ -1,6 +1,6 @@
 import { sql, type Updateable } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import type { Applications } from '../../db/schema.ts';
+import type { Applications, ApplicationStatus } from '../../db/schema.ts';
 import { getRatingDeadline } from '../jobs/schedule.ts';
 import type { ApplicationParties } from './queries.ts';
 import { buildIsHireInProgress } from './statusQueries.ts';
@@ -61,6 +61,25 @@ export function withdrawApplications(
       .returning([...PARTY_COLUMNS, sql<boolean>`previous.status = 'hired'`.as('wasHired')])
       .execute()
   );
+}
+
+/** Ends the user's hires on these jobs: as a worker by withdrawing, as the employer by undoing. */
+export function endHires(
+  db: Database,
+  jobIds: string[],
+  userId: string,
+): Promise<ApplicationParties[]> {
+  const status = sql<ApplicationStatus>`
+    CASE WHEN worker_id = ${userId} THEN 'withdrawn'::application_status ELSE 'applied' END
+  `;
+  return db
+    .updateTable('applications')
+    .set({ status, hiredAt: null, confirmedAt: null })
+    .where('jobId', '=', db.fn.any(sql.val(jobIds)))
+    .where('status', '=', 'hired')
+    .where((eb) => eb.or({ workerId: userId, employerId: userId }))
+    .returning(PARTY_COLUMNS)
+    .execute();
 }
 
 export function openRatingWindows(

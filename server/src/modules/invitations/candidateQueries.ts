@@ -8,7 +8,7 @@ import type { JobRecord } from '../jobs/queries.ts';
 import { findDirectoryWorkers } from '../users/directoryQueries.ts';
 import type { DirectoryWorker } from '../users/schemas.ts';
 import { selectUserSummary } from '../users/summaryQueries.ts';
-import { buildIsInvitable } from './queries.ts';
+import { buildIsInvitable, buildIsInvited } from './queries.ts';
 import type { CandidateSortKey } from './schemas.ts';
 
 const DIRECTORY_RADIUS_KM = 50;
@@ -102,9 +102,7 @@ export function findCandidateFlags(
     .selectFrom('users')
     .select([
       'id',
-      sql<boolean>`EXISTS (
-        SELECT FROM invitations WHERE job_id = ${jobId} AND worker_id = users.id
-      )`.as('isInvited'),
+      buildIsInvited(jobId).as('isInvited'),
       buildHasApplied(jobId, 'users.id').as('hasApplied'),
     ])
     .where('id', '=', db.fn.any(sql.val(workerIds)))

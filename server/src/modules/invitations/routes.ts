@@ -7,10 +7,12 @@ import {
   invitationCandidateSchema,
   invitationInputSchema,
   invitationSchema,
+  invitationStatesSchema,
   receivedInvitationSchema,
 } from './schemas.ts';
 import {
   dismissInvitation,
+  getInvitationStates,
   inviteWorker,
   listInvitationCandidates,
   listReceivedInvitations,
@@ -45,6 +47,18 @@ export const invitationRoutes: Route[] = [
     },
     ({ context, session, params, query }) =>
       listInvitationCandidates(context, session.userId, params.id, query.cursor),
+  ),
+  defineRoute(
+    {
+      operationId: 'getInvitationStates',
+      summary: 'Get the own open jobs that a worker was invited to or has applied to',
+      method: 'get',
+      path: '/me/invitation-states/{id}',
+      access: 'user',
+      params: idParamsSchema,
+      response: invitationStatesSchema,
+    },
+    ({ context, session, params }) => getInvitationStates(context, session.userId, params.id),
   ),
   defineRoute(
     {

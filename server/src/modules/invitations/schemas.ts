@@ -29,4 +29,9 @@ export const candidateQuerySchema = z.object({
   cursor: createCursorSchema(candidateSortKeySchema),
 });
 
+export const invitationStatesSchema = z
+  .object({ invitedJobIds: z.array(z.string()), appliedJobIds: z.array(z.string()) })
+  .meta({ id: 'InvitationStates' });
+export type InvitationStates = z.input<typeof invitationStatesSchema>;
+
 export const invitationInputSchema = z.object({ workerId: idSchema });

@@ -1,17 +1,13 @@
 import type { Database } from '../../db/database.ts';
-import {
-  notifyEmployers,
-  notifyOfWithdrawals,
-  notifyWorkers,
-} from '../applications/notificationService.ts';
-import { eraseApplicationNotes } from '../applications/writeQueries.ts';
+import { notifyOfEndedHires, notifyOfWithdrawals } from '../applications/notificationService.ts';
+import { endHires, eraseApplicationNotes } from '../applications/writeQueries.ts';
 import { deleteWorkerInvitations } from '../invitations/queries.ts';
 import { cancelJobs, withdrawFromJobs } from './lifecycleService.ts';
 import { lockJob, lockJobsBetweenUsers, lockJobsOfUser, lockUsers } from './lockQueries.ts';
 import { hasJobStarted, isJobActive } from './preconditions.ts';
 import type { JobRecord } from './queries.ts';
 import { createJobNotFoundError } from './state.ts';
-import { eraseJobLocations, eraseJobText } from './writeQueries.ts';
+import { eraseJobLocations, eraseJobText, updateStaffing } from './writeQueries.ts';
 
 // Each exported function takes its own locks, so it must come first in the caller's transaction.
 
@@ -41,10 +37,22 @@ export async function endApplicationsBetween(
     now,
   );
   const hires = applications.filter((application) => application.wasHired);
-  const undoneHires = hires.filter((hire) => hire.employerId === blockerId);
-  const withdrawnHires = hires.filter((hire) => hire.workerId === blockerId);
-  await notifyWorkers(transaction, 'hire_undone', undoneHires, now);
-  await notifyEmployers(transaction, 'hire_withdrawn', withdrawnHires, now);
+  await notifyOfEndedHires(transaction, hires, blockerId, now);
+}
+
+/** For a suspension: nobody may be left expecting to meet the user. */
+export async function endUpcomingHires(
+  transaction: Database,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await lockUsers(transaction, [userId]);
+  const jobs = await lockJobsOfUser(transaction, userId, now);
+
+  const hires = await endHires(transaction, getUpcomingJobIds(jobs, now), userId);
+  const jobIds = hires.map((hire) => hire.jobId);
+  await updateStaffing(transaction, jobIds, now);
+  await notifyOfEndedHires(transaction, hires, userId, now);
 }
 
 export async function closeUserJobsAndApplications(

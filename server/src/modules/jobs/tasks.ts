@@ -1,7 +1,7 @@
 import { subHours } from 'date-fns';
 import type { AppContext } from '../../context.ts';
 import { notifyEmployers, notifyWorkers } from '../applications/notificationService.ts';
-import { findHiresToRemind } from '../applications/queries.ts';
+import { findParties } from '../applications/queries.ts';
 import { createNotifications } from '../notifications/service.ts';
 import { completeJobs } from './lifecycleService.ts';
 import { processJobsInBatches } from './lockQueries.ts';
@@ -61,7 +61,7 @@ export function sendConfirmationReminders({ db, clock }: AppContext): Promise<vo
     async (transaction, jobIds) => {
       const jobs = await clearReminders(transaction, jobIds);
       const upcomingJobIds = jobs.filter((job) => !hasJobStarted(job, now)).map((job) => job.id);
-      const hires = await findHiresToRemind(transaction, upcomingJobIds);
+      const hires = await findParties(transaction, upcomingJobIds, ['hired']);
       await notifyWorkers(transaction, 'confirmation_requested', hires, now);
     },
   );
