@@ -214,15 +214,61 @@ describe('persistence', () => {
 
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
+});
 
-  it('reports a storage read error and still sends new messages', async () => {
-    await AsyncStorage.setItem(getAccountStorageKey('worker', 'outbox'), '[{');
+describe('storage read failure', () => {
+  function failNextReads(readCount: number): void {
+    for (let index = 0; index < readCount; index += 1) {
+      jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('database is locked'));
+    }
+  }
+
+  it('is reported', async () => {
+    failNextReads(1);
     const onStorageError = jest.fn();
 
-    startChatDevice(server, { onStorageError }).sendMessage('1');
+    startChatDevice(server, { onStorageError });
     await flushFrames();
 
     expect(onStorageError).toHaveBeenCalledTimes(1);
+  });
+
+  it('merges the stored entries when the next read succeeds', async () => {
+    await queueOfflineAndKillApp('1');
+    server.isReachable = false;
+    failNextReads(1);
+    const device = startChatDevice(server);
+    await flushFrames();
+
+    device.sendMessage('2');
+    await flushFrames();
+
+    expect(device.getBubbles()).toEqual(['1: pending', '2: pending']);
+  });
+
+  it('sends a new message and keeps the stored one for the next start', async () => {
+    await queueOfflineAndKillApp('1');
+    // One read at the start, one for the new message and one for its ack.
+    failNextReads(3);
+    const device = startChatDevice(server);
+    await flushFrames();
+    device.sendMessage('2');
+    await flushFrames();
+    device.killApp();
+
+    startChatDevice(server);
+    await flushFrames();
+
+    expect(getStoredBodies()).toEqual(['2', '1']);
+  });
+
+  it('replaces a stored value that is not JSON', async () => {
+    await AsyncStorage.setItem(getAccountStorageKey('worker', 'outbox'), '[{');
+    await queueOfflineAndKillApp('1');
+
+    startChatDevice(server);
+    await flushFrames();
+
     expect(getStoredBodies()).toEqual(['1']);
   });
 });

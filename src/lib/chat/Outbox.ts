@@ -28,7 +28,7 @@ type SendState =
  */
 export class Outbox extends Emitter {
   private entries: OutboxEntry[] = [];
-  private isRestored = false;
+  private restoreStatus: 'pending' | 'failed' | 'restored' = 'pending';
   private sendState: SendState = { status: 'idle' };
 
   constructor(private readonly options: OutboxOptions) {
@@ -41,17 +41,20 @@ export class Outbox extends Emitter {
     return this.entries.find((entry) => entry.message.clientId === clientId);
   }
 
-  /** Nothing is sent or saved before this resolves, because stored entries go first. */
+  /**
+   * Nothing is sent until this settles, because stored entries go first. Nothing is saved until it
+   * succeeds, because that would overwrite them; after a failure, each change calls it again.
+   */
   async restoreEntries(): Promise<void> {
-    const storedEntries = await loadOutboxEntries(this.options.userId).catch((error: Error) => {
-      this.options.onStorageError(error);
-      return [];
-    });
-    if (this.isRestored) return;
-    this.isRestored = true;
-    const entries = [...storedEntries, ...this.entries];
-    // After a failed read, the unread value stays in storage until a new message replaces it.
-    if (entries.length > 0) this.setEntries(entries);
+    try {
+      this.prependStoredEntries(await loadOutboxEntries(this.options.userId));
+    } catch (cause) {
+      this.options.onStorageError(new Error('Reading the outbox failed', { cause }));
+      // A value that is not JSON will never be readable, so it must not prevent saving.
+      if (cause instanceof SyntaxError) this.prependStoredEntries([]);
+      if (this.restoreStatus === 'pending') this.restoreStatus = 'failed';
+      this.sendNextEntry();
+    }
   }
 
   enqueueMessage(message: OutgoingMessage): void {
@@ -80,10 +83,17 @@ export class Outbox extends Emitter {
     }
   }
 
+  private prependStoredEntries(storedEntries: OutboxEntry[]): void {
+    if (this.restoreStatus === 'restored') return;
+    this.restoreStatus = 'restored';
+    const entries = [...storedEntries, ...this.entries];
+    if (entries.length > 0) this.setEntries(entries);
+  }
+
   private sendNextEntry(): void {
     const { socket } = this.options;
     const entry = this.entries.find(({ status }) => status === 'pending');
-    if (!entry || !this.isRestored || !socket.isConnected) return;
+    if (!entry || this.restoreStatus === 'pending' || !socket.isConnected) return;
     if (this.sendState.status !== 'idle') return;
 
     const timer = setTimeout(() => this.handleAckTimeout(entry), ACK_TIMEOUT_MS);
@@ -126,7 +136,8 @@ export class Outbox extends Emitter {
 
   private setEntries(entries: OutboxEntry[]): void {
     this.entries = entries;
-    if (this.isRestored) {
+    if (this.restoreStatus === 'failed') void this.restoreEntries();
+    if (this.restoreStatus === 'restored') {
       saveOutboxEntries(this.options.userId, entries).catch(this.options.onStorageError);
     }
     this.emit();
