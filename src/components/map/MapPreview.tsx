@@ -9,6 +9,7 @@ import type { MapViewHandle } from '../../lib/services/map';
 import { formatCoordinates, type Coordinates } from '../../lib/utils/coordinates';
 import { getRegionAround } from '../../lib/utils/mapRegion';
 import { Icon } from '../ui/Icon';
+import { TextLink } from '../ui/TextLink';
 import { GuardedMap } from './GuardedMap';
 import { LocationPin } from './LocationPin';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import type { Coordinates } from '../../lib/utils/coordinates';
+import { getDistanceKm, type Coordinates } from '../../lib/utils/coordinates';
 import { getRegionAround } from '../../lib/utils/mapRegion';
 import { ActionBar } from '../ui/ActionBar';
 import { Button } from '../ui/Button';

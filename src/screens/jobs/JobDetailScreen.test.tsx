@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildApplication, buildJob, buildMe, buildUserSummary } from '../../../test/builders';
 import { createFakeApi } from '../../../test/fakes/api';
+import { createFakeMapService } from '../../../test/fakes/map';
 import { renderScreen, type RenderOptions } from '../../../test/renderScreen';
 import type { ApplicationDisplayStatus, Job } from '../../lib/api/models';
 import { JobDetailScreen } from './JobDetailScreen';
@@ -60,6 +61,15 @@ describe('for a worker who has not applied', () => {
 
     expect(screen.getByTestId('circle:41.92,-87.7')).toBeOnTheScreen();
     expect(screen.getByText('Address shown once hired')).toBeOnTheScreen();
+  });
+
+  it('mounts the map again on request after a load timeout', async () => {
+    await renderJob(buildJob(), { services: { map: createFakeMapService('neverLoads') } });
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Load the map' }));
+
+    expect(screen.getByTestId('map')).toBeOnTheScreen();
   });
 
   it("shows the employer's rating and pay tally", async () => {
