@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { UserSummary } from '../../lib/api/models';
-import { AppText } from '../ui/AppText';
+import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
+import { RowContent } from '../ui/RowContent';
 import { UnblockButton } from './UnblockButton';
 
 interface BlockedUserCardProps {
@@ -13,25 +14,23 @@ interface BlockedUserCardProps {
 }
 
 export function BlockedUserCard({ user }: BlockedUserCardProps): ReactElement {
+  const isNarrowLayout = useIsNarrowLayout();
+  const unblockButton = <UnblockButton isCompact user={user} />;
+
   return (
-    <Card style={styles.card}>
-      <Avatar name={user.displayName} photoUrl={user.photoUrl} size={44} />
-      <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
-        {user.displayName}
-      </AppText>
-      <UnblockButton isCompact user={user} />
+    <Card style={[styles.card, isNarrowLayout && styles.stackedCard]}>
+      <RowContent
+        leading={<Avatar name={user.displayName} photoUrl={user.photoUrl} />}
+        label={user.displayName}
+      >
+        {!isNarrowLayout && unblockButton}
+      </RowContent>
+      {isNarrowLayout && unblockButton}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    alignItems: 'center',
-    padding: spacing.md,
-  },
-  // The button wraps onto its own line when the name would be narrower than `flexBasis`.
-  name: { flexGrow: 1, flexBasis: 110 },
+  card: { gap: spacing.xxs, paddingVertical: spacing.xs },
+  stackedCard: { paddingBottom: spacing.lg },
 });

@@ -1,7 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View, useWindowDimensions } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { Modal } from 'react-native-paper';
 
 import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
@@ -9,6 +9,7 @@ import { useBlurHandler } from '../../lib/hooks/useBlurHandler';
 import { AppText } from './AppText';
 import { Banner } from './Banner';
 import { Button } from './Button';
+import { ModalPortal } from './ModalPortal';
 
 const MAX_HEIGHT_RATIO = 0.85;
 
@@ -44,15 +45,11 @@ export function ConfirmDialog({
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   useBlurHandler(isVisible && !isLoading, onCancel);
 
-  useEffect(() => {
-    if (isVisible) Keyboard.dismiss();
-  }, [isVisible]);
-
   // Portals stack in mount order, so mounting on demand puts the dialog above an open sheet.
   if (!isVisible) return null;
 
   return (
-    <Portal>
+    <ModalPortal>
       <Modal
         visible
         dismissable={!isLoading}
@@ -89,7 +86,7 @@ export function ConfirmDialog({
           </View>
         </ScrollView>
       </Modal>
-    </Portal>
+    </ModalPortal>
   );
 }
 

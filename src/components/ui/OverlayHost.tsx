@@ -1,6 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -8,6 +7,7 @@ import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
+import { ModalPortalHost } from './ModalPortal';
 
 const toastConfig: ToastConfig = {
   success: ({ text1, isVisible }) => isVisible && <ToastCard tone="success" message={text1} />,
@@ -20,7 +20,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
 
   return (
     <>
-      <Portal.Host>{children}</Portal.Host>
+      <ModalPortalHost>{children}</ModalPortalHost>
       <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />
     </>
   );

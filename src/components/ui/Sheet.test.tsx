@@ -44,3 +44,20 @@ it('calls onClose when another screen opens', async () => {
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });
+
+it.each(['Screen text', 'Distance'])('hides the covered "%s" from screen readers', async (text) => {
+  await renderComponent(
+    <>
+      <Text>Screen text</Text>
+      <Sheet isVisible onClose={jest.fn()} title="Filters">
+        <Text>Distance</Text>
+        <Sheet isVisible onClose={jest.fn()} title="Pick dates">
+          <Text>May</Text>
+        </Sheet>
+      </Sheet>
+    </>,
+  );
+
+  await screen.findByText('May');
+  expect(screen.queryByText(text)).toBeNull();
+});

@@ -1,9 +1,9 @@
-import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useBackHandler } from '../../lib/hooks/useBackHandler';
 import { useBlurHandler } from '../../lib/hooks/useBlurHandler';
+import { ModalPortal } from './ModalPortal';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SHEET_ANIMATION_MS, SheetFrame } from './SheetFrame';
 
@@ -24,11 +24,6 @@ export function Sheet({ isVisible, onClose, ...contentProps }: SheetProps): Reac
   // A portal would otherwise cover the screen that a notification or deep link opens.
   useBlurHandler(isVisible, onClose);
 
-  // A layout effect runs before the portal mounts, so an `autoFocus` field inside keeps its focus.
-  useLayoutEffect(() => {
-    if (isVisible) Keyboard.dismiss();
-  }, [isVisible]);
-
   // The panel reports no change if a layout change interrupts its closing animation.
   useEffect(() => {
     if (!isClosing) return undefined;
@@ -40,11 +35,11 @@ export function Sheet({ isVisible, onClose, ...contentProps }: SheetProps): Reac
   if (!isVisible && !isClosing) return null;
 
   return (
-    <Portal>
+    <ModalPortal>
       <View
         role="dialog"
         aria-label={contentProps.title}
-        accessibilityViewIsModal={isVisible}
+
         aria-hidden={isClosing}
         onAccessibilityEscape={onClose}
         style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
@@ -58,7 +53,7 @@ export function Sheet({ isVisible, onClose, ...contentProps }: SheetProps): Reac
           <SheetContent {...contentProps} />
         </SheetFrame>
       </View>
-    </Portal>
+    </ModalPortal>
   );
 }
 
