@@ -11,8 +11,14 @@ console.log(`Starting Sunup. Ctrl-C stops the server and the app.
 const { result } = concurrently(
   [
     { name: 'server', command: 'npm run --silent dev', cwd: 'server', prefixColor: 'blue' },
-    // Expo prints its QR code and reads its shortcut keys only when it has the terminal itself.
-    { name: 'app', command: 'expo start dev --go --offline', raw: true },
+    {
+      name: 'app',
+      command: 'expo start dev --go --offline',
+      // Expo prints its QR code and reads its shortcut keys only when it has the terminal itself.
+      raw: true,
+      // With expo-dev-client installed, the QR code would open a page that asks which app to use.
+      env: { EXPO_NO_REDIRECT_PAGE: '1' },
+    },
   ],
   { killOthersOn: ['success', 'failure'], successCondition: 'first' },
 );

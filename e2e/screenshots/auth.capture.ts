@@ -38,7 +38,7 @@ test('sign-in', async ({ openApp }) => {
 
 test('onboarding', async ({ openApp }) => {
   const t = getTranslator();
-  const page = await openApp(null);
+  const page = await openApp(null, { permissions: ['geolocation'] });
   const continueButton = page.getByRole('button', { name: t('common.continue'), exact: true });
   await page.getByRole('button', { name: t('auth.signIn.google') }).click();
   await page.getByRole('button', { name: 'New user' }).click();
@@ -71,7 +71,7 @@ test('onboarding', async ({ openApp }) => {
 
   await result.click();
   await page.getByRole('button', { name: t('auth.area.useLocation') }).click();
-  await page.getByText(t('auth.area.locationDenied')).waitFor();
+  await page.getByText(t('auth.area.locationGranted')).waitFor();
   await page.setOffline(true);
   await page.getByRole('button', { name: t('auth.area.finish') }).click();
   await captureScreen(page, 'onboarding-area-error');

@@ -15,6 +15,7 @@ export type ErrorCode = Schemas['ErrorCode'];
 export type FieldErrorCode = Schemas['FieldErrorCode'];
 export type Invitation = Schemas['Invitation'];
 export type InvitationCandidate = Schemas['InvitationCandidate'];
+export type InvitationStates = Schemas['InvitationStates'];
 export type Job = Schemas['Job'];
 export type JobAction = Schemas['JobAction'];
 export type JobInput = Schemas['JobInput'];

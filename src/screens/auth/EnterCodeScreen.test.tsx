@@ -1,7 +1,7 @@
 import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
 import { buildMe, buildSignInResult } from '../../../test/builders';
-import { createFakeApi } from '../../../test/fakes/api';
+import { createFakeApi, stallRequest } from '../../../test/fakes/api';
 import { renderApp } from '../../../test/renderApp';
 import { savePendingSignIn } from '../../lib/session/pendingSignIn';
 
@@ -29,6 +29,16 @@ describe('EnterCodeScreen', () => {
     expect(api.getRequests('POST /auth/verify')).toMatchObject([
       { body: { email: 'maria@example.com', code: '012345' } },
     ]);
+  });
+
+  it('ignores further input while the code is being verified', async () => {
+    const { api, codeInput } = await openCodeScreen();
+    api.on('POST /auth/verify', stallRequest);
+    await userEvent.type(codeInput, '012345');
+
+    await userEvent.type(codeInput, '6');
+
+    expect(api.getRequests('POST /auth/verify')).toHaveLength(1);
   });
 
   it('opens the tabs for an existing account', async () => {
