@@ -32,6 +32,8 @@ const sharedConfig = {
 module.exports = {
   // With an empty transform cache, the first render compiles React Native's lazily required modules.
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a two-core CI machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,

@@ -4,9 +4,11 @@ export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
+    if (value === debouncedValue) return undefined;
+
     const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
-  }, [delayMs, value]);
+  }, [debouncedValue, delayMs, value]);
 
   return debouncedValue;
 }
