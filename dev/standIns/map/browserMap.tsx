@@ -25,7 +25,9 @@ function BrowserMapView({
   onPress,
   children,
 }: MapViewProps): ReactElement {
-  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+  const [layoutSize, setLayoutSize] = useState<Size>({ width: 0, height: 0 });
+  const paddingHeight = padding.top + padding.bottom;
+  const size = { width: layoutSize.width, height: layoutSize.height - paddingHeight };
   const [movedCamera, setMovedCamera] = useState<Camera | null>(null);
   // react-native-web loads an image again whenever its onLoad callback changes.
   const [handleImageLoad] = useState(() => onLoad);
@@ -44,9 +46,9 @@ function BrowserMapView({
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that is covered by another one has no size in a browser.
     if (layout.width === 0) return;
-    const nextSize = { width: layout.width, height: layout.height - padding.top - padding.bottom };
+    const nextSize = { width: layout.width, height: layout.height - paddingHeight };
     const nextCamera = movedCamera ?? fitCamera(initialRegion, nextSize);
-    setSize(nextSize);
+    setLayoutSize(layout);
     setMovedCamera(nextCamera);
     onRegionChange?.(getVisibleRegion(nextCamera, nextSize));
   }

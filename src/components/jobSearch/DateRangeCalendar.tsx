@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Calendar, LocaleConfig, type CalendarProps } from 'react-native-calendars';
 
@@ -25,25 +26,33 @@ interface DateRangeCalendarProps {
 const JANUARY_SUNDAY = '2023-01-01';
 
 /** react-native-calendars has no locale prop: it reads the global LocaleConfig while rendering. */
-function setCalendarLanguage(language: Language): void {
+function setCalendarLanguage(language: Language, todayLabel: string): void {
   const monthNames = Array.from({ length: 12 }, (_, index) =>
     formatCalendarDate(addCalendarDays(JANUARY_SUNDAY, index * 31), 'month', language),
   );
   const dayNames = Array.from({ length: 7 }, (_, index) =>
     formatCalendarDate(addCalendarDays(JANUARY_SUNDAY, index), 'weekday', language),
   );
-  const locale = { monthNames, monthNamesShort: monthNames, dayNames, dayNamesShort: dayNames };
+  const locale = {
+    monthNames,
+    monthNamesShort: monthNames,
+    dayNames,
+    dayNamesShort: dayNames,
+    today: todayLabel,
+  };
   Object.assign(LocaleConfig, { locales: { [language]: locale }, defaultLocale: language });
 }
 
 function buildMarkedDates(
   { dateFrom, dateTo }: DateRange,
   { colors }: Theme,
+  accessibilityLabel: string,
 ): CalendarProps['markedDates'] {
   const markedDates: CalendarProps['markedDates'] = {};
   for (let date = dateFrom; date <= dateTo; date = addCalendarDays(date, 1)) {
     markedDates[date] = {
       selected: true,
+      accessibilityLabel,
       startingDay: date === dateFrom,
       endingDay: date === dateTo,
       color: colors.primary,
@@ -62,8 +71,9 @@ export function DateRangeCalendar({
   today,
   onChange,
 }: DateRangeCalendarProps): ReactElement {
+  const { t } = useTranslation();
   const theme = useTheme();
-  setCalendarLanguage(useLanguage().language);
+  setCalendarLanguage(useLanguage().language, t('format.today'));
 
   return (
     <Calendar
@@ -74,7 +84,9 @@ export function DateRangeCalendar({
       minDate={today}
       maxDate={addCalendarDays(today, MAX_DAYS_AHEAD)}
       markingType="period"
-      markedDates={range ? buildMarkedDates(range, theme) : undefined}
+      markedDates={
+        range ? buildMarkedDates(range, theme, t('jobs.filters.selectedDay')) : undefined
+      }
       hideExtraDays
       style={styles.calendar}
       disableAllTouchEventsForDisabledDays

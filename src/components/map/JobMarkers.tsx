@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import type { JobPin } from '../../lib/api/models';
 import { useJobText } from '../../lib/hooks/useJobText';
-import type { MapRegion } from '../../lib/utils/mapRegion';
+import { resizeRegion, type MapRegion } from '../../lib/utils/mapRegion';
 import { createPinIndex, getVisibleMarkers, type PinCluster } from '../../lib/utils/pinClusters';
 import { CategoryGlyph } from '../categories/CategoryGlyph';
 import { Icon } from '../ui/Icon';
@@ -93,11 +93,12 @@ export function JobMarkers({
   onPinPress,
   onClusterPress,
 }: JobMarkersProps): ReactElement[] {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const pinIndex = useMemo(() => createPinIndex(pins), [pins]);
+  // `region` excludes the map's padding. Markers beneath the pin card must stay mounted too.
   const markers = useMemo(
-    () => getVisibleMarkers(pinIndex, region, width),
-    [pinIndex, region, width],
+    () => getVisibleMarkers(pinIndex, resizeRegion(region, height / width), width),
+    [pinIndex, region, width, height],
   );
 
   return markers.map((marker) =>

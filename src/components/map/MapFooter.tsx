@@ -12,12 +12,18 @@ import { PinCard } from './PinCard';
 
 interface MapFooterProps {
   selectedPin: JobPin | undefined;
+  onCardResize: (height: number) => void;
   onCardClose: () => void;
   onRecentre: () => void;
 }
 
 /** The selected pin's card, and the recentre button, which moves up with that card. */
-export function MapFooter({ selectedPin, onCardClose, onRecentre }: MapFooterProps): ReactElement {
+export function MapFooter({
+  selectedPin,
+  onCardResize,
+  onCardClose,
+  onRecentre,
+}: MapFooterProps): ReactElement {
   const { t } = useTranslation();
   const { shadows } = useTheme();
   const { height } = useWindowDimensions();
@@ -40,7 +46,14 @@ export function MapFooter({ selectedPin, onCardClose, onRecentre }: MapFooterPro
           style={{ boxShadow: shadows.floating }}
         />
       </Animated.View>
-      {selectedPin && <PinCard pin={selectedPin} animatedTop={cardTop} onClose={onCardClose} />}
+      {selectedPin && (
+        <PinCard
+          pin={selectedPin}
+          animatedTop={cardTop}
+          onResize={onCardResize}
+          onClose={onCardClose}
+        />
+      )}
     </>
   );
 }

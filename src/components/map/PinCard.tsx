@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { spacing } from '../../constants/theme';
@@ -15,16 +15,22 @@ interface PinCardProps {
   pin: JobPin;
   /** Receives the distance from the top of the screen to the card. */
   animatedTop: SharedValue<number>;
+  onResize: (height: number) => void;
   onClose: () => void;
 }
 
 const MAX_HEIGHT_RATIO = 0.62;
+const HANDLE_HEIGHT = 21;
 
 /** Unlike a Sheet, this card is not modal: the map and the tab bar stay usable. */
-export function PinCard({ pin, animatedTop, onClose }: PinCardProps): ReactElement {
-  const { height } = useWindowDimensions();
+export function PinCard({ pin, animatedTop, onResize, onClose }: PinCardProps): ReactElement {
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const paddingBottom = useBottomInset();
   useBackHandler(useIsFocused(), onClose);
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    onResize(Math.min(nativeEvent.layout.height + HANDLE_HEIGHT, maxHeight));
+  }
 
   return (
     <BottomSheet
@@ -32,14 +38,18 @@ export function PinCard({ pin, animatedTop, onClose }: PinCardProps): ReactEleme
       accessibilityRole={null}
       accessibilityLabel={null}
       enablePanDownToClose
-      maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
+      maxDynamicContentSize={maxHeight}
       animatedPosition={animatedTop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onClose={onClose}
     >
       <BottomSheetScrollView>
-        <View aria-live="polite" style={[styles.content, { paddingBottom }]}>
+        <View
+          aria-live="polite"
+          onLayout={handleLayout}
+          style={[styles.content, { paddingBottom }]}
+        >
           <PinJobs pin={pin} />
         </View>
       </BottomSheetScrollView>

@@ -5,7 +5,12 @@ import { useJobSearch } from '../../context/JobSearchContext';
 import type { JobPin } from '../api/models';
 import type { MapViewHandle } from '../services/map';
 import { formatCoordinates } from '../utils/coordinates';
-import { frameNearestPoints, getRegionAtZoom, type MapRegion } from '../utils/mapRegion';
+import {
+  frameNearestPoints,
+  getRegionAtZoom,
+  resizeRegion,
+  type MapRegion,
+} from '../utils/mapRegion';
 import type { PinCluster } from '../utils/pinClusters';
 
 interface MapViewport {
@@ -16,22 +21,29 @@ interface MapViewport {
   /** Frames the search centre. After "Search this area", returns to the device or home area. */
   recentreMap: () => void;
   expandCluster: (cluster: PinCluster) => void;
-  /** Pans `pin` out of the lower part of the map, which its card covers. */
-  revealPin: (pin: JobPin) => void;
 }
 
-// The card of a pin with several jobs reaches above the centre of the map.
-const TALL_CARD_OFFSET_RATIO = 0.27;
+interface MapViewportOptions {
+  /** Undefined until the current search has results. */
+  pins: JobPin[] | undefined;
+  selectedPin: JobPin | undefined;
+  bottomPadding: number;
+}
 
-/** Controls the camera of the Map tab. `pins` is undefined until the current search has results. */
-export function useMapViewport(pins: JobPin[] | undefined): MapViewport {
+// A map fits a region this flat by its width, so moving to it keeps the zoom level.
+const FLAT_REGION_RATIO = 0.1;
+
+/** Controls the camera of the Map tab. */
+export function useMapViewport({
+  pins,
+  selectedPin,
+  bottomPadding,
+}: MapViewportOptions): MapViewport {
   const { centre, filters, setArea } = useJobSearch();
   const { width } = useWindowDimensions();
   const mapRef = useRef<MapViewHandle>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const [region, setRegion] = useState(() => frameNearestPoints(centre, pins ?? []));
-  // Marker callbacks read the region from a ref, so that a pan does not render every marker.
-  const regionRef = useRef(region);
 
   function frameResults(): void {
     mapRef.current?.moveToRegion(frameNearestPoints(centre, pins ?? []));
@@ -53,23 +65,21 @@ export function useMapViewport(pins: JobPin[] | undefined): MapViewport {
     [width],
   );
 
-  const revealPin = useCallback((pin: JobPin) => {
-    const { lat, latDelta } = regionRef.current;
-    const maxCentreLat = pin.lat - (pin.jobCount > 1 ? latDelta * TALL_CARD_OFFSET_RATIO : 0);
-    if (lat > maxCentreLat)
-      mapRef.current?.moveToRegion({ ...regionRef.current, lat: maxCentreLat });
-  }, []);
+  // Keeps the selected pin in the middle of the area above its card, whose height can change.
+  const centreOnLatitude = useEffectEvent((lat: number) => {
+    mapRef.current?.moveToRegion(resizeRegion({ ...region, lat }, FLAT_REGION_RATIO));
+  });
+  const selectedLat = selectedPin?.lat;
+  useEffect(() => {
+    if (selectedLat !== undefined) centreOnLatitude(selectedLat);
+  }, [selectedLat, bottomPadding]);
 
   return {
     mapRef,
     region,
     expandCluster,
-    revealPin,
     handleLoad: () => setIsLoaded(true),
-    handleRegionChange: (nextRegion) => {
-      regionRef.current = nextRegion;
-      setRegion(nextRegion);
-    },
+    handleRegionChange: setRegion,
     recentreMap: () =>
       centre.source === 'mapPoint' ? setArea({ source: 'device' }) : frameResults(),
   };

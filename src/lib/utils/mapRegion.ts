@@ -41,6 +41,12 @@ export function getRegionAtZoom(centre: Coordinates, zoom: number, widthPx: numb
   return { lat: centre.lat, lng: centre.lng, latDelta, lngDelta };
 }
 
+/** Keeps the centre and width of `region`, and sets its height to `heightRatio` times that width. */
+export function resizeRegion(region: MapRegion, heightRatio: number): MapRegion {
+  const latDelta = region.lngDelta * Math.cos(convertToRadians(region.lat)) * heightRatio;
+  return { ...region, latDelta };
+}
+
 /** The threshold exceeds the rounding error of a search centre, which is at most 0.8 km. */
 export function isPannedAway(region: MapRegion, centre: Coordinates): boolean {
   return getDistanceKm(region, centre) > MIN_PAN_DISTANCE_KM;

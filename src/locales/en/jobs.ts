@@ -33,6 +33,7 @@ export const jobs = {
     next7Days: 'Next 7 days',
     pickDates: 'Pick dates',
     pickDatesHint: 'Tap the first day, then the last.',
+    selectedDay: 'selected',
     categories: 'Type of work',
     submit: 'Show jobs',
   },

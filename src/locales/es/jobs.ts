@@ -35,6 +35,7 @@ export const jobs: typeof english = {
     next7Days: 'Próximos 7 días',
     pickDates: 'Elegir fechas',
     pickDatesHint: 'Toca el primer día y luego el último.',
+    selectedDay: 'seleccionado',
     categories: 'Tipo de trabajo',
     submit: 'Ver trabajos',
   },

@@ -22,23 +22,25 @@ const HEADER_HEIGHT = 104;
 export function MapScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const padding = { top: useSafeAreaInsets().top + HEADER_HEIGHT, bottom: useBottomInset() };
   const pinsQuery = useJobPins();
-  const { mapRef, revealPin, ...viewport } = useMapViewport(
-    pinsQuery.isPlaceholderData ? undefined : pinsQuery.data,
-  );
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const selectedPin = pinsQuery.data?.find((pin) => formatCoordinates(pin) === selectedKey);
   // A pin that left the results must not reopen its card when it returns.
   if (selectedKey !== null && !selectedPin) setSelectedKey(null);
 
-  const selectPin = useCallback(
-    (pin: JobPin) => {
-      setSelectedKey(formatCoordinates(pin));
-      revealPin(pin);
-    },
-    [revealPin],
-  );
+  const selectPin = useCallback((pin: JobPin) => setSelectedKey(formatCoordinates(pin)), []);
+
+  // The padding includes the pin card, because Google's logo must stay visible.
+  const [cardHeight, setCardHeight] = useState(0);
+  const padding = {
+    top: useSafeAreaInsets().top + HEADER_HEIGHT,
+    bottom: Math.max(useBottomInset(), selectedPin ? cardHeight : 0),
+  };
+  const { mapRef, ...viewport } = useMapViewport({
+    pins: pinsQuery.isPlaceholderData ? undefined : pinsQuery.data,
+    selectedPin,
+    bottomPadding: padding.bottom,
+  });
 
   function clearSelection(): void {
     setSelectedKey(null);
@@ -76,6 +78,7 @@ export function MapScreen(): ReactElement {
             />
             <MapFooter
               selectedPin={selectedPin}
+              onCardResize={setCardHeight}
               onCardClose={clearSelection}
               onRecentre={viewport.recentreMap}
             />
