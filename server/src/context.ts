@@ -12,6 +12,8 @@ import type { PushService } from './modules/notifications/push.ts';
 export interface AppContext {
   config: Config;
   db: Database;
+  /** The same pool, for frequent lookups by key, whose best plan does not depend on the values. */
+  preparedDb: Database;
   clock: Clock;
   logger: Logger;
   mailer: Mailer;

@@ -12,6 +12,7 @@ import {
   closePool,
   createDatabase,
   createPool,
+  createPreparedDatabase,
   SERVER_TIMEOUTS,
   type Database,
 } from './db/database.ts';
@@ -63,6 +64,7 @@ export function createServer(config: Config, options: ServerOptions = {}): Serve
     config,
     logger,
     db,
+    preparedDb: createPreparedDatabase(pool),
     clock,
     mailer: createMailer(config),
     pushService: createPushService(db),

@@ -1,5 +1,12 @@
+import { createHash } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+} from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DB } from './schema.ts';
@@ -63,9 +70,29 @@ export async function closePool(pool: pg.Pool): Promise<void> {
   await pool.end();
 }
 
-export function createDatabase(pool: pg.Pool): Database {
+export function createDatabase(pool: PostgresPool): Database {
   return new Kysely<DB>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin()],
+  });
+}
+
+/** Like createDatabase, but each connection plans a statement once instead of on every call. */
+export function createPreparedDatabase(pool: pg.Pool): Database {
+  return createDatabase({
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      // pg prepares a statement that has a name, and Kysely gives it none.
+      function runNamedQuery(text: string, values: unknown[]): Promise<unknown> {
+        const name = createHash('sha256').update(text).digest('base64url');
+        return client.query({ name, text, values });
+      }
+      return {
+        // The type also has an overload for cursors, which are not enabled.
+        query: runNamedQuery as PostgresPoolClient['query'],
+        release: (shouldDestroy?: boolean) => client.release(shouldDestroy),
+      };
+    },
   });
 }

@@ -11,10 +11,10 @@ interface DeferredAlert extends Notification {
 }
 
 export async function pushMessage(
-  { db, pushService }: AppContext,
+  { preparedDb, pushService }: AppContext,
   { messageId }: TaskPayloads['pushMessage'],
 ): Promise<void> {
-  const message = await findUnreadMessage(db, messageId);
+  const message = await findUnreadMessage(preparedDb, messageId);
   if (!message?.recipient || !acceptsPush(message.recipient, 'message_received')) return;
 
   const { recipient, job, sender, conversationId, preview, quickReplyKey } = message;
