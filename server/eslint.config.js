@@ -13,7 +13,9 @@ function restrictImports(files, regex) {
   const upwardImports = { regex, message: 'Imports run one way: routes, service, queries.' };
   return {
     files,
-    rules: { 'no-restricted-imports': ['error', { patterns: [developmentImports, upwardImports] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [developmentImports, upwardImports] }],
+    },
   };
 }
 
@@ -22,7 +24,9 @@ export default defineConfig(
   js.configs.recommended,
   tseslint.configs.recommendedTypeChecked,
   {
-    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
     plugins: { 'import-x': importX },
     settings: {
       'import-x/extensions': ['.ts'],
@@ -35,7 +39,10 @@ export default defineConfig(
       '@typescript-eslint/switch-exhaustiveness-check': 'error',
     },
   },
-  { files: ['src/**'], rules: { 'no-restricted-imports': ['error', { patterns: [developmentImports] }] } },
+  {
+    files: ['src/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [developmentImports] }] },
+  },
   restrictImports(['src/modules/**'], '[rR]outes\\.ts$'),
   restrictImports(['src/modules/**/*[qQ]ueries.ts'], '([rR]outes|[sS]ervice)\\.ts$'),
   {

@@ -3,6 +3,7 @@ import { createInstance } from 'i18next';
 
 import { en } from '../../src/locales/en';
 import { es } from '../../src/locales/es';
+import { runWithTextScale } from './textScale';
 
 const MAX_SETTLE_ATTEMPTS = 8;
 
@@ -34,9 +35,8 @@ export function getVariantContent() {
   };
 }
 
-/** Saves screenshots/<variant>/<name>.png once two consecutive frames are equal. */
-export async function captureScreen(page: Page, name: string) {
-  const path = `screenshots/${getVariant()}/${name}.png`;
+/** Saves the page once two consecutive frames are equal. */
+async function saveSettledImage(page: Page, path: string) {
   let previousImage = await page.screenshot({ path });
   // A skeleton or spinner never settles, so the attempts are bounded.
   for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt += 1) {
@@ -45,6 +45,15 @@ export async function captureScreen(page: Page, name: string) {
     if (image.equals(previousImage)) return;
     previousImage = image;
   }
+}
+
+/** Saves screenshots/<variant>/<name>.png, and for the Spanish variant also a copy at 130% text. */
+export async function captureScreen(page: Page, name: string) {
+  await saveSettledImage(page, `screenshots/${getVariant()}/${name}.png`);
+  if (getVariant() !== 'spanish') return;
+  await runWithTextScale(page, 1.3, () =>
+    saveSettledImage(page, `screenshots/large-text/${name}.png`),
+  );
 }
 
 function routeApiRequests(

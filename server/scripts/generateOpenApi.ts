@@ -4,4 +4,7 @@ import { clientFrameSchema, serverFrameSchema } from '../src/realtime/frames.ts'
 import { routes } from '../src/routes.ts';
 
 const document = buildOpenApiDocument(routes, clientFrameSchema, serverFrameSchema);
-await writeFile(new URL('../openapi.json', import.meta.url), `${JSON.stringify(document, null, 2)}\n`);
+await writeFile(
+  new URL('../openapi.json', import.meta.url),
+  `${JSON.stringify(document, null, 2)}\n`,
+);
