@@ -1,4 +1,4 @@
-import { test, type Page } from '@playwright/test';
+import { test, type Page, type Route } from '@playwright/test';
 import { createInstance } from 'i18next';
 
 import { en } from '../../src/locales/en';
@@ -59,13 +59,13 @@ export async function captureScreen(page: Page, name: string) {
 function routeApiRequests(
   page: Page,
   pathname: string | RegExp,
-  handler: Parameters<Page['route']>[1],
+  handleRoute: (route: Route) => Promise<void> | undefined,
 ) {
   return page.route(
     (url) =>
       typeof pathname === 'string' ? url.pathname === pathname : pathname.test(url.pathname),
     (route, request) =>
-      request.resourceType() === 'fetch' ? handler(route, request) : route.fallback(),
+      request.resourceType() === 'fetch' ? handleRoute(route) : route.fallback(),
   );
 }
 

@@ -30,6 +30,7 @@ function buildStorageState(origin: string, user: TestUser | null) {
 
 export const test = baseTest.extend<TestFixtures, { workerServer: TestServer }>({
   workerServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provide) => {
       const server = await startTestServer();
       await provide(server);

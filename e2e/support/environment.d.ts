@@ -1,0 +1,6 @@
+declare namespace NodeJS {
+  interface ProcessEnv {
+    CHROMIUM_PATH?: string;
+    PREVIEW_URL?: string;
+  }
+}
