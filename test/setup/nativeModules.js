@@ -1,10 +1,6 @@
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-// This mock replaces requestAnimationFrame when it loads. If that happened lazily under fake timers,
-// restoring the real timers would delete the function.
-require('react-native-worklets');
-
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
