@@ -28,7 +28,7 @@ function buildPayTallyIncrements(publishedRatings: RatingRow[]): CounterIncremen
 }
 
 export function createRating(
-  { db, clock }: AppContext,
+  { preparedDb, clock }: AppContext,
   raterId: string,
   jobId: string,
   input: RatingInput,
@@ -36,7 +36,7 @@ export function createRating(
   const now = clock.now();
   const key = { jobId, raterId, rateeId: input.rateeId };
 
-  return db.transaction().execute(async (transaction) => {
+  return preparedDb.transaction().execute(async (transaction) => {
     const applicationId = await findRatedApplicationId(transaction, key);
     if (!applicationId) {
       throw new ApiError(
