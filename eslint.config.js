@@ -18,6 +18,12 @@ const IMPORT_ZONES = [
   { target: PURE_LAYER, from: './src/lib/api', except: ['./models.ts'] },
 ];
 
+// Metro does not remove unused exports, and Zod 4 imports its messages in every language.
+const OVERSIZED_IMPORTS = [
+  { name: 'zod', message: 'Import zod/v3.' },
+  { name: '@hookform/resolvers/zod', message: 'Import @hookform/resolvers/standard-schema.' },
+];
+
 module.exports = defineConfig([
   globalIgnores(['server', '**/dist', '**/.expo', 'coverage', 'src/lib/api/schema.ts']),
   expoConfig,
@@ -54,6 +60,7 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
       'no-console': 'error',
       'no-restricted-globals': ['error', '__DEV__'],
+      'no-restricted-imports': ['error', { paths: OVERSIZED_IMPORTS }],
       'react/jsx-no-literals': ['error', { allowedStrings: ['·'] }],
     },
   },

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { useRequestCode } from '../../lib/hooks/useAuth';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
@@ -21,12 +21,12 @@ export function EmailForm({ defaultEmail, onCodeSent }: EmailFormProps): ReactEl
   const getErrorMessage = useErrorMessage();
   const { mutate: requestCode, isPending, error } = useRequestCode();
   const schema = z.object({
-    email: z
-      .string()
-      .trim()
-      .pipe(z.email(t('errors.fields.email_invalid'))),
+    email: z.string().trim().email(t('errors.fields.email_invalid')),
   });
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { email: defaultEmail } });
+  const form = useForm({
+    resolver: standardSchemaResolver(schema),
+    defaultValues: { email: defaultEmail },
+  });
 
   function submitEmail(): void {
     if (isPending) return;

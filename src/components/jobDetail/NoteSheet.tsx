@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { LIMITS } from '../../constants/limits';
 import type { Application } from '../../lib/api/models';
@@ -32,7 +32,7 @@ export function NoteSheet({ application, isVisible, onClose }: NoteSheetProps): 
     setError,
     formState: { isDirty },
   } = useForm({
-    resolver: zodResolver(z.object({ note: createTextSchema(t, LIMITS.note.max) })),
+    resolver: standardSchemaResolver(z.object({ note: createTextSchema(t, LIMITS.note.max) })),
     values: { note: application.note ?? '' },
   });
 

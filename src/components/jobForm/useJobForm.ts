@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -54,7 +54,11 @@ export function useJobForm({
   const form = useForm<JobFormValues, unknown, ValidJobFormValues>({
     defaultValues: { ...initialValues, invitedWorkerIds: invitees.map(({ id }) => id) },
     resolver: (values, context, options) =>
-      zodResolver(createJobFormSchema(t, locale, values.place))(values, context, options),
+      standardSchemaResolver(createJobFormSchema(t, locale, values.place))(
+        values,
+        context,
+        options,
+      ),
     shouldFocusError: false,
   });
   const showFieldErrors = useServerFieldErrors(form, API_FIELD_ALIASES);

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { LIMITS } from '../../constants/limits';
 import { spacing } from '../../constants/theme';
@@ -37,7 +37,7 @@ interface RatingFormProps {
   onSkip?: () => void;
 }
 
-function createRatingSchema(t: TFunction): z.ZodType<RatingValues, RatingValues> {
+function createRatingSchema(t: TFunction): z.ZodType<RatingValues> {
   return z.object({
     stars: z.number().min(1, t('ratings.starsRequired')),
     wasPaidAsAgreed: z.boolean().nullable(),
@@ -55,7 +55,7 @@ export function RatingForm({
   const createRating = useCreateRating(pendingRating.job.id);
   const form = useForm<RatingValues>({
     defaultValues: { stars: 0, wasPaidAsAgreed: null, comment: '' },
-    resolver: zodResolver(createRatingSchema(t)),
+    resolver: standardSchemaResolver(createRatingSchema(t)),
   });
   const { control, formState } = form;
   const hasComment = formState.dirtyFields.comment === true;

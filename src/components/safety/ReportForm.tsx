@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { LIMITS } from '../../constants/limits';
 import type { ReportInput } from '../../lib/api/models';
@@ -31,10 +31,13 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
   const { t } = useTranslation();
   const createReport = useCreateReport();
   const schema = z.object({
-    reason: z.enum(REASONS, t('safety.report.reasonRequired')),
+    reason: z.enum(REASONS, { message: t('safety.report.reasonRequired') }),
     details: createTextSchema(t, LIMITS.reportDetails.max),
   });
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { details: '' } });
+  const form = useForm({
+    resolver: standardSchemaResolver(schema),
+    defaultValues: { details: '' },
+  });
   const reason = useController({ control: form.control, name: 'reason' });
   const showFieldErrors = useServerFieldErrors(form);
   const discardGuard = useDiscardGuard(form.formState.dirtyFields.details === true);

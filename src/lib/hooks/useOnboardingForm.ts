@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useCallback, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,7 @@ export function useOnboardingForm(): OnboardingForm {
   const mutation = useCompleteOnboarding();
   const [stepIndex, setStepIndex] = useState(0);
   const form = useForm<OnboardingFormValues, unknown, ValidOnboardingValues>({
-    resolver: zodResolver(createOnboardingSchema(t)),
+    resolver: standardSchemaResolver(createOnboardingSchema(t)),
     // The default revalidates only after a submit, which the first two steps never perform.
     mode: 'onChange',
     defaultValues: {

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { LIMITS, MAX_DAYS_AHEAD } from '../../constants/limits';
 import type { PayType, Place } from '../api/models';
@@ -33,7 +33,7 @@ export function createJobFormSchema(
   t: TFunction,
   locale: string,
   place: Place,
-): z.ZodType<ValidJobFormValues, JobFormValues> {
+): z.ZodType<ValidJobFormValues, z.ZodTypeDef, JobFormValues> {
   const today = getToday(place.timeZone);
   const lastDate = addCalendarDays(today, MAX_DAYS_AHEAD);
   const payLimits = {
@@ -66,7 +66,10 @@ export function createJobFormSchema(
       payType: z.enum(['hourly', 'fixed']),
       workersNeeded: z.number(),
       place: z.custom<Place>(),
-      address: createTextSchema(t, LIMITS.address.max).min(1, t('jobForm.errors.addressRequired')),
+      address: createTextSchema(t, LIMITS.address.max).refine(
+        Boolean,
+        t('jobForm.errors.addressRequired'),
+      ),
       point: z.custom<Coordinates | null>(),
       arrivalNotes: createTextSchema(t, LIMITS.arrivalNotes.max),
       invitedWorkerIds: z.array(z.string()),

@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { CATEGORIES } from '../../constants/categories';
+import type { RadiusKm } from '../api/models';
 import type { Coordinates } from './coordinates';
 import {
   DATE_PRESETS,
@@ -19,7 +20,7 @@ const jobSearchSchema = z.object({
     pointSchema.extend({ source: z.literal('mapPoint') }),
   ]),
   filters: z.object({
-    radiusKm: z.literal(RADIUS_OPTIONS_KM),
+    radiusKm: z.custom<RadiusKm>((value) => RADIUS_OPTIONS_KM.some((option) => option === value)),
     categories: z.array(z.enum(CATEGORIES)),
     // A picked range is not restored, because it may lie in the past by the next start.
     dates: z.enum(DATE_PRESETS).catch('anyDay'),

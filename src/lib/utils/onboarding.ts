@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { LIMITS } from '../../constants/limits';
 import type { Locale, OnboardingInput, Place, Role } from '../api/models';
@@ -28,10 +28,13 @@ export type ValidOnboardingValues = OnboardingFormValues & { homePlace: Place };
 
 export function createOnboardingSchema(
   t: TFunction,
-): z.ZodType<ValidOnboardingValues, OnboardingFormValues> {
+): z.ZodType<ValidOnboardingValues, z.ZodTypeDef, OnboardingFormValues> {
   return z.object({
     roleChoice: z.enum(['worker', 'employer', 'both']),
-    displayName: createTextSchema(t, LIMITS.displayName.max).min(1, t('auth.details.nameRequired')),
+    displayName: createTextSchema(t, LIMITS.displayName.max).refine(
+      Boolean,
+      t('auth.details.nameRequired'),
+    ),
     // The server validates the number, by the rules of the home area's country.
     phone: z.string().trim(),
     hasAcceptedTerms: z.boolean().refine(Boolean, t('auth.details.termsRequired')),

@@ -1,9 +1,8 @@
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { CATEGORIES } from '../../constants/categories';
 import { LIMITS } from '../../constants/limits';
-import { SPOKEN_LANGUAGES } from '../../constants/spokenLanguages';
 import type { Category, Me, MeUpdate, Place, SpokenLanguage } from '../api/models';
 import { createTextSchema } from './textSchema';
 
@@ -17,9 +16,12 @@ export interface ProfileFormValues {
   languages: SpokenLanguage[];
 }
 
-export function createProfileSchema(t: TFunction): z.ZodType<ProfileFormValues, ProfileFormValues> {
+export function createProfileSchema(t: TFunction): z.ZodType<ProfileFormValues> {
   return z.object({
-    displayName: createTextSchema(t, LIMITS.displayName.max).min(1, t('auth.details.nameRequired')),
+    displayName: createTextSchema(t, LIMITS.displayName.max).refine(
+      Boolean,
+      t('auth.details.nameRequired'),
+    ),
     // The server validates the number against the home area's country.
     phone: z.string().trim(),
     homePlace: z.object({ id: z.string(), label: z.string() }),
@@ -32,7 +34,7 @@ export function createProfileSchema(t: TFunction): z.ZodType<ProfileFormValues, 
         (text) => /^\d*$/.test(text) && Number(text) <= LIMITS.yearsExperience.max,
         t('profile.edit.yearsInvalid', { max: LIMITS.yearsExperience.max }),
       ),
-    languages: z.array(z.enum(SPOKEN_LANGUAGES)),
+    languages: z.array(z.custom<SpokenLanguage>()),
   });
 }
 

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
   const me = useMe();
   const updateMe = useUpdateMe();
   const form = useForm<ProfileFormValues>({
-    resolver: zodResolver(createProfileSchema(t)),
+    resolver: standardSchemaResolver(createProfileSchema(t)),
     defaultValues: toProfileFormValues(me),
   });
   const showFieldErrors = useServerFieldErrors(form, { homePlaceId: 'homePlace' });
