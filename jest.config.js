@@ -20,6 +20,8 @@ const sharedConfig = {
   setupFiles: ['<rootDir>/test/setup/nativeModules.js'],
   setupFilesAfterEnv: ['<rootDir>/test/setup/lifecycle.ts'],
   clearMocks: true,
+  // React stops scheduling work for the rest of the file if one of its faked microtasks never runs.
+  fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGE_PREFIXES.join('|')}))`,
     // Babel plugins and presets are part of the transformer itself.
