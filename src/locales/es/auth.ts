@@ -29,7 +29,7 @@ export const auth: typeof english = {
     subtitle: 'Puedes cambiarlo cuando quieras en tu perfil.',
     worker: {
       title: 'Quiero trabajar',
-      description: 'Encuentra trabajos cerca y solicítalos con un toque.',
+      description: 'Solicita trabajos cerca con un toque.',
     },
     employer: { title: 'Necesito ayuda', description: 'Publica un trabajo y contrata desde hoy.' },
     both: { title: 'Las dos cosas', description: 'Trabaja unos días y contrata otros.' },
@@ -45,7 +45,7 @@ export const auth: typeof english = {
       'Solo se comparte entre quien contrata y la persona contratada, hasta que termine el trabajo.',
     termsLabel: 'Tengo 18 años o más',
     termsDescription: 'y acepto los términos y la política de privacidad.',
-    termsRequired: 'Para usar Sunup debes tener 18 años o más y aceptar los términos.',
+    termsRequired: 'Confírmalo para continuar.',
   },
   area: {
     title: '¿Por dónde vives?',

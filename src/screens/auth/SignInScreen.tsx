@@ -51,5 +51,5 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
 
 const styles = StyleSheet.create({
   gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: '46%' },
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.xxl, paddingTop: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });
