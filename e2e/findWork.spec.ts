@@ -105,7 +105,7 @@ test('opens a saved job with Apply disabled after two offline restarts', async (
 
   for (let restartCount = 0; restartCount < 2; restartCount += 1) {
     await page.reload();
-    await expect(page.getByText(/^You're offline\. Saved at 9:0\d AM/)).toBeVisible();
+    await expect(page.getByText(/^You're offline\. Saved at 9:0\d\sAM/)).toBeVisible();
   }
   await page.getByRole('button', JOB_CARD).click();
 
