@@ -26,7 +26,11 @@ export interface JobOverviewProps {
 const MAX_INLINE_PAY_LENGTH = 6;
 
 /** The rows of a job card. Its parent supplies the surface and the gap between the rows. */
-export function JobOverview({ job, isDateShown = false }: JobOverviewProps): ReactElement {
+export function JobOverview({
+  job,
+  isDateShown = false,
+  maxTitleLineCount,
+}: JobOverviewProps & { maxTitleLineCount?: number }): ReactElement {
   const jobText = useJobText();
   const { formatTime } = useFormat();
   const isNarrow = useIsNarrowLayout();
@@ -52,7 +56,9 @@ export function JobOverview({ job, isDateShown = false }: JobOverviewProps): Rea
       <View style={styles.header}>
         <CategoryIcon category={job.category} />
         <View style={styles.titles}>
-          <AppText variant="heading">{jobText.getTitle(job)}</AppText>
+          <AppText variant="heading" numberOfLines={maxTitleLineCount}>
+            {jobText.getTitle(job)}
+          </AppText>
           <AppText variant="small" color="textMuted">
             {isDateShown
               ? jobText.formatSchedule(job)

@@ -57,7 +57,8 @@ function SingleJob({ job }: { job: Job }): ReactElement {
 
   return (
     <>
-      <JobOverview job={job} isDateShown />
+      {/* With large text, a longer title would push the button behind the tab bar. */}
+      <JobOverview job={job} isDateShown maxTitleLineCount={2} />
       <Button
         label={t('map.viewJob')}
         onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}

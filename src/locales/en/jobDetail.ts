@@ -8,7 +8,7 @@ export const jobDetail = {
   hiredCount_zero: 'Nobody hired',
   hiredCount_one: '{{count}} hired',
   hiredCount_other: '{{count}} hired',
-  paidAsAgreed: 'Paid as agreed {{paidCount}} of {{answerCount}}',
+  paidAsAgreed: 'Paid as agreed {{paidCount}}\u00a0of\u00a0{{answerCount}}',
   addressHidden: 'Address shown once hired',
   approximateArea: 'Approximate area',
   hired: "You're hired",

@@ -10,7 +10,7 @@ export const jobDetail: typeof english = {
   hiredCount_zero: 'No se contrató a nadie',
   hiredCount_one: '{{count}} persona contratada',
   hiredCount_other: '{{count}} personas contratadas',
-  paidAsAgreed: 'Pagó lo acordado {{paidCount}} de {{answerCount}}',
+  paidAsAgreed: 'Pagó lo acordado {{paidCount}}\u00a0de\u00a0{{answerCount}}',
   addressHidden: 'Verás la dirección si te contratan',
   approximateArea: 'Zona aproximada',
   hired: 'Te contrataron',
