@@ -54,7 +54,7 @@ function InvitationActions({ invitation }: InvitationCardProps): ReactElement {
           {t('applications.invitation.invitedBy', { name })}
         </AppText>
       </View>
-      <View style={styles.row}>
+      <View style={styles.buttons}>
         <Button
           isCompact
           variant="outline"
@@ -84,5 +84,6 @@ function InvitationActions({ invitation }: InvitationCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { LIMITS } from '../../constants/limits';
 import { spacing, typography } from '../../constants/theme';
@@ -14,6 +14,7 @@ import { IconButton } from '../ui/IconButton';
 import { QuickReplies } from './QuickReplies';
 
 const CONTROL_HEIGHT = 48;
+const INPUT_PADDING = (CONTROL_HEIGHT - typography.body.lineHeight) / 2;
 const COUNTER_THRESHOLD = 900;
 
 interface ComposerProps {
@@ -26,6 +27,7 @@ export function Composer({ conversationId, senderRole }: ComposerProps): ReactEl
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const [draft, setDraft] = useDraft(conversationId);
   const sendMessage = useSendMessage(conversationId);
 
@@ -33,6 +35,7 @@ export function Composer({ conversationId, senderRole }: ComposerProps): ReactEl
   const body = draft.trim();
   const length = countCodePoints(body);
   const isTooLong = length > max;
+  const lineHeight = typography.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
 
   function sendDraft(): void {
     sendMessage(body);
@@ -66,7 +69,7 @@ export function Composer({ conversationId, senderRole }: ComposerProps): ReactEl
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={draft}
           onChangeText={setDraft}
-          style={[styles.input, draft === '' && styles.emptyInput]}
+          style={[styles.input, draft === '' && { height: lineHeight + 2 * INPUT_PADDING }]}
         />
         <IconButton
           icon="arrow-up"
@@ -96,12 +99,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: CONTROL_HEIGHT,
     maxHeight: CONTROL_HEIGHT + 4 * typography.body.lineHeight,
     paddingHorizontal: spacing.lg,
-    paddingVertical: (CONTROL_HEIGHT - typography.body.lineHeight) / 2,
+    paddingVertical: INPUT_PADDING,
     borderRadius: CONTROL_HEIGHT / 2,
     color: colors.text,
     backgroundColor: colors.surfaceMuted,
     outlineColor: colors.primary,
   },
-  emptyInput: { height: CONTROL_HEIGHT },
   sendButton: { width: CONTROL_HEIGHT, height: CONTROL_HEIGHT },
 }));

@@ -15,6 +15,7 @@ it.each<[string, QueryKey]>([
   ['application_received', jobKeys.employerLists],
   ['application_hired', jobKeys.detail('job-1')],
   ['application_hired', workerApplicationKeys.hired],
+  ['application_hired', ['invitations', 'received']],
   ['job_changed', workerApplicationKeys.hired],
   ['hire_undone', workerApplicationKeys.hired],
   ['job_cancelled', workerApplicationKeys.hired],

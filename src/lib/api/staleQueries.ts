@@ -9,7 +9,7 @@ const EMPLOYER_KEYS: QueryKey[] = [
   ['applications', 'applicants'],
   ['conversations'],
 ];
-const WORKER_KEYS: QueryKey[] = [workerApplicationKeys.lists, ['conversations']];
+const WORKER_KEYS: QueryKey[] = [workerApplicationKeys.lists, ['conversations'], ['invitations']];
 const ENDED_WORK_KEYS: QueryKey[] = [['ratings', 'pending'], ['workRecord']];
 
 // Search results are included where a card changes: it shows the viewer's application status.
