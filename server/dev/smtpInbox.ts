@@ -24,6 +24,8 @@ export async function startSmtpInbox({
   const smtpServer = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
+    // The default holds every connection for 100 ms, to detect spammers.
+    greetingDelay: 0,
     closeTimeout: 100,
     onData(stream, session, callback) {
       simpleParser(stream).then((parsed) => {
