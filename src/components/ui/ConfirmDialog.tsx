@@ -58,19 +58,15 @@ export function ConfirmDialog({
         style={styles.overlay}
         contentContainerStyle={styles.dialog}
       >
-        <ScrollView
-          role="dialog"
-          aria-label={title}
-          alwaysBounceVertical={false}
-          style={{ maxHeight }}
-          contentContainerStyle={styles.content}
-        >
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          <AppText color="textMuted">{message}</AppText>
-          {error ? <Banner tone="danger" message={error} /> : null}
+        <View role="dialog" aria-label={title} style={[styles.content, { maxHeight }]}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            <AppText color="textMuted">{message}</AppText>
+          </ScrollView>
           <View style={styles.actions}>
+            {error ? <Banner tone="danger" message={error} /> : null}
             <Button
               variant={isDestructive ? 'danger' : 'primary'}
               label={confirmLabel}
@@ -84,7 +80,7 @@ export function ConfirmDialog({
               onPress={onCancel}
             />
           </View>
-        </ScrollView>
+        </View>
       </Modal>
     </ModalPortal>
   );
@@ -93,6 +89,7 @@ export function ConfirmDialog({
 const useStyles = createThemedStyles(({ colors }) => ({
   overlay: { paddingHorizontal: spacing.xxl },
   dialog: { borderRadius: radii.sheet, backgroundColor: colors.surface },
-  content: { gap: spacing.sm, padding: spacing.xxl },
-  actions: { gap: spacing.sm, marginTop: spacing.md },
+  content: { gap: spacing.lg, padding: spacing.xl },
+  text: { gap: spacing.sm },
+  actions: { gap: spacing.sm },
 }));

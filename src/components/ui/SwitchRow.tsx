@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Switch } from 'react-native-paper';
 
 import { spacing } from '../../constants/theme';
+import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { RowContent, type RowContentProps } from './RowContent';
 
 interface SwitchRowProps extends RowContentProps {
@@ -9,9 +10,11 @@ interface SwitchRowProps extends RowContentProps {
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onChange, icon, ...rowProps }: SwitchRowProps): ReactElement {
+  const isNarrowLayout = useIsNarrowLayout();
+
   return (
-    <RowContent {...rowProps}>
+    <RowContent {...rowProps} icon={isNarrowLayout ? undefined : icon}>
       <Switch
         // The native Switch ignores `aria-label`.
         accessibilityLabel={rowProps.label}
