@@ -53,7 +53,12 @@ export const WaitingApplicantCard = memo(function WaitingApplicantCard({
         nameTag={applicant.isNew && <Tag tone="warning" label={t('applicants.new')} />}
         actions={
           isNarrow ? (
-            <IconButton {...profileLinkProps} icon="chevron-forward" variant="plain" />
+            <IconButton
+              {...profileLinkProps}
+              icon="chevron-forward"
+              variant="plain"
+              style={styles.chevron}
+            />
           ) : (
             <TextLink {...profileLinkProps} />
           )
@@ -103,5 +108,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.background,
   },
+  // The touch area extends into the card's padding, which leaves more width for the name.
+  chevron: { marginLeft: -spacing.sm, marginRight: -spacing.lg },
   decisions: { flex: 1 },
 }));

@@ -30,7 +30,7 @@ export function PayTotal({ control, currency }: PayTotalProps): ReactElement | n
 
   return (
     <View accessible style={styles.total}>
-      <View>
+      <View style={styles.text}>
         <AppText variant="label">{t('jobForm.total')}</AppText>
         <AppText variant="caption" color="textMuted">
           {t('jobForm.totalDetail', {
@@ -58,4 +58,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.primaryTint,
   },
+  text: { maxWidth: '100%' },
 }));

@@ -31,7 +31,7 @@ export const TextSection = memo(function TextSection({
       <Card onPress={() => setIsExpanded(true)} style={styles.summary}>
         <CategoryIcon category={category} />
         <View style={styles.summaryText}>
-          <AppText variant="heading" numberOfLines={2}>
+          <AppText variant="heading" numberOfLines={3}>
             {defaultValues?.title}
           </AppText>
           <AppText variant="small" color="textMuted" numberOfLines={1}>

@@ -26,7 +26,12 @@ export function ShortcutRow({ shortcuts }: { shortcuts: Shortcut[] }): ReactElem
           style={styles.shortcut}
         >
           <Icon name={shortcut.icon} size={22} color={getShortcutColor(shortcut)} />
-          <AppText variant="captionStrong" align="center" color={getShortcutColor(shortcut)}>
+          <AppText
+            variant="captionStrong"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            color={getShortcutColor(shortcut)}
+          >
             {shortcut.label}
           </AppText>
         </ScalePressable>
