@@ -13,7 +13,7 @@ export function createBrowserNotificationService(): NotificationService {
   const deviceToken = `preview-${crypto.randomUUID()}`;
 
   return {
-    configure: () => Promise.resolve(),
+    configureDisplay: () => Promise.resolve(),
     getPermission,
     requestPermission: getPermission,
     getDeviceToken: () => Promise.resolve(deviceToken),

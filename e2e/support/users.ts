@@ -5,7 +5,7 @@ import type { TestServer } from './testServer';
 
 type Schemas = components['schemas'];
 
-export const CHICAGO_PLACE_ID = '4887398';
+const CHICAGO_PLACE_ID = '4887398';
 
 /** An API client for arranging data. Its calls reject unless the status is 2xx. */
 function createApi(server: TestServer, token?: string) {

@@ -1,6 +1,6 @@
 import type { MapStyleElement } from 'react-native-maps';
 
-export const MAP_COLORS = {
+const MAP_COLORS = {
   light: {
     land: '#EDF0EC',
     park: '#CFE8CB',

@@ -22,7 +22,7 @@ export interface FakeApi {
   reconnect(): void;
 }
 
-export function createProblemResponse(problem: ProblemFields): Response {
+function createProblemResponse(problem: ProblemFields): Response {
   return new Response(JSON.stringify(problem), { status: problem.status });
 }
 

@@ -28,7 +28,7 @@ export function createFakeNotificationService(
     promptCount: 0,
     visibleNotifications: [],
     tapNotification: (data) => tapListeners.forEach((listener) => listener(data)),
-    configure: () => Promise.resolve(),
+    configureDisplay: () => Promise.resolve(),
     getPermission: () => Promise.resolve(permission),
     requestPermission: () => {
       service.promptCount += 1;

@@ -145,9 +145,9 @@ describe('GET /conversations/{id}', () => {
 
   it('returns 404 to a user who is not a member', async () => {
     const { conversationId } = await createConversation();
-    const stranger = await createWorker();
+    const nonMember = await createWorker();
 
-    await stranger.get(`/conversations/${conversationId}`).expect(404);
+    await nonMember.get(`/conversations/${conversationId}`).expect(404);
   });
 });
 

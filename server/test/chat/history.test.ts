@@ -63,9 +63,9 @@ describe('GET /conversations/{id}/messages', () => {
 
   it('returns 404 to a user who is not a member', async () => {
     const { conversationId } = await createConversation();
-    const stranger = await createWorker();
+    const nonMember = await createWorker();
 
-    await stranger.get(`/conversations/${conversationId}/messages`).expect(404);
+    await nonMember.get(`/conversations/${conversationId}/messages`).expect(404);
   });
 
   it.each(['', 'abc', '-1', '1.5', '2147483648'])(

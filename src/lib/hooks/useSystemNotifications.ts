@@ -49,7 +49,7 @@ export function useSystemNotifications(): void {
   });
 
   useEffect(() => {
-    void notifications.configure(t('notifications.channelName'));
+    void notifications.configureDisplay(t('notifications.channelName'));
   }, [notifications, t]);
 
   useEffect(

@@ -32,7 +32,7 @@ it.each([
 });
 
 it('creates a high-importance channel only on Android', async () => {
-  await createNotificationService().configure('Jobs and messages');
+  await createNotificationService().configureDisplay('Jobs and messages');
 
   expect(expoNotifications.setNotificationChannelAsync.mock.calls).toEqual(
     Platform.select({

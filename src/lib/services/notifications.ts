@@ -17,7 +17,7 @@ export interface LocalNotification {
 
 export interface NotificationService {
   /** Call first: Android shows no permission prompt until the app has a channel. */
-  configure: (channelName: string) => Promise<void>;
+  configureDisplay: (channelName: string) => Promise<void>;
   getPermission: () => Promise<NotificationPermission>;
   requestPermission: () => Promise<NotificationPermission>;
   getDeviceToken: () => Promise<string>;
@@ -36,7 +36,7 @@ function toPermission(
   return response.canAskAgain ? 'requestable' : 'blocked';
 }
 
-async function configure(channelName: string): Promise<void> {
+async function configureDisplay(channelName: string): Promise<void> {
   // By default nothing is shown in the foreground, which is when `push:new` frames arrive.
   Notifications.setNotificationHandler({
     handleNotification: () =>
@@ -79,7 +79,7 @@ function subscribeToTaps(listener: (data: unknown) => void): () => void {
 
 export function createNotificationService(): NotificationService {
   return {
-    configure,
+    configureDisplay,
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
     getDeviceToken: async () => String((await Notifications.getDevicePushTokenAsync()).data),

@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createChatBackend, EMPLOYER_MESSAGE, type ChatBackend } from '../../../test/chatBackend';
 import { renderScreen } from '../../../test/renderScreen';
-import { installFakeTimers } from '../../../test/timers';
 import * as messageTextModule from '../../lib/hooks/useMessageText';
 import { ChatScreen } from './ChatScreen';
 
@@ -23,7 +22,9 @@ async function renderThread(messageCount: number): Promise<ChatBackend> {
   return backend;
 }
 
-beforeEach(installFakeTimers);
+beforeEach(() => {
+  jest.useFakeTimers();
+});
 
 it('renders no bubble for a keystroke', async () => {
   await renderThread(10);

@@ -9,7 +9,6 @@ import {
   type ChatBackend,
 } from '../../../test/chatBackend';
 import { renderScreen, type RenderOptions } from '../../../test/renderScreen';
-import { installFakeTimers } from '../../../test/timers';
 import { ChatScreen } from './ChatScreen';
 
 function renderChat({ api, services }: ChatBackend, options?: RenderOptions) {
@@ -27,7 +26,9 @@ async function sendMessage(text: string): Promise<void> {
 }
 
 // FlatList and the socket server update the screen from timers.
-beforeEach(installFakeTimers);
+beforeEach(() => {
+  jest.useFakeTimers();
+});
 
 describe('sending', () => {
   it('stores the trimmed text', async () => {
