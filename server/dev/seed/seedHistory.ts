@@ -72,15 +72,14 @@ async function seedDoneJob(context: SeedContext, sample: SampleJob, index: numbe
       comment: EMPLOYER_COMMENTS[variant % EMPLOYER_COMMENTS.length],
       wasPaidAsAgreed: true,
     });
+    await markNotificationsRead(evening, context.userIds[worker], { jobId: job.id });
   }
+  await markNotificationsRead(evening, employerId, { jobId: job.id });
 }
 
 /** Seven weeks of done and rated jobs, which fill the profiles and the work record. */
 export async function seedHistory(context: SeedContext): Promise<void> {
   for (const [index, sample] of SAMPLE_JOBS.slice(0, 24).entries()) {
     await seedOnce(context, buildClientId(index), () => seedDoneJob(context, sample, index));
-  }
-  for (const userId of Object.values(context.userIds)) {
-    await markNotificationsRead(context, userId, {});
   }
 }
