@@ -2,7 +2,6 @@ import type { TestProject } from 'vitest/node';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
 import { migrateDatabase } from '../../src/db/migrations.ts';
 import { createLogger } from '../../src/logger.ts';
-import { dropWorkerDatabases } from './workerDatabases.ts';
 
 declare module 'vitest' {
   export interface ProvidedContext {
@@ -10,7 +9,7 @@ declare module 'vitest' {
   }
 }
 
-/** Migrates one template database, which each worker copies. */
+/** Migrates one template database, which each test file copies. */
 export default async function createTemplateDatabase(project: TestProject) {
   const databaseUrl = await createTemporaryDatabase('template');
   try {
@@ -20,8 +19,5 @@ export default async function createTemplateDatabase(project: TestProject) {
     throw error;
   }
   project.provide('templateDatabaseUrl', databaseUrl);
-  return async () => {
-    await dropWorkerDatabases(databaseUrl);
-    await dropDatabase(databaseUrl);
-  };
+  return () => dropDatabase(databaseUrl);
 }

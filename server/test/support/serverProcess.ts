@@ -6,7 +6,7 @@ import { WAIT_OPTIONS } from './socket.ts';
 import { clock, databaseUrl, inbox } from './testServer.ts';
 
 /**
- * Starts the production entry on this worker's database, and kills it after the test. The process
+ * Starts the production entry on this file's database, and kills it after the test. The process
  * reads the system time, so the test clock is set to that too: create the test's data afterwards.
  */
 export async function startServerProcess(settings: Record<string, string> = {}) {

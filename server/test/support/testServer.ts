@@ -1,26 +1,28 @@
 import { runOnce } from 'graphile-worker';
-import { inject, vi } from 'vitest';
+import { afterAll, beforeEach, inject, vi } from 'vitest';
+import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
+import { deleteAllData } from '../../dev/deleteAllData.ts';
 import { createRecordingPushService, type RecordedPush } from '../../dev/recordingPushService.ts';
 import { buildDevSettings } from '../../dev/settings.ts';
 import { startSmtpInbox } from '../../dev/smtpInbox.ts';
 import { parseConfig } from '../../src/config.ts';
+import { createPool } from '../../src/db/database.ts';
 import { createLogger } from '../../src/logger.ts';
 import { createServer, type ServerOptions } from '../../src/server.ts';
 import { buildQueueOptions } from '../../src/tasks/queue.ts';
 import { buildTaskList } from '../../src/tasks/runner.ts';
-import { TestClock } from './testClock.ts';
-import { createWorkerDatabase } from './workerDatabases.ts';
+import { START_TIME, TestClock } from './testClock.ts';
 
-// Each Vitest worker has one database, SMTP inbox and server, which its files use in turn.
-// setup.ts resets the data, clock, inbox, pushes and log before each test, but not the places.
+// Importing this module gives the test file its own database, SMTP inbox and server.
+// The data, clock, inbox, pushes and log are reset before each test.
 
-export const databaseUrl = await createWorkerDatabase(inject('templateDatabaseUrl'));
+export const databaseUrl = await createTemporaryDatabase('test', inject('templateDatabaseUrl'));
 export const inbox = await startSmtpInbox();
 export const clock = new TestClock();
 export const logLines: string[] = [];
 export const pushes: RecordedPush[] = [];
 
-/** Starts a server on this worker's database. Its tasks run only through runDueTasks. */
+/** Starts a server on this file's database. Its tasks run only through runDueTasks. */
 export async function startServer(options: ServerOptions = {}, settings = {}) {
   const config = parseConfig({ ...buildDevSettings(databaseUrl, inbox.url), ...settings });
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
@@ -53,3 +55,24 @@ export async function runDueTasks() {
     vi.useRealTimers();
   }
 }
+
+// Deleting thousands of users can exceed the statement timeout of the server's own pool.
+const cleanupPool = createPool(databaseUrl, context.logger);
+
+beforeEach(async ({ onTestFailed }) => {
+  await deleteAllData(cleanupPool);
+  clock.setTime(START_TIME);
+  inbox.emails.length = 0;
+  logLines.length = 0;
+  pushes.length = 0;
+  onTestFailed(() =>
+    console.error(logLines.filter((line) => line.includes('"level":50')).join('')),
+  );
+});
+
+afterAll(async () => {
+  await server.stop();
+  await cleanupPool.end();
+  await inbox.stop();
+  await dropDatabase(databaseUrl);
+});
