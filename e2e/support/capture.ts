@@ -3,6 +3,7 @@ import { createInstance } from 'i18next';
 
 import { en } from '../../src/locales/en';
 import { es } from '../../src/locales/es';
+import { SYSTEM_BARS_STYLE } from './systemBars';
 import { runWithTextScale } from './textScale';
 
 const MAX_SETTLE_ATTEMPTS = 8;
@@ -37,11 +38,11 @@ export function getVariantContent() {
 
 /** Saves the page once two consecutive frames are equal. */
 async function saveSettledImage(page: Page, path: string) {
-  let previousImage = await page.screenshot({ path });
+  let previousImage = await page.screenshot({ path, style: SYSTEM_BARS_STYLE });
   // A skeleton or spinner never settles, so the attempts are bounded.
   for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt += 1) {
     await page.waitForTimeout(150);
-    const image = await page.screenshot({ path });
+    const image = await page.screenshot({ path, style: SYSTEM_BARS_STYLE });
     if (image.equals(previousImage)) return;
     previousImage = image;
   }

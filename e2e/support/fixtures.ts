@@ -2,6 +2,7 @@ import { test as baseTest, expect, type BrowserContextOptions, type Page } from 
 
 import { collectBrowserProblems } from './browserProblems';
 import { createNetworkSwitch } from './network';
+import { setSafeAreaInsets, type SafeAreaInsets } from './systemBars';
 import { startTestServer, type TestServer } from './testServer';
 import { START_TIME } from './time';
 import type { TestUser } from './users';
@@ -15,7 +16,11 @@ interface OpenAppOptions extends BrowserContextOptions {
 
 export type AppPage = Page & { setOffline(isOffline: boolean): Promise<void> };
 
-interface TestFixtures {
+export interface DeviceOptions {
+  safeAreaInsets: SafeAreaInsets;
+}
+
+interface TestFixtures extends DeviceOptions {
   /** The worker's server, with no data and its clock at START_TIME. */
   server: TestServer;
   /** Opens the app in a new browser context: one device, signed in unless `user` is null. */
@@ -29,6 +34,8 @@ function buildStorageState(origin: string, user: TestUser | null) {
 }
 
 export const test = baseTest.extend<TestFixtures, { workerServer: TestServer }>({
+  safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
+
   workerServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provide) => {
@@ -45,7 +52,7 @@ export const test = baseTest.extend<TestFixtures, { workerServer: TestServer }>(
     await provide(workerServer);
   },
 
-  openApp: async ({ browser, server }, provide) => {
+  openApp: async ({ browser, server, safeAreaInsets }, provide) => {
     const origin = process.env.PREVIEW_URL ?? server.url;
     const pages: Page[] = [];
     const problems: string[] = [];
@@ -59,6 +66,7 @@ export const test = baseTest.extend<TestFixtures, { workerServer: TestServer }>(
       const page = await context.newPage();
       pages.push(page);
       collectBrowserProblems(page, problems);
+      await setSafeAreaInsets(page, safeAreaInsets);
       const setOffline = await createNetworkSwitch(page, server.url);
       await preparePage?.(page);
       await page.goto(`${origin}${path}?apiUrl=${server.url}`);
