@@ -1,15 +1,9 @@
-import {
-  useInfiniteQuery,
-  useQuery,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi } from '../../context/ApiContext';
 import { unwrapData } from '../api/client';
-import { cursorPagination } from '../api/cursorPagination';
 import type { Review, UserProfile } from '../api/models';
-import { flattenPages } from '../utils/pagination';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 const userKeys = {
   profile: (userId: string) => ['users', 'profile', userId] as const,
@@ -26,19 +20,10 @@ export function useUserProfile(userId: string): UseQueryResult<UserProfile> {
   });
 }
 
-export function useReviews(userId: string): UseInfiniteQueryResult<Review[]> {
-  const api = useApi();
-
-  return useInfiniteQuery({
-    ...cursorPagination,
+export function useReviews(userId: string): PagedQuery<Review> {
+  return usePagedQuery({
     queryKey: userKeys.reviews(userId),
-    queryFn: ({ pageParam, signal }) =>
-      unwrapData(
-        api.GET('/users/{id}/ratings', {
-          params: { path: { id: userId }, query: { cursor: pageParam } },
-          signal,
-        }),
-      ),
-    select: (data) => flattenPages(data),
+    fetchPage: (api, cursor) =>
+      api.GET('/users/{id}/ratings', { params: { path: { id: userId }, query: { cursor } } }),
   });
 }
