@@ -135,7 +135,7 @@ export interface Theme {
   categoryColors: Record<Category, string>;
   /** Values for the `boxShadow` style. */
   shadows: Record<'card' | 'floating' | 'marker', string>;
-  gradients: Record<'sunrise' | 'hired', readonly [string, string, ...string[]]>;
+  gradients: Record<'sunrise' | 'hired' | 'tabBarScrim', readonly [string, string, ...string[]]>;
 }
 
 export const lightTheme: Theme = {
@@ -156,7 +156,11 @@ export const lightTheme: Theme = {
     floating: '0 6px 20px rgba(20, 32, 43, 0.16)',
     marker: '0 1px 4px rgba(20, 32, 43, 0.3)',
   },
-  gradients: { sunrise: ['#BFE4FA', '#FFF4DC', '#FFFFFF'], hired: ['#086EAE', '#064E7D'] },
+  gradients: {
+    sunrise: ['#BFE4FA', '#FFF4DC', '#FFFFFF'],
+    hired: ['#086EAE', '#064E7D'],
+    tabBarScrim: [`${lightColors.background}00`, lightColors.background],
+  },
 };
 
 export const darkTheme: Theme = {
@@ -177,5 +181,9 @@ export const darkTheme: Theme = {
     floating: '0 6px 20px rgba(0, 0, 0, 0.5)',
     marker: '0 1px 4px rgba(0, 0, 0, 0.6)',
   },
-  gradients: { sunrise: ['#14344A', '#33301F', '#18232D'], hired: ['#0A649C', '#073F65'] },
+  gradients: {
+    sunrise: ['#14344A', '#33301F', '#18232D'],
+    hired: ['#0A649C', '#073F65'],
+    tabBarScrim: [`${darkColors.background}00`, darkColors.background],
+  },
 };

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { typography, type ColorName } from '../../constants/theme';
@@ -7,7 +7,11 @@ import { useTheme } from '../../context/ThemeContext';
 /** WCAG requires text to scale to 200%; the largest iOS setting would exceed 300%. */
 export const MAX_FONT_SCALE = 2;
 
+/** Exempts text from the text size setting, where the shape around it cannot grow. */
+export const fixedSizeTextProps = { allowFontScaling: false, testID: 'fixed-size-text' };
+
 interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: keyof typeof typography;
   color?: ColorName;
   align?: TextStyle['textAlign'];

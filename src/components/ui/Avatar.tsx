@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { avatarColors } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { getInitials } from '../../lib/utils/text';
-import { AppText } from './AppText';
+import { AppText, fixedSizeTextProps } from './AppText';
 import { Circle } from './Circle';
 
 const INITIALS_SIZE_RATIO = 0.36;
@@ -24,9 +24,9 @@ export function Avatar({ name, photoUrl, size = 48 }: AvatarProps): ReactElement
   return (
     <Circle size={size} backgroundColor={getAvatarColor(name)}>
       <AppText
+        {...fixedSizeTextProps}
         variant="heading"
         color="onBrand"
-        allowFontScaling={false}
         style={{ fontSize: Math.round(size * INITIALS_SIZE_RATIO), lineHeight: size / 2 }}
       >
         {getInitials(name)}

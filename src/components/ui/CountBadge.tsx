@@ -4,8 +4,10 @@ import { Badge } from 'react-native-paper';
 
 import { fontFamilies } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { fixedSizeTextProps } from './AppText';
 
 const MAX_DISPLAYED_COUNT = 99;
+const BADGE_SIZE = 20;
 
 interface CountBadgeProps {
   count: number;
@@ -23,7 +25,7 @@ export function CountBadge({
 
   return (
     <View style={style}>
-      <Badge maxFontSizeMultiplier={1.3} style={[styles.badge, styles[tone]]}>
+      <Badge {...fixedSizeTextProps} size={BADGE_SIZE} style={[styles.badge, styles[tone]]}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Badge>
     </View>
@@ -31,7 +33,13 @@ export function CountBadge({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  badge: { fontFamily: fontFamilies.bold, fontSize: 11, paddingHorizontal: 5 },
+  // Paper's own line height is divided by the font scale, even for text that does not scale.
+  badge: {
+    fontFamily: fontFamilies.bold,
+    fontSize: 11,
+    lineHeight: BADGE_SIZE,
+    paddingHorizontal: 5,
+  },
   danger: { color: colors.onDanger, backgroundColor: colors.danger },
   primary: { color: colors.onPrimary, backgroundColor: colors.primary },
 }));

@@ -1,14 +1,16 @@
 import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { useBottomOffset } from '../../lib/hooks/useBottomInset';
-import { AppText } from './AppText';
+import { AppText, fixedSizeTextProps } from './AppText';
 import { CountBadge } from './CountBadge';
 import { ScalePressable } from './ScalePressable';
+import { TabList } from './TabList';
 
 export function FloatingTabBar({
   state,
@@ -16,7 +18,8 @@ export function FloatingTabBar({
   navigation,
 }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const bottom = useBottomOffset();
+  const { gradients } = useTheme();
+  const paddingBottom = useBottomOffset();
 
   function handleTabPress(route: { key: string; name: string }): void {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -24,15 +27,23 @@ export function FloatingTabBar({
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => (
-        <Tab
-          key={route.key}
-          options={descriptors[route.key]?.options ?? {}}
-          isSelected={index === state.index}
-          onPress={() => handleTabPress(route)}
-        />
-      ))}
+    <View style={[styles.container, { paddingBottom }]}>
+      {/* Hides the content that scrolls between the bar and the home indicator. */}
+      <LinearGradient
+        colors={gradients.tabBarScrim}
+        locations={[0, 0.5]}
+        style={StyleSheet.absoluteFill}
+      />
+      <TabList style={styles.bar}>
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            options={descriptors[route.key]?.options ?? {}}
+            isSelected={index === state.index}
+            onPress={() => handleTabPress(route)}
+          />
+        ))}
+      </TabList>
     </View>
   );
 }
@@ -56,19 +67,21 @@ function Tab({ options, isSelected, onPress }: TabProps): ReactElement {
       role="tab"
       aria-label={unreadCount > 0 ? t('common.unreadTab', { label, unreadCount }) : label}
       aria-selected={isSelected}
+      // As in the system's tab bars, the label has a fixed size and a long press magnifies it.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
+      <View style={styles.icon}>
         {tabBarIcon?.({ focused: isSelected, color: colors[color], size: 24 })}
         <CountBadge count={unreadCount} style={styles.badge} />
       </View>
       <AppText
+        {...fixedSizeTextProps}
         variant="tab"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
-        adjustsFontSizeToFit
         align="center"
         style={styles.label}
       >
@@ -79,12 +92,11 @@ function Tab({ options, isSelected, onPress }: TabProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  container: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   bar: {
-    position: 'absolute',
-    left: sizes.tabBarMargin,
-    right: sizes.tabBarMargin,
     flexDirection: 'row',
     height: sizes.tabBar,
+    marginHorizontal: sizes.tabBarMargin,
     paddingHorizontal: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
@@ -100,6 +112,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     justifyContent: 'center',
     gap: spacing.xxs,
   },
+  // In a column, Yoga would limit the absolute badge to the icon's width and truncate "99+".
+  icon: { flexDirection: 'row' },
   label: { minWidth: 42 },
   badge: { position: 'absolute', top: -spacing.xs - spacing.xxs, left: spacing.md + spacing.xxs },
 }));

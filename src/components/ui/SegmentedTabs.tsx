@@ -1,9 +1,11 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { Segment } from './Segment';
+import { TabList } from './TabList';
 
 /** How much of the previous tab stays visible beside the selected one. */
 const LEADING_CLEARANCE = 48;
@@ -22,12 +24,18 @@ export function SegmentedTabs<Value extends string>({
 }: SegmentedTabsProps<Value>): ReactElement {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
-  const tabOffsets = useRef(new Map<Value, number>());
+  const isMotionReduced = useReducedMotion();
+  const [tabOffsets, setTabOffsets] = useState<Record<string, number>>({});
+  const scrollOffset = Math.max((tabOffsets[value] ?? 0) - LEADING_CLEARANCE, 0);
 
   useEffect(() => {
-    const offset = tabOffsets.current.get(value) ?? 0;
-    scrollRef.current?.scrollTo({ x: Math.max(offset - LEADING_CLEARANCE, 0) });
-  }, [value]);
+    scrollRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
+  }, [scrollOffset, isMotionReduced]);
+
+  function saveTabOffset(tabValue: Value, event: LayoutChangeEvent): void {
+    const { x } = event.nativeEvent.layout;
+    setTabOffsets((offsets) => ({ ...offsets, [tabValue]: x }));
+  }
 
   return (
     <ScrollView
@@ -37,7 +45,7 @@ export function SegmentedTabs<Value extends string>({
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      <View role="tablist" style={styles.track}>
+      <TabList style={styles.track}>
         {options.map((option) => (
           <Segment
             key={option.value}
@@ -46,10 +54,10 @@ export function SegmentedTabs<Value extends string>({
             count={option.count}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
-            onLayout={(event) => tabOffsets.current.set(option.value, event.nativeEvent.layout.x)}
+            onLayout={(event) => saveTabOffset(option.value, event)}
           />
         ))}
-      </View>
+      </TabList>
     </ScrollView>
   );
 }
