@@ -40,6 +40,7 @@ export const serverFrameSchema = z
       readerId: z.string(),
     }),
     z.object({ type: z.literal('notification:new'), notification: notificationSchema }),
+    z.object({ type: z.literal('notification:read') }),
     z.object({ type: z.literal('push:new'), kind: pushKindSchema, payload: pushPayloadSchema }),
     z.object({ type: z.literal('pong') }),
   ])

@@ -3,7 +3,12 @@ import {
   createNotifications,
   deleteOldNotifications,
 } from '../../src/modules/notifications/service.ts';
-import { createConversation, createMessage, waitForPublishedFrames } from '../support/chat.ts';
+import {
+  createConversation,
+  createMessage,
+  createSecondDevice,
+  waitForPublishedFrames,
+} from '../support/chat.ts';
 import { createApplication, createJob } from '../support/jobs.ts';
 import { createNotification, getNotifications } from '../support/notifications.ts';
 import { openSocket } from '../support/socket.ts';
@@ -143,6 +148,26 @@ describe('POST /notifications/read', () => {
     await employer.post('/notifications/read').expect(204);
 
     expect(await getUnreadCounts(employer)).toMatchObject({ notificationCount: 0 });
+  });
+
+  it("tells the user's other device", async () => {
+    const { employer } = await createApplication();
+    const socket = await openSocket(await createSecondDevice(employer));
+
+    await employer.post('/notifications/read').expect(204);
+
+    await waitForPublishedFrames(employer, socket);
+    expect(socket.getFrames('notification:read')).toEqual([{ type: 'notification:read' }]);
+  });
+
+  it('sends no frame when nothing was unread', async () => {
+    const worker = await createWorker();
+    const socket = await openSocket(worker);
+
+    await worker.post('/notifications/read').expect(204);
+
+    await waitForPublishedFrames(worker, socket);
+    expect(socket.getFrames('notification:read')).toEqual([]);
   });
 
   it("does not mark another user's notifications", async () => {

@@ -60,12 +60,13 @@ export function findNotifications(
   return query.execute();
 }
 
+/** Returns false if no unread notification matched. */
 export async function updateNotificationsRead(
   db: Database,
   userId: string,
   { notificationId, jobId }: ReadFilter,
   now: Date,
-): Promise<void> {
+): Promise<boolean> {
   let query = db
     .updateTable('notifications')
     .set({ readAt: now })
@@ -73,7 +74,8 @@ export async function updateNotificationsRead(
     .where('readAt', 'is', null);
   if (notificationId) query = query.where('id', '=', notificationId);
   if (jobId) query = query.where('jobId', '=', jobId);
-  await query.execute();
+  const { numUpdatedRows } = await query.executeTakeFirst();
+  return numUpdatedRows > 0;
 }
 
 export function findUnreadCounts(db: Database, userId: string): Promise<UnreadCounts> {

@@ -46,16 +46,18 @@ export async function listNotifications(
   );
 }
 
-export function markNotificationsRead(
+export async function markNotificationsRead(
   { db, clock }: AppContext,
   userId: string,
   filter: ReadFilter,
 ): Promise<void> {
-  return updateNotificationsRead(db, userId, filter, clock.now());
+  const hasChanged = await updateNotificationsRead(db, userId, filter, clock.now());
+  if (!hasChanged) return;
+  await publishFrames(db, [{ userIds: [userId], frame: { type: 'notification:read' } }]);
 }
 
-export function getUnreadCounts({ db }: AppContext, userId: string): Promise<UnreadCounts> {
-  return findUnreadCounts(db, userId);
+export function getUnreadCounts({ preparedDb }: AppContext, userId: string): Promise<UnreadCounts> {
+  return findUnreadCounts(preparedDb, userId);
 }
 
 export async function deleteOldNotifications({ db, clock }: AppContext): Promise<void> {
