@@ -11,6 +11,8 @@ const commaListSchema = z
       .filter(Boolean),
   );
 
+const wholeNumberSchema = z.string().regex(/^\d+$/, 'must be a whole number').transform(Number);
+
 function parsePrivateKey(pem: string): KeyObject | undefined {
   try {
     // An environment variable often holds a line break as the two characters \n.
@@ -37,12 +39,9 @@ const settingsSchema = databaseSettingsSchema
     SUPPORT_EMAIL: z.email(),
     AUTH_SECRET: z.string().min(32),
     PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
-    PORT: z.string().regex(/^\d+$/).default('4000').transform(Number).pipe(z.number().max(65_535)),
-    TRUST_PROXY: z
-      .string()
-      .regex(/^\d+$/, 'must be the number of proxies in front of the server')
-      .default('0')
-      .transform(Number),
+    PORT: wholeNumberSchema.pipe(z.number().max(65_535)).default(4000),
+    TRUST_PROXY: wholeNumberSchema.default(0),
+    SHUTDOWN_TIMEOUT_SECONDS: wholeNumberSchema.pipe(z.number().min(1).max(3_600)).default(20),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     GOOGLE_CLIENT_IDS: commaListSchema,
     APPLE_CLIENT_IDS: commaListSchema,

@@ -9,7 +9,6 @@ import { systemClock, type Clock } from './clock.ts';
 import type { Config } from './config.ts';
 import type { AppContext } from './context.ts';
 import {
-  closePool,
   createDatabase,
   createPool,
   createPreparedDatabase,
@@ -26,6 +25,8 @@ import { SocketServer } from './realtime/socketServer.ts';
 import { startTaskRunner, type TaskRunner } from './tasks/runner.ts';
 
 const IDLE_CHECK_INTERVAL_MS = 50;
+// Above the 60 seconds of common proxies, which answer 502 if a connection closes as they reuse it.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 /** What an entry point may hand in. Each defaults to the production implementation. */
 export interface ServerOptions {
@@ -77,7 +78,8 @@ export function createServer(config: Config, options: ServerOptions = {}): Serve
         appleClientIds: config.APPLE_CLIENT_IDS,
       }),
   };
-  const httpServer = http.createServer(createApp(context, options.middleware ?? []));
+  const app = createApp(context, options.middleware ?? []);
+  const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   const socketServer = new SocketServer(context);
   httpServer.on(
     'upgrade',
@@ -99,7 +101,7 @@ export function createServer(config: Config, options: ServerOptions = {}): Serve
     },
     async stop() {
       await Promise.all([closeHttpServer(httpServer), socketServer.stop(), taskRunner?.stop()]);
-      await closePool(pool);
+      await pool.end();
     },
   };
 }

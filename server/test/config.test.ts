@@ -20,6 +20,7 @@ describe('parseConfig', () => {
     ['PUBLIC_URL', 'sunup.example'],
     ['PORT', '65536'],
     ['TRUST_PROXY', 'true'],
+    ['SHUTDOWN_TIMEOUT_SECONDS', '0'],
     ['APPLE_PRIVATE_KEY', 'AuthKey.p8'],
   ])('rejects %s=%s', (name, value) => {
     expect(() => parseConfig({ ...SETTINGS, [name]: value })).toThrow(`${name}:`);
@@ -29,6 +30,7 @@ describe('parseConfig', () => {
     expect(parseConfig({ ...SETTINGS, PORT: undefined })).toMatchObject({
       PORT: 4000,
       TRUST_PROXY: 0,
+      SHUTDOWN_TIMEOUT_SECONDS: 20,
       GOOGLE_CLIENT_IDS: [],
       APPLE_CLIENT_IDS: [],
     });

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { setTimeout as delay } from 'node:timers/promises';
 import {
   CamelCasePlugin,
   Kysely,
@@ -64,16 +63,11 @@ export function createPool(
   return pool;
 }
 
-export async function closePool(pool: pg.Pool): Promise<void> {
-  // end() drops the statements that still wait for a connection, such as a task's completion.
-  while (pool.waitingCount > 0) await delay(10);
-  await pool.end();
-}
-
 export function createDatabase(pool: PostgresPool): Database {
   return new Kysely<DB>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin()],
+    // Queries name the keys of a JSON value in camel case, so the plugin need not copy the value.
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
 

@@ -34,14 +34,14 @@ export async function createSession(db: Database, accountId: string, now: Date):
 }
 
 export async function authenticateSession(
-  { db, clock }: AppContext,
+  { preparedDb, clock }: AppContext,
   authorizationHeader: string | undefined,
 ): Promise<Session> {
   const token = authorizationHeader?.match(/^Bearer (\S+)$/i)?.[1];
   if (!token) throw new ApiError('unauthenticated', 'Authorization header has no bearer token');
 
   const now = clock.now();
-  const session = await db
+  const session = await preparedDb
     .selectFrom('sessions')
     .leftJoin('users', 'users.authId', 'sessions.accountId')
     .select(['sessions.id', 'sessions.accountId', 'sessions.lastUsedAt', 'users.id as userId'])
@@ -52,7 +52,7 @@ export async function authenticateSession(
   if (!session) throw new ApiError('unauthenticated', 'bearer token is unknown or expired');
 
   if (differenceInHours(now, session.lastUsedAt) >= SESSION_TOUCH_INTERVAL_HOURS) {
-    await db
+    await preparedDb
       .updateTable('sessions')
       .set({ lastUsedAt: now })
       .where('id', '=', session.id)

@@ -1,7 +1,7 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { buildConnectionConfig, SERVER_TIMEOUTS } from '../db/database.ts';
+import { startPolling, type Poller } from '../polling.ts';
 import { EVENT_CHANNEL, type RealtimeEvent } from './events.ts';
 
 const CHECK_INTERVAL_MS = 1_000;
@@ -17,8 +17,7 @@ interface SubscriptionOptions {
 /** Keeps one LISTEN connection open, and replaces it when it fails or stops answering. */
 export class EventSubscription {
   private client: pg.Client | undefined;
-  private monitoring: Promise<void> | undefined;
-  private readonly stopController = new AbortController();
+  private poller: Poller | undefined;
 
   constructor(private readonly options: SubscriptionOptions) {}
 
@@ -28,12 +27,11 @@ export class EventSubscription {
 
   async start(): Promise<void> {
     await this.connect();
-    this.monitoring = this.monitorConnection();
+    this.poller = startPolling(CHECK_INTERVAL_MS, () => this.checkConnection());
   }
 
   async stop(): Promise<void> {
-    this.stopController.abort();
-    await this.monitoring;
+    await this.poller?.stop();
     await this.client?.end();
   }
 
@@ -59,16 +57,13 @@ export class EventSubscription {
     this.client = client;
   }
 
-  private async monitorConnection(): Promise<void> {
-    const { signal } = this.stopController;
-    while (await delay(CHECK_INTERVAL_MS, true, { signal }).catch(() => false)) {
-      const { client } = this;
-      try {
-        // A connection that only listens would never notice that its peer is gone.
-        await (client ? client.query('SELECT 1') : this.connect());
-      } catch (error) {
-        this.handleFailure(client, error);
-      }
+  private async checkConnection(): Promise<void> {
+    const { client } = this;
+    try {
+      // A connection that only listens would never notice that its peer is gone.
+      await (client ? client.query('SELECT 1') : this.connect());
+    } catch (error) {
+      this.handleFailure(client, error);
     }
   }
 

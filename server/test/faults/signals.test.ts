@@ -1,12 +1,12 @@
-import { once } from 'node:events';
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { unlockAbandonedTasks } from '../../src/tasks/maintenance.ts';
 import { buildRange, createConversation } from '../support/chat.ts';
 import { createApplication, createJob, getJob } from '../support/jobs.ts';
-import { createOverdueHireEmail, startServerProcess } from '../support/serverProcess.ts';
+import { startServerProcess } from '../support/serverProcess.ts';
 import { openSocket, type TestSocket } from '../support/socket.ts';
+import { startProcessWithStalledEmail } from '../support/stalledEmail.ts';
 import { runWithWritesBlocked, waitForBlockedWrite } from '../support/tableLock.ts';
-import { startTcpProxy } from '../support/tcpProxy.ts';
 import { clock, context, db, inbox, runDueTasks } from '../support/testServer.ts';
 import { createClient } from '../support/users.ts';
 
@@ -80,10 +80,7 @@ describe('SIGKILL', () => {
       await runDueTasks();
       return inbox.emails;
     }
-    const smtpProxy = await startTcpProxy(inbox.url);
-    smtpProxy.dropTraffic();
-    const serverProcess = await startServerProcess({ SMTP_URL: smtpProxy.url });
-    await Promise.all([once(smtpProxy.listener, 'connection'), createOverdueHireEmail()]);
+    const { serverProcess } = await startProcessWithStalledEmail();
 
     await serverProcess.stop('SIGKILL');
 
@@ -133,5 +130,24 @@ describe('SIGTERM', () => {
 
     expect(result.type).toBe('message:ack');
     expect(await socket.closeCode).toBe(1001);
+  });
+
+  it('finishes the running task and removes it from the queue', async () => {
+    const { serverProcess, smtpProxy, smtpConnection } = await startProcessWithStalledEmail();
+
+    const exitCode = serverProcess.stop('SIGTERM');
+    await serverProcess.waitForLogMessage('server stopping');
+    smtpProxy.forwardConnection(smtpConnection);
+
+    expect(await exitCode).toBe(0);
+    expect(inbox.emails).toHaveLength(1);
+    const startedTasks = await sql`SELECT FROM graphile_worker.jobs WHERE attempts > 0`.execute(db);
+    expect(startedTasks.rows).toEqual([]);
+  });
+
+  it('exits with code 1 when a task outlasts SHUTDOWN_TIMEOUT_SECONDS', async () => {
+    const { serverProcess } = await startProcessWithStalledEmail({ SHUTDOWN_TIMEOUT_SECONDS: '1' });
+
+    expect(await serverProcess.stop('SIGTERM')).toBe(1);
   });
 });

@@ -15,12 +15,15 @@ export async function startTcpProxy(targetUrl: string) {
     return socket.on('error', () => socket.destroy()).on('close', () => sockets.delete(socket));
   }
 
-  const listener = net.createServer({ noDelay: true }, (client) => {
-    trackSocket(client);
-    if (!isForwarding) return;
+  function forwardConnection(client: Socket) {
     const targetPort = Number(target.port) || DEFAULT_POSTGRES_PORT;
     const upstream = trackSocket(net.connect(targetPort, target.hostname).setNoDelay());
     client.pipe(upstream).pipe(client);
+  }
+
+  const listener = net.createServer({ noDelay: true }, (client) => {
+    trackSocket(client);
+    if (isForwarding) forwardConnection(client);
   });
   await once(listener.listen(0, '127.0.0.1'), 'listening');
   const { port } = listener.address() as AddressInfo;
@@ -45,5 +48,12 @@ export async function startTcpProxy(targetUrl: string) {
   onTestFinished(refuseConnections);
   const url = new URL(targetUrl);
   url.host = `127.0.0.1:${port}`;
-  return { url: url.href, listener, refuseConnections, dropTraffic, restoreService };
+  return {
+    url: url.href,
+    listener,
+    forwardConnection,
+    refuseConnections,
+    dropTraffic,
+    restoreService,
+  };
 }
