@@ -10,13 +10,13 @@ const EXTERNAL_MESSAGES = [
   /^Animated: `useNativeDriver` is not supported/,
 ];
 
-/** Appends the page's uncaught errors, console errors and console warnings to `problems`. */
-export function collectBrowserProblems(page: Page, problems: string[]) {
-  page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+/** Calls `onProblem` with each of the page's uncaught errors, console errors and console warnings. */
+export function watchBrowserProblems(page: Page, onProblem: (problem: string) => void) {
+  page.on('pageerror', (error) => onProblem(error.stack ?? error.message));
   page.on('console', (message) => {
     const isProblem = message.type() === 'error' || message.type() === 'warning';
     if (isProblem && !EXTERNAL_MESSAGES.some((pattern) => pattern.test(message.text()))) {
-      problems.push(message.text());
+      onProblem(message.text());
     }
   });
 }

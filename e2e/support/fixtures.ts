@@ -1,6 +1,6 @@
 import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
-import { collectBrowserProblems } from './browserProblems';
+import { watchBrowserProblems } from './browserProblems';
 import { createNetworkSwitch } from './network';
 import { setSafeAreaInsets, type SafeAreaInsets } from './systemBars';
 import { startTestServer, type TestServer } from './testServer';
@@ -10,6 +10,8 @@ import type { TestUser } from './users';
 interface OpenAppOptions extends BrowserContextOptions {
   /** A deep link, such as `/jobs/<id>`. */
   path?: string;
+  /** Matches the errors and warnings that the test causes on purpose. Any other fails it. */
+  expectedProblem?: RegExp;
   /** Runs before the app loads, for example to install `page.route` handlers. */
   preparePage?: (page: Page) => Promise<unknown>;
 }
@@ -57,7 +59,8 @@ export const test = baseTest.extend<TestFixtures, { workerServer: TestServer }>(
     const pages: Page[] = [];
     const problems: string[] = [];
 
-    await provide(async (user, { path = '/', preparePage, ...contextOptions } = {}) => {
+    await provide(async (user, options = {}) => {
+      const { path = '/', expectedProblem, preparePage, ...contextOptions } = options;
       const storageState = buildStorageState(origin, user);
       const context = await browser.newContext({ storageState, ...contextOptions });
       await context.clock.setSystemTime(await server.getTime());
@@ -65,7 +68,9 @@ export const test = baseTest.extend<TestFixtures, { workerServer: TestServer }>(
       await context.routeWebSocket(/\/(hot|message)\b/, () => undefined);
       const page = await context.newPage();
       pages.push(page);
-      collectBrowserProblems(page, problems);
+      watchBrowserProblems(page, (problem) => {
+        if (!expectedProblem?.test(problem)) problems.push(problem);
+      });
       await setSafeAreaInsets(page, safeAreaInsets);
       const setOffline = await createNetworkSwitch(page, server.url);
       await preparePage?.(page);
