@@ -23,7 +23,6 @@ interface Connection {
 export class InMemorySocketServer implements SocketService {
   readonly messages: Message[] = [];
   readonly receivedFrames: ClientFrame[] = [];
-  readonly sentFrames: ServerFrame[] = [];
   handshakeCount = 0;
   isReachable = true;
   scheduleFrame: FrameSchedule = () => [0];
@@ -61,6 +60,11 @@ export class InMemorySocketServer implements SocketService {
     connections.forEach(({ handlers }) => handlers.onClose());
   }
 
+  /** Drops the frames of `types` from now on, and delivers every other frame without a delay. */
+  dropFrames(...types: (ClientFrame | ServerFrame)['type'][]): void {
+    this.scheduleFrame = (frame) => (types.includes(frame.type) ? [] : [0]);
+  }
+
   broadcastFrame(frame: ServerFrame): void {
     this.connections.forEach((connection) => this.sendFrame(connection, frame));
   }
@@ -91,6 +95,10 @@ export class InMemorySocketServer implements SocketService {
       if (message.senderId !== readerId) message.readAt ??= new Date().toISOString();
     }
     this.broadcastFrame({ type: 'message:read', conversationId, sequenceNumber, readerId });
+  }
+
+  getStoredBodies(): string[] {
+    return this.messages.map((message) => message.body);
   }
 
   listMessages(conversationId: string, range: MessageRange): Message[] {
@@ -132,7 +140,6 @@ export class InMemorySocketServer implements SocketService {
 
   private sendFrame(connection: Connection, frame: ServerFrame): void {
     const data = JSON.stringify(frame);
-    this.sentFrames.push(frame);
     this.transmitFrame(frame, () => {
       if (this.connections.has(connection)) connection.handlers.onMessage(data);
     });

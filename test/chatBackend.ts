@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import type { Conversation } from '../src/lib/api/models';
-import { saveOutboxEntries } from '../src/lib/chat/outboxStorage';
+import { saveOutboxEntries, type OutboxEntry } from '../src/lib/chat/outboxStorage';
 import type { SocketService } from '../src/lib/services/socket';
 import { buildConversation } from './builders';
 import { createFakeApi, type FakeApi } from './fakes/api';
@@ -49,9 +49,27 @@ export function createChatBackend(conversation: Conversation = buildConversation
   };
 }
 
-/** Stores a failed outbox entry of `worker-1`, as an earlier run of the app would have. */
+interface UnsentMessage {
+  body: string;
+  status?: OutboxEntry['status'];
+  conversationId?: string;
+}
+
+/** Uses `body` as the `clientId` too. */
+export function buildOutboxEntry({
+  body,
+  status = 'pending',
+  conversationId = 'conversation-1',
+}: UnsentMessage): OutboxEntry {
+  const message = { conversationId, clientId: body, body };
+  return { message, status, createdAt: '2027-01-14T09:00', timeoutCount: 0 };
+}
+
+/** Stores the outbox of `worker-1`, as an earlier run of the app would have. */
+export function saveUnsentMessages(...messages: UnsentMessage[]): Promise<void> {
+  return saveOutboxEntries('worker-1', messages.map(buildOutboxEntry));
+}
+
 export function saveFailedMessage(body: string): Promise<void> {
-  const message = { conversationId: 'conversation-1', clientId: 'client-1', body };
-  const createdAt = '2027-01-08T15:00:00.000Z';
-  return saveOutboxEntries('worker-1', [{ message, createdAt, status: 'failed', timeoutCount: 3 }]);
+  return saveUnsentMessages({ body, status: 'failed' });
 }

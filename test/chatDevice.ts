@@ -28,6 +28,11 @@ export async function flushFrames(): Promise<void> {
   await jest.advanceTimersByTimeAsync(50);
 }
 
+/** A `fetchMessages` without a network. */
+export function rejectHistory(): Promise<never> {
+  return Promise.reject(new Error('Network request failed'));
+}
+
 /** Starts a chat client with an empty query cache and `CONVERSATION_ID` open, without React. */
 export function startChatDevice(
   server: InMemorySocketServer,
@@ -38,7 +43,7 @@ export function startChatDevice(
     fetchMessages = (conversationId, range) =>
       server.isReachable
         ? Promise.resolve(server.listMessages(conversationId, range))
-        : Promise.reject(new Error('Network request failed')),
+        : rejectHistory(),
     onStorageError = jest.fn(),
   } = options;
   const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false } } });

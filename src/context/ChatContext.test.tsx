@@ -4,12 +4,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildNotification } from '../../test/builders';
 import { createChatBackend } from '../../test/chatBackend';
+import { stallRequest } from '../../test/fakes/api';
 import { renderAppHook } from '../../test/renderScreen';
 import { useUnreadCounts } from '../lib/hooks/useUnreadCounts';
 
 async function renderConnectedBadges() {
   const { api, server, services, waitUntilConnected } = createChatBackend();
-  api.on('GET /me/unread-counts', { messageCount: 2, notificationCount: 0 });
+  api.on('GET /me/unread-counts', { messageCount: 2, notificationCount: 4 });
   const controls = await renderAppHook(useUnreadCounts, { api, services });
   await waitUntilConnected();
   await waitFor(() => expect(controls.result.current.unreadMessageCount).toBe(2));
@@ -23,6 +24,9 @@ function reportNetworkType(type: NetInfoStateType): void {
   }
 }
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
 afterEach(() => focusManager.setFocused(undefined));
 
 it('clears the message badge when another device reads the conversation', async () => {
@@ -37,10 +41,31 @@ it('clears the message badge when another device reads the conversation', async 
 it('updates the notification badge after a notification:new frame', async () => {
   const { api, server, result } = await renderConnectedBadges();
 
-  api.on('GET /me/unread-counts', { messageCount: 2, notificationCount: 1 });
+  api.on('GET /me/unread-counts', { messageCount: 2, notificationCount: 5 });
   server.broadcastFrame({ type: 'notification:new', notification: buildNotification() });
 
-  await waitFor(() => expect(result.current.unreadNotificationCount).toBe(1));
+  await waitFor(() => expect(result.current.unreadNotificationCount).toBe(5));
+});
+
+it('clears the notification badge when another device reads the notifications', async () => {
+  const { api, server, result } = await renderConnectedBadges();
+
+  api.on('GET /me/unread-counts', { messageCount: 2, notificationCount: 0 });
+  server.broadcastFrame({ type: 'notification:read' });
+
+  await waitFor(() => expect(result.current.unreadNotificationCount).toBe(0));
+});
+
+it('replaces a first request that is still in flight when the socket connects', async () => {
+  const { api, services } = createChatBackend();
+  api.on('GET /me/unread-counts', () => {
+    api.on('GET /me/unread-counts', { messageCount: 1, notificationCount: 0 });
+    return stallRequest();
+  });
+
+  const { result } = await renderAppHook(useUnreadCounts, { api, services });
+
+  await waitFor(() => expect(result.current.unreadMessageCount).toBe(1));
 });
 
 it('refetches the badges after reconnecting', async () => {
@@ -66,6 +91,16 @@ it('reconnects when the network changes from Wi-Fi to cellular', async () => {
 
   reportNetworkType(NetInfoStateType.wifi);
   reportNetworkType(NetInfoStateType.cellular);
+
+  expect(server.handshakeCount).toBe(2);
+});
+
+it('reconnects without waiting for the backoff when the app is online again', async () => {
+  const { server, setOffline } = await renderConnectedBadges();
+  setOffline(true);
+  server.closeConnections();
+
+  setOffline(false);
 
   expect(server.handshakeCount).toBe(2);
 });

@@ -12,12 +12,18 @@ import { Avatar } from '../ui/Avatar';
 import { ScalePressable } from '../ui/ScalePressable';
 import { StackHeader } from '../ui/StackHeader';
 
-export const ChatHeader = memo(function ChatHeader({ user }: { user: UserSummary }): ReactElement {
+interface ChatHeaderProps {
+  /** Undefined until the conversation has loaded. */
+  user: UserSummary | undefined;
+}
+
+export const ChatHeader = memo(function ChatHeader({ user }: ChatHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getDisplayName = useDisplayName();
-  const name = getDisplayName(user);
+  if (!user) return <StackHeader title={t('messages.title')} />;
 
+  const name = getDisplayName(user);
   return (
     <StackHeader right={!user.isDeleted && <SafetyMenu user={user} />}>
       <ScalePressable

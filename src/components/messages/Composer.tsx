@@ -44,7 +44,7 @@ export function Composer({ conversationId, senderRole }: ComposerProps): ReactEl
 
   return (
     <View style={styles.composer}>
-      {draft === '' && <QuickReplies senderRole={senderRole} onSend={sendMessage} />}
+      {draft === '' && <QuickReplies conversationId={conversationId} senderRole={senderRole} />}
       {length >= COUNTER_THRESHOLD && (
         <AppText
           role={isTooLong ? 'alert' : undefined}

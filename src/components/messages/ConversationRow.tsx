@@ -6,27 +6,27 @@ import { Pressable, View } from 'react-native';
 import { spacing, type ColorName } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { Conversation } from '../../lib/api/models';
-import type { OutboxEntry } from '../../lib/chat/outboxStorage';
 import { useDisplayName } from '../../lib/hooks/useDisplayName';
 import { useFormat } from '../../lib/hooks/useFormat';
-import { useFormatTimestamp } from '../../lib/hooks/useFormatTimestamp';
 import { useJobText } from '../../lib/hooks/useJobText';
 import { useMessageText } from '../../lib/hooks/useMessageText';
+import { useUnsentEntries } from '../../lib/hooks/useOutbox';
+import { useTimestampText } from '../../lib/hooks/useTimestampText';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { CountBadge } from '../ui/CountBadge';
 
 interface ConversationRowProps {
   conversation: Conversation;
-  /** Shown in place of the last message, so that the user notices it from the inbox. */
-  unsentEntry: OutboxEntry | undefined;
 }
 
-function usePreview(props: ConversationRowProps): { text: string; color: ColorName } {
+function usePreview(conversation: Conversation): { text: string; color: ColorName } {
   const { t } = useTranslation();
   const getMessageText = useMessageText();
-  const { conversation, unsentEntry } = props;
+  const entries = useUnsentEntries(conversation.id);
 
+  // A failed message takes precedence, because it is not sent until the user acts.
+  const unsentEntry = entries.find((entry) => entry.status === 'failed') ?? entries.at(-1);
   if (unsentEntry) {
     const { status, message } = unsentEntry;
     return {
@@ -49,22 +49,21 @@ function usePreview(props: ConversationRowProps): { text: string; color: ColorNa
   };
 }
 
-export const ConversationRow = memo(function ConversationRow(
-  props: ConversationRowProps,
-): ReactElement {
+export const ConversationRow = memo(function ConversationRow({
+  conversation,
+}: ConversationRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatDate } = useFormat();
   const { getTitle } = useJobText();
-  const formatTimestamp = useFormatTimestamp();
   const getDisplayName = useDisplayName();
-  const preview = usePreview(props);
+  const preview = usePreview(conversation);
+  const time = useTimestampText(conversation.lastMessageAt);
 
-  const { id, job, otherUser, lastMessageAt, unreadCount } = props.conversation;
+  const { id, job, otherUser, unreadCount } = conversation;
   const isUnread = unreadCount > 0;
   const name = getDisplayName(otherUser);
-  const time = formatTimestamp(lastMessageAt);
   const jobDate = formatDate(job.date, 'monthDay');
   const labelParts = [name, getTitle(job), jobDate, preview.text, time];
   if (isUnread) labelParts.push(t('messages.unreadCount', { count: unreadCount }));

@@ -2,16 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useFormatDayHeading } from '../../lib/hooks/useFormatTimestamp';
+import { useFormat } from '../../lib/hooks/useFormat';
+import { useToday } from '../../lib/hooks/useToday';
 import type { CalendarDate } from '../../lib/utils/calendarDate';
 import { AppText } from '../ui/AppText';
 
 export function DaySeparator({ date }: { date: CalendarDate }): ReactElement {
-  const formatDayHeading = useFormatDayHeading();
+  const { formatDate, formatRelativeDay } = useFormat();
+  const today = useToday();
 
   return (
     <AppText role="heading" variant="caption" color="textMuted" style={styles.separator}>
-      {formatDayHeading(date)}
+      {formatRelativeDay(date, today) ?? formatDate(date, 'weekdayMonthDay')}
     </AppText>
   );
 }

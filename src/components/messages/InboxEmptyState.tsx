@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ConversationFilter } from '../../lib/api/conversationCache';
 import { useMe } from '../../lib/hooks/useAccount';
-import type { ConversationFilter } from '../../lib/hooks/useConversations';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { radii, spacing } from '../../constants/theme';
 import type { Conversation } from '../../lib/api/models';
+import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { useJobText } from '../../lib/hooks/useJobText';
 import { CategoryIcon } from '../categories/CategoryIcon';
-import { WorkerStatusTag } from '../jobs/WorkerStatusTag';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { Tag } from '../ui/Tag';
+import { JobStripTag } from './JobStripTag';
 
 // In a shorter window the strip and the keyboard together leave no room for messages.
 const MIN_WINDOW_HEIGHT_WITH_KEYBOARD = 760;
@@ -19,6 +18,7 @@ const MIN_WINDOW_HEIGHT_WITH_KEYBOARD = 760;
 export function JobStrip({ conversation }: { conversation: Conversation }): ReactElement | null {
   const navigation = useNavigation();
   const jobText = useJobText();
+  const isNarrow = useIsNarrowLayout();
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { job } = conversation;
@@ -30,35 +30,20 @@ export function JobStrip({ conversation }: { conversation: Conversation }): Reac
       onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
       style={styles.strip}
     >
-      <CategoryIcon category={job.category} size={38} />
-      <View style={styles.content}>
-        <View style={styles.text}>
-          <AppText variant="label" numberOfLines={1}>
+      {!isNarrow && <CategoryIcon category={job.category} size={38} />}
+      <View style={styles.fill}>
+        <View style={styles.titleLine}>
+          <AppText variant="label" numberOfLines={1} style={styles.fill}>
             {jobText.getTitle(job)}
           </AppText>
-          <AppText variant="caption" color="textMuted">
-            {jobText.formatSummary(job)}
-          </AppText>
+          <JobStripTag conversation={conversation} />
         </View>
-        <StatusTag conversation={conversation} />
+        <AppText variant="caption" color="textMuted">
+          {jobText.formatSummary(job)}
+        </AppText>
       </View>
     </Card>
   );
-}
-
-function StatusTag({ conversation }: { conversation: Conversation }): ReactElement {
-  const { t } = useTranslation();
-  const { displayStatus: status, otherUser, workerId } = conversation;
-  const isViewerEmployer = otherUser.id === workerId;
-
-  // WorkerStatusTag addresses these two statuses to the worker.
-  if (isViewerEmployer && status === 'hired') {
-    return <Tag label={t('messages.workerHired')} tone="success" icon="checkmark-circle" />;
-  }
-  if (isViewerEmployer && status === 'declined') {
-    return <Tag label={t('applicants.statuses.declined')} tone="neutral" />;
-  }
-  return <WorkerStatusTag status={status} />;
 }
 
 const styles = StyleSheet.create({
@@ -68,17 +53,9 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     marginVertical: spacing.xs,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm + spacing.xxs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-  },
-  // The tag wraps onto its own line when the text would be narrower than `flexBasis`.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  fill: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

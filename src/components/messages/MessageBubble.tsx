@@ -47,7 +47,13 @@ export const MessageBubble = memo(function MessageBubble({
   };
 
   return (
-    <View style={[styles.row, isReceived ? styles.receivedRow : styles.ownRow]}>
+    <View
+      style={[
+        styles.row,
+        isReceived ? styles.receivedRow : styles.ownRow,
+        isLastInGroup && styles.groupEnd,
+      ]}
+    >
       {separatorDate !== null && <DaySeparator date={separatorDate} />}
       <Pressable
         {...menuProps}
@@ -75,7 +81,8 @@ export const MessageBubble = memo(function MessageBubble({
 });
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.xs, paddingVertical: spacing.xs },
+  row: { gap: spacing.xxs, paddingVertical: spacing.xxs },
+  groupEnd: { paddingBottom: spacing.sm },
   receivedRow: { alignItems: 'flex-start' },
   ownRow: { alignItems: 'flex-end' },
   bubble: {

@@ -1,17 +1,22 @@
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import { FlatList, View, type ListRenderItem } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
 import { getThreadRowKey, type ThreadRow } from '../../lib/chat/threadRows';
+import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
 import { useLoadOlderMessages } from '../../lib/hooks/useMessages';
+import { useMessageText } from '../../lib/hooks/useMessageText';
 import { Banner } from '../ui/Banner';
+import { IconButton } from '../ui/IconButton';
 import { Spinner } from '../ui/Spinner';
 import { MessageBubble } from './MessageBubble';
 import { MessageMenu } from './MessageMenu';
 
 // A new message scrolls into view only within this distance of the latest one.
-const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+const AUTOSCROLL_DISTANCE = 120;
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: AUTOSCROLL_DISTANCE };
 
 interface MessageListProps {
   conversationId: string;
@@ -31,10 +36,16 @@ export function MessageList({
   isReadOnly,
 }: MessageListProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const getMessageText = useMessageText();
   const listRef = useRef<FlatList<ThreadRow>>(null);
   const olderMessages = useLoadOlderMessages(conversationId);
   const [menu, setMenu] = useState<{ row: ThreadRow; isVisible: boolean }>();
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
   const latestFirstRows = useMemo(() => [...rows].reverse(), [rows]);
+
+  const [latestRow] = latestFirstRows;
+  useAnnouncement(latestRow?.status === 'received' ? getMessageText(latestRow) : undefined);
 
   const lastPendingClientId = rows.findLast((row) => row.status === 'pending')?.clientId;
   useEffect(() => {
@@ -59,7 +70,7 @@ export function MessageList({
   }
 
   return (
-    <>
+    <View style={styles.container}>
       <FlatList
         ref={listRef}
         inverted
@@ -70,6 +81,9 @@ export function MessageList({
         initialNumToRender={20}
         windowSize={7}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolledUp(nativeEvent.contentOffset.y > AUTOSCROLL_DISTANCE)
+        }
         onEndReached={loadOlderMessages}
         onEndReachedThreshold={0.5}
         ListFooterComponent={renderOlderMessagesStatus()}
@@ -78,12 +92,28 @@ export function MessageList({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
+      {isScrolledUp && (
+        <IconButton
+          icon="arrow-down"
+          variant="outline"
+          label={t('messages.scrollToLatest')}
+          onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
+          style={styles.scrollButton}
+        />
+      )}
       {menu && <MessageMenu {...menu} onClose={() => setMenu({ ...menu, isVisible: false })} />}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ shadows }) => ({
+  container: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   olderMessagesStatus: { paddingVertical: spacing.md },
-});
+  scrollButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.sm,
+    boxShadow: shadows.floating,
+  },
+}));

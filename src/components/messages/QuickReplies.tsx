@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QuickReplyKey, Role } from '../../lib/api/models';
-import type { SendMessage } from '../../lib/hooks/useOutbox';
+import { useSendMessage, useUnsentEntries } from '../../lib/hooks/useOutbox';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 
@@ -18,18 +18,28 @@ const QUICK_REPLY_KEYS: Record<Role, QuickReplyKey[]> = {
 };
 
 interface QuickRepliesProps {
+  conversationId: string;
   senderRole: Role;
-  onSend: SendMessage;
 }
 
-export function QuickReplies({ senderRole, onSend }: QuickRepliesProps): ReactElement {
+/** A reply that is still in the outbox is disabled, so that tapping it again cannot send it twice. */
+export function QuickReplies({ conversationId, senderRole }: QuickRepliesProps): ReactElement {
   const { t } = useTranslation();
+  const sendMessage = useSendMessage(conversationId);
+  const unsentKeys = useUnsentEntries(conversationId).map(({ message }) => message.quickReplyKey);
 
   return (
     <ChipRow>
       {QUICK_REPLY_KEYS[senderRole].map((key) => {
         const text = t(`messages.quickReplies.${key}`);
-        return <Chip key={key} label={text} onPress={() => onSend(text, key)} />;
+        return (
+          <Chip
+            key={key}
+            label={text}
+            isDisabled={unsentKeys.includes(key)}
+            onPress={() => sendMessage(text, key)}
+          />
+        );
       })}
     </ChipRow>
   );

@@ -57,7 +57,11 @@ export function Thread({ conversationId, isReadOnly }: ThreadProps): ReactElemen
     return (
       <ScrollContent>
         {error ? (
-          <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
+          <ErrorState
+            message={getErrorMessage(error)}
+            isOffline={isOffline}
+            onRetry={() => void refetch()}
+          />
         ) : (
           <EmptyState
             icon="chatbubbles-outline"

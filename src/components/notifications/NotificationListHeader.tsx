@@ -8,11 +8,11 @@ import { useIsOffline } from '../../lib/hooks/useIsOffline';
 import { useMarkNotificationsRead } from '../../lib/hooks/useNotifications';
 import { useUnreadCounts } from '../../lib/hooks/useUnreadCounts';
 import { showErrorToast } from '../../lib/toast';
-import { Tag } from '../ui/Tag';
+import { AppText } from '../ui/AppText';
 import { TextLink } from '../ui/TextLink';
-import { PushPermissionBanner } from './PushPermissionBanner';
 
-export function NotificationListHeader(): ReactElement {
+/** Renders nothing once every notification is read. */
+export function NotificationListHeader(): ReactElement | null {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const getErrorMessage = useErrorMessage();
@@ -23,32 +23,30 @@ export function NotificationListHeader(): ReactElement {
     markRead({}, { onError: (error) => showErrorToast(getErrorMessage(error)) });
   }
 
+  if (count === 0) return null;
+
   return (
-    <>
-      <PushPermissionBanner style={styles.banner} />
-      {count > 0 && (
-        <View style={styles.row}>
-          <Tag label={t('notifications.unreadCount', { count })} />
-          <TextLink
-            label={t('notifications.markAllRead')}
-            isDisabled={isOffline || isPending}
-            onPress={markAllRead}
-          />
-        </View>
-      )}
-    </>
+    <View style={styles.header}>
+      <AppText role="heading" variant="heading">
+        {t('notifications.unreadCount', { count })}
+      </AppText>
+      <TextLink
+        label={t('notifications.markAllRead')}
+        isDisabled={isOffline || isPending}
+        onPress={markAllRead}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { marginBottom: spacing.md },
-  row: {
+  header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
   },
 });

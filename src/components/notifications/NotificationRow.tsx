@@ -1,37 +1,19 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { radii, spacing, type Tone } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { Notification } from '../../lib/api/models';
-import { useFormat } from '../../lib/hooks/useFormat';
 import { useJobText } from '../../lib/hooks/useJobText';
 import { useNotificationText } from '../../lib/hooks/useNotificationText';
 import { useOpenNotification } from '../../lib/hooks/useOpenNotification';
-import { toClockTime } from '../../lib/utils/calendarDate';
+import { useAgeText, useTimestampText } from '../../lib/hooks/useTimestampText';
 import { getTargetScreen } from '../../lib/utils/notificationTarget';
 import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
-import type { IconName } from '../ui/Icon';
-import { IconCircle } from '../ui/IconCircle';
+import { NotificationAvatar } from './NotificationAvatar';
 
-const ICONS: Record<Notification['kind'], { icon: IconName; tone: Tone }> = {
-  application_received: { icon: 'person-add', tone: 'primary' },
-  application_withdrawn: { icon: 'person-remove', tone: 'neutral' },
-  application_hired: { icon: 'checkmark-circle', tone: 'success' },
-  application_declined: { icon: 'remove-circle', tone: 'neutral' },
-  hire_undone: { icon: 'person-remove', tone: 'danger' },
-  hire_withdrawn: { icon: 'person-remove', tone: 'danger' },
-  hire_confirmed: { icon: 'thumbs-up', tone: 'success' },
-  job_cancelled: { icon: 'close-circle', tone: 'danger' },
-  job_changed: { icon: 'create', tone: 'warning' },
-  job_expired: { icon: 'hourglass', tone: 'neutral' },
-  rating_requested: { icon: 'star', tone: 'warning' },
-  invitation_received: { icon: 'mail', tone: 'primary' },
-  confirmation_requested: { icon: 'alarm', tone: 'warning' },
-  job_alert: { icon: 'briefcase', tone: 'primary' },
-};
+const UNREAD_DOT_SIZE = 10;
 
 interface NotificationRowProps {
   notification: Notification;
@@ -40,66 +22,88 @@ interface NotificationRowProps {
 export const NotificationRow = memo(function NotificationRow({
   notification,
 }: NotificationRowProps): ReactElement {
+  const { id, kind, job, createdAt, readAt } = notification;
   const { t } = useTranslation();
   const styles = useStyles();
   const jobText = useJobText();
-  const { formatTime } = useFormat();
   const getNotificationText = useNotificationText();
   const openNotification = useOpenNotification();
+  const age = useAgeText(createdAt);
+  // A screen reader would pronounce the age "5m" as five metres.
+  const spokenTime = useTimestampText(createdAt);
 
-  const { id, kind, job, createdAt, readAt } = notification;
   const isUnread = readAt === null;
   const { title } = getNotificationText(kind, notification);
-  const time = formatTime(toClockTime(new Date(createdAt)));
-  const labelParts = [title, jobText.getTitle(job), jobText.formatSummary(job), time];
+  const labelParts = [title, jobText.getTitle(job), jobText.formatSummary(job), spokenTime];
+  if (isUnread) labelParts.unshift(t('notifications.unread'));
 
   return (
-    <Card
-      aria-label={(isUnread ? [t('notifications.unread'), ...labelParts] : labelParts).join(', ')}
+    <Pressable
+      role="button"
+      aria-label={labelParts.join(', ')}
       onPress={() =>
         openNotification({ screen: getTargetScreen(kind), resourceId: job.id, notificationId: id })
       }
-      style={styles.row}
+      style={({ pressed }) => [styles.row, isUnread && styles.unread, pressed && styles.pressed]}
     >
-      <IconCircle size={44} {...ICONS[kind]} />
+      <NotificationAvatar notification={notification} />
       <View style={styles.text}>
-        <View style={styles.header}>
-          <AppText variant={isUnread ? 'button' : 'body'} style={styles.title}>
+        <View style={styles.titleLine}>
+          <AppText variant={isUnread ? 'bodyStrong' : 'body'} style={styles.fill}>
             {title}
           </AppText>
           <AppText
             variant={isUnread ? 'captionStrong' : 'caption'}
             color={isUnread ? 'primary' : 'textMuted'}
           >
-            {time}
+            {age}
           </AppText>
         </View>
-        <AppText variant="small" color={isUnread ? 'text' : 'textMuted'} numberOfLines={2}>
-          {jobText.getTitle(job)}
-        </AppText>
-        <AppText variant="caption" color="textMuted">
-          {jobText.formatSummary(job)}
-        </AppText>
+        <View style={styles.jobLine}>
+          <AppText
+            variant="small"
+            color={isUnread ? 'text' : 'textMuted'}
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {jobText.getTitle(job)}
+          </AppText>
+          {isUnread && <View style={styles.unreadDot} />}
+        </View>
+        <View style={styles.termsLine}>
+          <AppText variant="caption" color="textMuted">
+            {jobText.formatSchedule(job)}
+          </AppText>
+          <AppText variant="captionStrong" color="textMuted">
+            {jobText.formatPay(job)}
+          </AppText>
+        </View>
       </View>
-      {isUnread && <View style={styles.unreadDot} />}
-    </Card>
+    </Pressable>
   );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  unread: { backgroundColor: colors.primaryTint, borderBottomColor: colors.surface },
+  pressed: { backgroundColor: colors.surfaceMuted },
   text: { flex: 1, gap: spacing.xxs },
-  header: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  title: { flex: 1 },
+  fill: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  jobLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  termsLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   unreadDot: {
-    position: 'absolute',
-    top: spacing.lg - spacing.xxs,
-    left: spacing.lg - spacing.xxs,
-    width: spacing.lg,
-    height: spacing.lg,
+    width: UNREAD_DOT_SIZE,
+    height: UNREAD_DOT_SIZE,
     borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.surface,
     backgroundColor: colors.primary,
   },
 }));

@@ -82,9 +82,19 @@ describe('history', () => {
     expect(device.client.outbox.getEntries()).toEqual([]);
   });
 
+  it('shows an acknowledged message whose message:new frame is lost', async () => {
+    const device = await startConnectedDevice();
+    server.dropFrames('message:new');
+
+    device.sendMessage('1');
+    await flushFrames();
+
+    expect(device.getBubbles()).toEqual(['1: sent']);
+  });
+
   it("keeps an outbox entry whose clientId matches the other user's message", async () => {
     const device = await startConnectedDevice();
-    server.scheduleFrame = (frame) => (frame.type === 'message:send' ? [] : [0]);
+    server.dropFrames('message:send');
     device.sendMessage('1');
 
     server.publishMessage({ ...EMPLOYER_MESSAGE, clientId: '1' });
@@ -151,13 +161,25 @@ describe('read receipts', () => {
     expect(device.getBubbles()).toEqual(['1: sent', 'Hello: received']);
   });
 
+  it('does not resend a receipt that the server has echoed', async () => {
+    storeMessages(1);
+    const device = await startConnectedDevice();
+    device.client.sendReadReceipt(CONVERSATION_ID, 1);
+    await flushFrames();
+
+    server.closeConnections();
+    await jest.advanceTimersByTimeAsync(1100);
+
+    expect(server.receivedFrames).toHaveLength(1);
+  });
+
   it('resends a lost receipt after reconnecting', async () => {
     storeMessages(1);
     const device = await startConnectedDevice();
-    server.scheduleFrame = () => [];
+    server.dropFrames('message:read');
     device.client.sendReadReceipt(CONVERSATION_ID, 1);
 
-    server.scheduleFrame = () => [0];
+    server.dropFrames();
     server.closeConnections();
     await jest.advanceTimersByTimeAsync(1100);
 

@@ -1,6 +1,8 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
+import { markCachedConversationRead, setCachedLastMessage } from '../api/conversationCache';
 import type { Message } from '../api/models';
+import { restartQueries } from '../api/restartQueries';
 import { findGapStart } from './messageSequence';
 import { Outbox } from './Outbox';
 import type { SocketClient, SocketEvent } from './SocketClient';
@@ -17,7 +19,7 @@ interface ChatClientOptions {
   onStorageError: (error: Error) => void;
 }
 
-/** Routes one account's socket events to its outbox and its cached threads. */
+/** Routes one account's socket events to its outbox, its cached threads and its cached inbox. */
 export class ChatClient {
   readonly userId: string;
   readonly socket: SocketClient;
@@ -53,6 +55,7 @@ export class ChatClient {
   }
 
   sendReadReceipt(conversationId: string, sequenceNumber: number): void {
+    markCachedConversationRead(this.queryClient, conversationId, sequenceNumber);
     this.pendingReceipts.set(conversationId, sequenceNumber);
     this.socket.sendFrame({ type: 'message:read', conversationId, sequenceNumber });
   }
@@ -70,7 +73,7 @@ export class ChatClient {
     this.pendingReceipts.forEach((sequenceNumber, conversationId) =>
       this.sendReadReceipt(conversationId, sequenceNumber),
     );
-    void this.refetchThreads(messageKeys.all);
+    void restartQueries(this.queryClient, messageKeys.all);
   }
 
   /** Moves the entry into its thread, so that it stays visible until `message:new` replaces it. */
@@ -100,8 +103,9 @@ export class ChatClient {
   private addLiveMessage(message: Message): void {
     const { conversationId } = message;
     this.threads.addMessages(conversationId, [message]);
+    setCachedLastMessage(this.queryClient, message);
     if (findGapStart(this.threads.getThread(conversationId)) !== null) {
-      void this.refetchThreads(messageKeys.thread(conversationId));
+      void restartQueries(this.queryClient, messageKeys.thread(conversationId));
     }
   }
 
@@ -111,11 +115,5 @@ export class ChatClient {
     for (const message of messages) {
       if (message.senderId === this.userId) this.outbox.removeEntry(message.clientId);
     }
-  }
-
-  private async refetchThreads(queryKey: QueryKey): Promise<void> {
-    // Invalidation alone would reuse a first fetch in flight, whose response may predate the event.
-    await this.queryClient.cancelQueries({ queryKey });
-    await this.queryClient.invalidateQueries({ queryKey });
   }
 }

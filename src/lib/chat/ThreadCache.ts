@@ -1,6 +1,6 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { noop, type QueryClient } from '@tanstack/react-query';
 
-import type { Message } from '../api/models';
+import type { Conversation, Message } from '../api/models';
 import { applyReadReceipt, findGapStart, mergeMessages, type ReadReceipt } from './messageSequence';
 
 const RETAINED_MESSAGE_COUNT = 50;
@@ -62,6 +62,18 @@ export class ThreadCache {
       gapStart = nextGapStart;
     }
     return this.getThread(conversationId);
+  }
+
+  /** Fetches a thread that lacks unread messages. A failure is ignored: opening it fetches too. */
+  prefetchUnreadMessages({ id, otherUser, unreadCount }: Conversation): void {
+    const unreadMessages = this.getThread(id).filter(
+      (message) => message.senderId === otherUser.id && message.readAt === null,
+    );
+    if (unreadMessages.length >= unreadCount) return;
+
+    this.options.queryClient
+      .query({ queryKey: messageKeys.thread(id), queryFn: () => this.syncThread(id) })
+      .catch(noop);
   }
 
   loadOlderMessages(conversationId: string): Promise<void> {

@@ -76,7 +76,7 @@ async function runScenario({ steps, frameDelaysMs }: Scenario): Promise<Outcome>
   await jest.advanceTimersByTimeAsync(60_000);
 
   const retriedBodies = failedEntries.map((entry) => entry.message.body);
-  const storedBodies = server.messages.map((message) => message.body);
+  const storedBodies = server.getStoredBodies();
   return { sentBodies, retriedBodies, storedBodies, sender, recipient };
 }
 

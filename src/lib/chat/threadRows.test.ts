@@ -1,4 +1,5 @@
 import { buildMessage } from '../../../test/builders';
+import { buildOutboxEntry } from '../../../test/chatBackend';
 import type { Message } from '../api/models';
 import { buildThreadRows } from './threadRows';
 
@@ -35,6 +36,22 @@ it.each([
   },
 );
 
+it('ends a group at midnight', () => {
+  const thread = buildThread({ createdAt: '2027-01-14T23:59' }, { createdAt: '2027-01-15T00:01' });
+
+  const [firstRow] = buildThreadRows(thread, [], 'worker-1');
+
+  expect(firstRow).toMatchObject({ isLastInGroup: true });
+});
+
+it('sets separatorDate on an unsent message that starts a day', () => {
+  const thread = buildThread({ createdAt: '2027-01-13T09:00' });
+
+  const rows = buildThreadRows(thread, [buildOutboxEntry({ body: 'Hello' })], 'worker-1');
+
+  expect(rows.map((row) => row.separatorDate)).toEqual(['2027-01-13', '2027-01-14']);
+});
+
 it('treats every own message before a read one as read', () => {
   const thread = buildThread(
     { senderId: 'worker-1' },
@@ -48,14 +65,10 @@ it('treats every own message before a read one as read', () => {
 });
 
 it('omits an outbox entry whose message is already in the thread', () => {
-  const message = { conversationId: 'conversation-1', clientId: 'client-1', body: 'Hello' };
-  const thread = buildThread({ ...message, senderId: 'worker-1' });
+  const entry = buildOutboxEntry({ body: 'Hello' });
+  const thread = buildThread({ ...entry.message, senderId: 'worker-1' });
 
-  const rows = buildThreadRows(
-    thread,
-    [{ message, createdAt: '2027-01-14T09:00', status: 'pending', timeoutCount: 0 }],
-    'worker-1',
-  );
+  const rows = buildThreadRows(thread, [entry], 'worker-1');
 
   expect(rows.map((row) => row.status)).toEqual(['sent']);
 });

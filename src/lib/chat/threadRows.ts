@@ -8,8 +8,8 @@ const MAX_GROUP_INTERVAL_MS = 5 * 60_000;
 
 export type MessageStatus = 'received' | 'pending' | 'failed' | 'sent' | 'read';
 
-/** Every field is a primitive, so a memoized row component re-renders only when one changes. */
-export interface ThreadRow {
+/** The fields that a stored message and an outbox entry have in common. */
+interface ThreadItem {
   /** Null until the server has stored the message. */
   messageId: string | null;
   senderId: string;
@@ -19,6 +19,10 @@ export interface ThreadRow {
   isRemoved: boolean;
   createdAt: string;
   status: MessageStatus;
+}
+
+/** Every field is a primitive, so a memoized row component re-renders only when one changes. */
+export interface ThreadRow extends ThreadItem {
   /** Set on the first message of each day. */
   separatorDate: CalendarDate | null;
   /** Consecutive messages share one line with the time and status, below the last of them. */
@@ -30,7 +34,7 @@ export function getThreadRowKey(row: Pick<ThreadRow, 'senderId' | 'clientId'>): 
   return `${row.senderId}:${row.clientId}`;
 }
 
-function buildStoredRows(thread: Message[], userId: string): ThreadRow[] {
+function buildStoredItems(thread: Message[], userId: string): ThreadItem[] {
   const lastReadNumber =
     thread.findLast((message) => message.senderId === userId && message.readAt !== null)
       ?.sequenceNumber ?? 0;
@@ -40,32 +44,19 @@ function buildStoredRows(thread: Message[], userId: string): ThreadRow[] {
     return message.sequenceNumber <= lastReadNumber ? 'read' : 'sent';
   }
 
-  function isSameGroup(message: Message, nextMessage: Message): boolean {
-    const intervalMs = Date.parse(nextMessage.createdAt) - Date.parse(message.createdAt);
-    return getStatus(message) === getStatus(nextMessage) && intervalMs <= MAX_GROUP_INTERVAL_MS;
-  }
-
-  return thread.map((message, index) => {
-    const { id, senderId, clientId, body, quickReplyKey, isRemoved, createdAt } = message;
-    const previousMessage = thread[index - 1];
-    const nextMessage = thread[index + 1];
-    const isFirstOfDay = !previousMessage || !isSameDay(previousMessage.createdAt, createdAt);
-    return {
-      messageId: id,
-      senderId,
-      clientId,
-      body,
-      quickReplyKey,
-      isRemoved,
-      createdAt,
-      status: getStatus(message),
-      separatorDate: isFirstOfDay ? toCalendarDate(new Date(createdAt)) : null,
-      isLastInGroup: !nextMessage || !isSameGroup(message, nextMessage),
-    };
-  });
+  return thread.map((message) => ({
+    messageId: message.id,
+    senderId: message.senderId,
+    clientId: message.clientId,
+    body: message.body,
+    quickReplyKey: message.quickReplyKey,
+    isRemoved: message.isRemoved,
+    createdAt: message.createdAt,
+    status: getStatus(message),
+  }));
 }
 
-function buildUnsentRow({ message, createdAt, status }: OutboxEntry, userId: string): ThreadRow {
+function buildUnsentItem({ message, createdAt, status }: OutboxEntry, userId: string): ThreadItem {
   return {
     messageId: null,
     senderId: userId,
@@ -75,9 +66,15 @@ function buildUnsentRow({ message, createdAt, status }: OutboxEntry, userId: str
     isRemoved: false,
     createdAt,
     status,
-    separatorDate: null,
-    isLastInGroup: true,
   };
+}
+
+function isSameGroup(item: ThreadItem, nextItem: ThreadItem): boolean {
+  return (
+    item.status === nextItem.status &&
+    isSameDay(item.createdAt, nextItem.createdAt) &&
+    Date.parse(nextItem.createdAt) - Date.parse(item.createdAt) <= MAX_GROUP_INTERVAL_MS
+  );
 }
 
 /** Lists the stored messages in the server's order, then the unsent ones in the outbox's order. */
@@ -86,10 +83,20 @@ export function buildThreadRows(
   entries: OutboxEntry[],
   userId: string,
 ): ThreadRow[] {
-  const storedRows = buildStoredRows(thread, userId);
-  const storedKeys = new Set(storedRows.map(getThreadRowKey));
-  const unsentRows = entries
-    .map((entry) => buildUnsentRow(entry, userId))
-    .filter((row) => !storedKeys.has(getThreadRowKey(row)));
-  return [...storedRows, ...unsentRows];
+  const storedKeys = new Set(thread.map(getThreadRowKey));
+  const unsentItems = entries
+    .map((entry) => buildUnsentItem(entry, userId))
+    .filter((item) => !storedKeys.has(getThreadRowKey(item)));
+  const items = [...buildStoredItems(thread, userId), ...unsentItems];
+
+  return items.map((item, index) => {
+    const previousItem = items[index - 1];
+    const nextItem = items[index + 1];
+    const isFirstOfDay = !previousItem || !isSameDay(previousItem.createdAt, item.createdAt);
+    return {
+      ...item,
+      separatorDate: isFirstOfDay ? toCalendarDate(new Date(item.createdAt)) : null,
+      isLastInGroup: !nextItem || !isSameGroup(item, nextItem),
+    };
+  });
 }

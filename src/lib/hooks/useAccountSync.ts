@@ -1,4 +1,5 @@
 import { useDeviceTokenRegistration } from './useDeviceTokenRegistration';
+import { useInboxSync } from './useInboxSync';
 import { useSystemNotifications } from './useSystemNotifications';
 import { useHiredApplications } from './useWorkerApplications';
 
@@ -6,6 +7,7 @@ import { useHiredApplications } from './useWorkerApplications';
 export function useAccountSync(): void {
   useSystemNotifications();
   useDeviceTokenRegistration();
+  useInboxSync();
   // Saves the address and arrival notes of each hire, even if the worker never opens the job.
   useHiredApplications();
 }

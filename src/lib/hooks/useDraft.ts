@@ -1,5 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useChatClient } from '../../context/ChatContext';
 import { useServices } from '../../context/ServicesContext';
@@ -9,19 +8,19 @@ import { loadDraft, saveDraft } from '../chat/draftStorage';
 export function useDraft(conversationId: string): [string, (text: string) => void] {
   const { userId } = useChatClient();
   const { crashReporter } = useServices();
-  const [typedText, setTypedText] = useState<string>();
-  const { data: storedText = '' } = useQuery({
-    queryKey: ['conversations', 'draft', userId, conversationId],
-    queryFn: () => loadDraft(userId, conversationId),
-    enabled: typedText === undefined,
-    // Typing changes the stored text, so a cached copy would be stale at the next mount.
-    gcTime: 0,
-  });
+  // Undefined until the stored draft has loaded or the user has typed, whichever is first.
+  const [draft, setDraft] = useState<string>();
 
-  function setDraft(text: string): void {
-    setTypedText(text);
+  useEffect(() => {
+    loadDraft(userId, conversationId)
+      .then((storedDraft) => setDraft((typedDraft) => typedDraft ?? storedDraft))
+      .catch(crashReporter.recordError);
+  }, [userId, conversationId, crashReporter]);
+
+  function updateDraft(text: string): void {
+    setDraft(text);
     saveDraft(userId, conversationId, text).catch(crashReporter.recordError);
   }
 
-  return [typedText ?? storedText, setDraft];
+  return [draft ?? '', updateDraft];
 }

@@ -13,7 +13,7 @@ import { findLastUnreadNumber } from '../chat/messageSequence';
 import { messageKeys } from '../chat/ThreadCache';
 import { buildThreadRows, type ThreadRow } from '../chat/threadRows';
 import { useIsScreenVisible } from './useIsScreenVisible';
-import { useOutboxEntries } from './useOutbox';
+import { useUnsentEntries } from './useOutbox';
 
 export function useThread(conversationId: string): UseQueryResult<Message[]> {
   const { threads } = useChatClient();
@@ -26,13 +26,8 @@ export function useThread(conversationId: string): UseQueryResult<Message[]> {
 
 export function useThreadRows(conversationId: string, thread: Message[] | undefined): ThreadRow[] {
   const { userId } = useChatClient();
-  const entries = useOutboxEntries();
-  return useMemo(() => {
-    const unsentEntries = entries.filter(
-      (entry) => entry.message.conversationId === conversationId,
-    );
-    return buildThreadRows(thread ?? [], unsentEntries, userId);
-  }, [conversationId, thread, entries, userId]);
+  const entries = useUnsentEntries(conversationId);
+  return useMemo(() => buildThreadRows(thread ?? [], entries, userId), [thread, entries, userId]);
 }
 
 export function useLoadOlderMessages(conversationId: string): UseMutationResult<void, Error, void> {

@@ -10,7 +10,7 @@ interface NotificationText {
   body: string;
 }
 
-/** Returns a function that words a notification, for the list and for the system's banner. */
+/** Returns a function that formats a notification, for the list and for the system's banner. */
 export function useNotificationText(): (kind: PushKind, payload: PushPayload) => NotificationText {
   const { t } = useTranslation();
   const jobText = useJobText();
@@ -20,7 +20,10 @@ export function useNotificationText(): (kind: PushKind, payload: PushPayload) =>
   return (kind, { actor, job, message }) => {
     const name = actor ? getDisplayName(actor) : '';
     return {
-      title: kind === 'message_received' ? name : t(`notifications.kinds.${kind}`, { name }),
+      title:
+        kind === 'message_received'
+          ? name
+          : t([`notifications.kinds.${kind}`, 'notifications.unknownKind'], { name }),
       body: message
         ? getMessageText({ body: message.preview, quickReplyKey: message.quickReplyKey })
         : `${jobText.getTitle(job)}\n${jobText.formatSummary(job)}`,

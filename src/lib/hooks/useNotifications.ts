@@ -1,17 +1,9 @@
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQueryClient,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { useApi } from '../../context/ApiContext';
-import { unwrapData } from '../api/client';
-import { cursorPagination } from '../api/cursorPagination';
-import type { Notification, Page } from '../api/models';
+import type { Notification } from '../api/models';
 import { invalidateResources } from '../api/queryClient';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 /** An empty filter matches every notification. */
 interface ReadFilter {
@@ -19,13 +11,10 @@ interface ReadFilter {
   jobId?: string;
 }
 
-export function useNotifications(): UseInfiniteQueryResult<InfiniteData<Page<Notification>>> {
-  const api = useApi();
-  return useInfiniteQuery({
+export function useNotifications(): PagedQuery<Notification> {
+  return usePagedQuery({
     queryKey: ['notifications', 'list'],
-    queryFn: ({ pageParam: cursor }) =>
-      unwrapData(api.GET('/notifications', { params: { query: { cursor } } })),
-    ...cursorPagination,
+    fetchPage: (api, cursor) => api.GET('/notifications', { params: { query: { cursor } } }),
     meta: { isPersisted: true },
   });
 }

@@ -1,15 +1,23 @@
 import { randomUUID } from 'expo-crypto';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import { useChatClient } from '../../context/ChatContext';
 import type { QuickReplyKey } from '../api/models';
 import type { OutboxEntry } from '../chat/outboxStorage';
 
-export type SendMessage = (body: string, quickReplyKey?: QuickReplyKey) => void;
+type SendMessage = (body: string, quickReplyKey?: QuickReplyKey) => void;
 
 export function useOutboxEntries(): OutboxEntry[] {
   const { outbox } = useChatClient();
   return useSyncExternalStore(outbox.subscribe, outbox.getEntries);
+}
+
+export function useUnsentEntries(conversationId: string): OutboxEntry[] {
+  const entries = useOutboxEntries();
+  return useMemo(
+    () => entries.filter((entry) => entry.message.conversationId === conversationId),
+    [entries, conversationId],
+  );
 }
 
 export function useSendMessage(conversationId: string): SendMessage {

@@ -2,8 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useApi } from '../../context/ApiContext';
 import { unwrapData } from '../api/client';
-
-export const UNREAD_COUNTS_KEY = ['notifications', 'unreadCounts'] as const;
+import { UNREAD_COUNTS_KEY } from '../api/conversationCache';
 
 interface UnreadCounts {
   unreadMessageCount: number;

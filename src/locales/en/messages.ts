@@ -19,12 +19,17 @@ export const messages = {
   unreadCount_one: '{{count}} unread message',
   unreadCount_other: '{{count}} unread messages',
   viewProfile: "View {{name}}'s profile",
-  workerHired: 'Hired',
+  application: {
+    applied: 'Applied',
+    hired: { worker: 'Hired', employer: 'Hired' },
+    declined: { worker: 'Not selected', employer: 'Declined' },
+  },
   status: { pending: 'Sending', failed: 'Not sent', sent: 'Sent', read: 'Read' },
   removed: 'This message was removed.',
   offline: "You're offline. Messages will send when you're back.",
   refreshFailed: "Couldn't check for new messages.",
   olderFailed: "Couldn't load earlier messages.",
+  scrollToLatest: 'Go to the latest message',
   shareFailed: "Couldn't open sharing. Try again.",
   readOnly: "You can't send messages in this chat anymore.",
   composer: {

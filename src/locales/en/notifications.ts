@@ -7,6 +7,7 @@ export const notifications = {
   unreadCount_one: '{{count}} new',
   unreadCount_other: '{{count}} new',
   markAllRead: 'Mark all as read',
+  age: { now: 'Now', minutes: '{{minuteCount}}m', hours: '{{hourCount}}h', days: '{{dayCount}}d' },
   empty: {
     title: 'Nothing new yet',
     message: 'News about your jobs and applications will show up here.',
@@ -16,6 +17,7 @@ export const notifications = {
     message: 'Notifications are off on this phone.',
     turnOn: 'Turn on',
   },
+  unknownKind: "There's news about this job",
   kinds: {
     application_received: '{{name}} applied',
     application_withdrawn: '{{name}} withdrew their application',

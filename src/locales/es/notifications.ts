@@ -8,16 +8,23 @@ export const notifications: typeof english = {
   unread: 'Sin leer',
   unreadCount_one: '{{count}} nueva',
   unreadCount_other: '{{count}} nuevas',
-  markAllRead: 'Marcar todas como leídas',
+  markAllRead: 'Marcar como leídas',
+  age: {
+    now: 'Ahora',
+    minutes: '{{minuteCount}} min',
+    hours: '{{hourCount}} h',
+    days: '{{dayCount}} d',
+  },
   empty: {
     title: 'Aún no hay novedades',
     message: 'Aquí verás las novedades de tus trabajos y solicitudes.',
   },
   settings: 'Ajustes de notificaciones',
   permission: {
-    message: 'Las notificaciones están desactivadas en este teléfono.',
+    message: 'Las notificaciones están desactivadas.',
     turnOn: 'Activar',
   },
+  unknownKind: 'Hay novedades en este trabajo',
   kinds: {
     application_received: '{{name}} envió una solicitud',
     application_withdrawn: '{{name}} retiró su solicitud',

@@ -1,24 +1,28 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createChatBackend, EMPLOYER_MESSAGE, type ChatBackend } from '../../../test/chatBackend';
-import { renderScreen } from '../../../test/renderScreen';
+import { renderChat } from '../../../test/chatScreen';
 import * as messageTextModule from '../../lib/hooks/useMessageText';
-import { ChatScreen } from './ChatScreen';
 
-// On this screen only MessageBubble calls the hook, so its call count is the bubble render count.
-const bubbleRenderSpy = jest.spyOn(messageTextModule, 'useMessageText');
+// A bubble calls this function each time that it renders.
+const getMessageText = jest.fn((message: { body: string }) => message.body);
+jest.spyOn(messageTextModule, 'useMessageText').mockReturnValue(getMessageText);
+
+function getRenderedBodies(): Set<string> {
+  return new Set(getMessageText.mock.calls.map(([message]) => message.body));
+}
 
 async function renderThread(messageCount: number): Promise<ChatBackend> {
   const backend = createChatBackend();
-  const { api, server, services } = backend;
+  const { api, server } = backend;
   for (let number = 1; number <= messageCount; number += 1) {
     server.storeMessage({ ...EMPLOYER_MESSAGE, body: `Message ${number}` });
   }
   api.on('GET /conversations/{id}/messages', () => ({ items: server.messages, nextCursor: null }));
-  await renderScreen(ChatScreen, { api, services, params: { conversationId: 'conversation-1' } });
+  await renderChat(backend);
   await screen.findByText(`Message ${messageCount}`);
   await backend.waitUntilConnected();
-  bubbleRenderSpy.mockClear();
+  getMessageText.mockClear();
   return backend;
 }
 
@@ -31,7 +35,7 @@ it('renders no bubble for a keystroke', async () => {
 
   fireEvent.changeText(await screen.findByLabelText('Message'), 'Y');
 
-  expect(bubbleRenderSpy).toHaveBeenCalledTimes(0);
+  expect(getRenderedBodies()).toEqual(new Set());
 });
 
 it('renders only the new bubble and the previous one, whose isLastInGroup changes', async () => {
@@ -40,7 +44,7 @@ it('renders only the new bubble and the previous one, whose isLastInGroup change
   server.publishMessage(EMPLOYER_MESSAGE);
   await screen.findByText('Can you start at 7?');
 
-  expect(bubbleRenderSpy).toHaveBeenCalledTimes(2);
+  expect(getRenderedBodies()).toEqual(new Set(['Message 10', 'Can you start at 7?']));
 });
 
 it('mounts at most 50 bubbles of a 1,000-message thread', async () => {

@@ -1,153 +1,17 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildConversation, buildUserSummary } from '../../../test/builders';
-import {
-  createChatBackend,
-  EMPLOYER_MESSAGE,
-  saveFailedMessage,
-  type ChatBackend,
-} from '../../../test/chatBackend';
-import { renderScreen, type RenderOptions } from '../../../test/renderScreen';
+import { createChatBackend, EMPLOYER_MESSAGE, saveFailedMessage } from '../../../test/chatBackend';
+import { renderChat, sendMessage } from '../../../test/chatScreen';
+import { createFakeNotificationService } from '../../../test/fakes/notifications';
+import { renderScreen } from '../../../test/renderScreen';
 import { ChatScreen } from './ChatScreen';
-
-function renderChat({ api, services }: ChatBackend, options?: RenderOptions) {
-  const params = { conversationId: 'conversation-1' };
-  return renderScreen(ChatScreen, { api, services, params, ...options });
-}
-
-async function typeMessage(text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText('Message'), text);
-}
-
-async function sendMessage(text: string): Promise<void> {
-  await typeMessage(text);
-  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
-}
 
 // FlatList and the socket server update the screen from timers.
 beforeEach(() => {
   jest.useFakeTimers();
-});
-
-describe('sending', () => {
-  it('stores the trimmed text', async () => {
-    const backend = createChatBackend();
-    await renderChat(backend);
-
-    await sendMessage('  Is there parking? ');
-
-    await screen.findByText(/· Sent$/);
-    expect(backend.server.messages).toMatchObject([{ body: 'Is there parking?' }]);
-  });
-
-  it('clears the input', async () => {
-    await renderChat(createChatBackend());
-
-    await sendMessage('Is there parking?');
-
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
-  });
-
-  it.each([
-    { name: 'only spaces', text: '   ', disabled: true },
-    { name: '1,000 emoji', text: '😀'.repeat(1000), disabled: false },
-    { name: '1,001 emoji', text: '😀'.repeat(1001), disabled: true },
-  ])('has Send with disabled=$disabled for $name', async ({ text, disabled }) => {
-    await renderChat(createChatBackend());
-
-    await typeMessage(text);
-
-    expect(screen.getByRole('button', { name: 'Send', disabled })).toBeOnTheScreen();
-  });
-
-  it.each([
-    { length: 900, expectedText: '900 / 1000' },
-    { length: 1001, expectedText: 'Too long to send: 1001 / 1000' },
-  ])('shows the counter at $length characters', async ({ length, expectedText }) => {
-    await renderChat(createChatBackend());
-
-    await typeMessage('a'.repeat(length));
-
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  });
-
-  it('restores the draft after a restart', async () => {
-    await renderChat(createChatBackend());
-    await typeMessage('Should I bring');
-    await screen.unmountAsync();
-
-    await renderChat(createChatBackend());
-
-    expect(await screen.findByDisplayValue('Should I bring')).toBeOnTheScreen();
-  });
-
-  it('sends a message that was queued offline when the connection returns', async () => {
-    const backend = createChatBackend();
-    backend.server.isReachable = false;
-    const { setOffline } = await renderChat(backend, { isOffline: true });
-    await sendMessage('On the bus');
-    await screen.findByText('Sending');
-
-    backend.server.isReachable = true;
-    setOffline(false);
-
-    expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
-  });
-
-  it('resends a failed message when Retry is pressed', async () => {
-    await saveFailedMessage('Is there parking?');
-    await renderChat(createChatBackend());
-
-    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
-
-    expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
-  });
-
-  it('deletes a failed message from its menu', async () => {
-    await saveFailedMessage('Is there parking?');
-    await renderChat(createChatBackend());
-
-    fireEvent(await screen.findByText('Is there parking?'), 'longPress');
-    fireEvent.press(await screen.findByRole('button', { name: 'Delete this message' }));
-
-    expect(screen.queryByText('Is there parking?')).toBeNull();
-  });
-});
-
-describe('quick replies', () => {
-  it("sends the key with the text in the sender's language", async () => {
-    const backend = createChatBackend();
-    await renderChat(backend, { locale: 'es' });
-
-    fireEvent.press(await screen.findByRole('button', { name: 'Voy en camino' }));
-
-    await screen.findByText(/· Enviado$/);
-    expect(backend.server.messages).toMatchObject([
-      { body: 'Voy en camino', quickReplyKey: 'on_my_way' },
-    ]);
-  });
-
-  it("shows a received one in the reader's language", async () => {
-    const backend = createChatBackend();
-    backend.server.storeMessage({
-      ...EMPLOYER_MESSAGE,
-      body: 'See you there',
-      quickReplyKey: 'see_you_there',
-    });
-
-    await renderChat(backend, { locale: 'es' });
-
-    expect(await screen.findByText('Nos vemos allá')).toBeOnTheScreen();
-  });
-
-  it("offers the employer's set to the conversation's employer, whatever activeRole is", async () => {
-    const conversation = buildConversation({ employerId: 'worker-1', workerId: 'worker-2' });
-
-    await renderChat(createChatBackend(conversation));
-
-    expect(await screen.findByRole('button', { name: 'Where are you?' })).toBeOnTheScreen();
-  });
 });
 
 describe('receiving', () => {
@@ -179,6 +43,46 @@ describe('receiving', () => {
     await screen.findByText(/· Sent$/);
 
     expect(backend.server.receivedFrames).toMatchObject([{ type: 'message:send' }]);
+  });
+
+  it("dismisses the conversation's system notification", async () => {
+    const backend = createChatBackend();
+    backend.server.storeMessage(EMPLOYER_MESSAGE);
+    const notifications = createFakeNotificationService();
+    await notifications.showNotification({ id: 'conversation-1', title: '', body: '', data: {} });
+
+    await renderChat(backend, { services: { notifications } });
+
+    await waitFor(() => expect(notifications.visibleNotifications).toEqual([]));
+  });
+
+  it('announces a received message to the screen reader', async () => {
+    const backend = createChatBackend();
+    await renderChat(backend);
+    await backend.waitUntilConnected();
+
+    backend.server.publishMessage(EMPLOYER_MESSAGE);
+
+    await screen.findByText('Can you start at 7?');
+    expect(jest.spyOn(AccessibilityInfo, 'announceForAccessibility')).toHaveBeenCalledWith(
+      'Can you start at 7?',
+    );
+  });
+
+  it('shows the button to the latest message after scrolling up', async () => {
+    const backend = createChatBackend();
+    backend.server.storeMessage(EMPLOYER_MESSAGE);
+    await renderChat(backend);
+
+    fireEvent.scroll(await screen.findByTestId('message-list'), {
+      nativeEvent: {
+        contentOffset: { y: 500 },
+        contentSize: { height: 2000 },
+        layoutMeasurement: { height: 600 },
+      },
+    });
+
+    expect(screen.getByRole('button', { name: 'Go to the latest message' })).toBeOnTheScreen();
   });
 
   it('requests the previous page at the top of the list', async () => {
@@ -222,7 +126,7 @@ describe('receiving', () => {
 
 describe('job strip', () => {
   it.each([
-    { workerId: 'worker-1', expectedLabel: 'Te contrataron' },
+    { workerId: 'worker-1', expectedLabel: 'Te contrató' },
     { workerId: 'other-user', expectedLabel: 'En tu equipo' },
   ])('labels the hire of $workerId "$expectedLabel"', async ({ workerId, expectedLabel }) => {
     const otherUser = buildUserSummary({ id: 'other-user' });

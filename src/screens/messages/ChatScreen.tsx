@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { ChatBody } from '../../components/messages/ChatBody';
 import { ChatHeader } from '../../components/messages/ChatHeader';
 import { JobStrip } from '../../components/messages/JobStrip';
-import { ThreadSkeleton } from '../../components/messages/ThreadSkeleton';
 import { ErrorState } from '../../components/ui/ErrorState';
 import { Screen } from '../../components/ui/Screen';
-import { StackHeader } from '../../components/ui/StackHeader';
+import { ScrollContent } from '../../components/ui/ScrollContent';
 import { useMe } from '../../lib/hooks/useAccount';
 import { useConversation } from '../../lib/hooks/useConversations';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
@@ -20,28 +19,28 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>): ReactElement {
   const getErrorMessage = useErrorMessage();
   const { data: conversation, error, refetch } = useConversation(conversationId);
 
-  function renderBody(): ReactElement {
-    if (conversation) {
-      const senderRole = conversation.workerId === me.id ? 'worker' : 'employer';
-      return (
-        <ChatBody
-          conversationId={conversationId}
-          senderRole={senderRole}
-          isReadOnly={conversation.isReadOnly}
-        />
-      );
-    }
-    // A message can be queued offline even in a conversation that this device has never loaded.
-    if (isOffline) return <ChatBody conversationId={conversationId} senderRole={me.activeRole} />;
-    if (!error) return <ThreadSkeleton />;
-    return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
+  // Offline, a message can be queued even in a conversation that this device has never loaded.
+  if (!conversation && error && !isOffline) {
+    return (
+      <Screen background="surface">
+        <ChatHeader user={undefined} />
+        <ScrollContent>
+          <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
+        </ScrollContent>
+      </Screen>
+    );
   }
 
+  const conversationRole = conversation?.workerId === me.id ? 'worker' : 'employer';
   return (
     <Screen background="surface">
-      {conversation ? <ChatHeader user={conversation.otherUser} /> : <StackHeader />}
+      <ChatHeader user={conversation?.otherUser} />
       {conversation && <JobStrip conversation={conversation} />}
-      {renderBody()}
+      <ChatBody
+        conversationId={conversationId}
+        senderRole={conversation ? conversationRole : me.activeRole}
+        isReadOnly={conversation?.isReadOnly}
+      />
     </Screen>
   );
 }

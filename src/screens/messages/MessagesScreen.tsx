@@ -11,23 +11,20 @@ import { ChipRow } from '../../components/ui/ChipRow';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonList } from '../../components/ui/SkeletonList';
 import { TabHeader } from '../../components/ui/TabHeader';
+import type { ConversationFilter } from '../../lib/api/conversationCache';
 import type { Conversation } from '../../lib/api/models';
-import { useConversations, type ConversationFilter } from '../../lib/hooks/useConversations';
-import { useOutboxEntries } from '../../lib/hooks/useOutbox';
-import { flattenPages } from '../../lib/utils/pagination';
+import { useConversations } from '../../lib/hooks/useConversations';
 
 const FILTERS: ConversationFilter[] = ['all', 'unread'];
+
+function renderRow({ item }: ListRenderItemInfo<Conversation>): ReactElement {
+  return <ConversationRow conversation={item} />;
+}
 
 export function MessagesScreen(): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<ConversationFilter>('all');
   const conversations = useConversations(filter);
-  const outboxEntries = useOutboxEntries();
-
-  function renderRow({ item }: ListRenderItemInfo<Conversation>): ReactElement {
-    const unsentEntry = outboxEntries.find((entry) => entry.message.conversationId === item.id);
-    return <ConversationRow conversation={item} unsentEntry={unsentEntry} />;
-  }
 
   return (
     <Screen background="surface">
@@ -46,7 +43,7 @@ export function MessagesScreen(): ReactElement {
       <QueryList
         isFullBleed
         query={conversations}
-        items={flattenPages(conversations.data)}
+        items={conversations.data ?? []}
         renderItem={renderRow}
         keyExtractor={(conversation) => conversation.id}
         skeleton={<SkeletonList variant="row" count={6} />}

@@ -1,23 +1,27 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { NotificationListHeader } from '../../components/notifications/NotificationListHeader';
 import { NotificationRow } from '../../components/notifications/NotificationRow';
+import { PushPermissionBanner } from '../../components/notifications/PushPermissionBanner';
 import { QueryList } from '../../components/query/QueryList';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
-import { SectionHeader } from '../../components/ui/SectionHeader';
 import { SkeletonList } from '../../components/ui/SkeletonList';
 import { StackHeader } from '../../components/ui/StackHeader';
+import { spacing } from '../../constants/theme';
+import type { Notification } from '../../lib/api/models';
 import { useMe } from '../../lib/hooks/useAccount';
-import { useFormatDayHeading } from '../../lib/hooks/useFormatTimestamp';
 import { useNotifications } from '../../lib/hooks/useNotifications';
-import { buildNotificationRows, type NotificationListRow } from '../../lib/utils/notificationRows';
-import { flattenPages } from '../../lib/utils/pagination';
 import type { RootScreenProps } from '../../navigation/types';
+
+function renderRow({ item }: ListRenderItemInfo<Notification>): ReactElement {
+  return <NotificationRow notification={item} />;
+}
 
 export function NotificationsScreen({
   navigation,
@@ -25,7 +29,6 @@ export function NotificationsScreen({
   const { t } = useTranslation();
   const { activeRole } = useMe();
   const notifications = useNotifications();
-  const formatDayHeading = useFormatDayHeading();
 
   const emptyAction =
     activeRole === 'worker'
@@ -35,13 +38,8 @@ export function NotificationsScreen({
           onPress: () => navigation.popTo('Home', { screen: 'PostJob' }),
         };
 
-  function renderRow({ item: row }: ListRenderItemInfo<NotificationListRow>): ReactElement {
-    if (row.type === 'day') return <SectionHeader title={formatDayHeading(row.id)} />;
-    return <NotificationRow notification={row.notification} />;
-  }
-
   return (
-    <Screen>
+    <Screen background="surface">
       <StackHeader
         title={t('notifications.title')}
         right={
@@ -52,14 +50,15 @@ export function NotificationsScreen({
           />
         }
       />
+      <PushPermissionBanner style={styles.banner} />
       <QueryList
+        isFullBleed
         query={notifications}
-        items={buildNotificationRows(flattenPages(notifications.data))}
+        items={notifications.data ?? []}
         renderItem={renderRow}
-        keyExtractor={(row) => row.id}
-        getItemType={(row) => row.type}
+        keyExtractor={(notification) => notification.id}
         ListHeaderComponent={<NotificationListHeader />}
-        skeleton={<SkeletonList count={5} />}
+        skeleton={<SkeletonList variant="row" count={6} />}
         empty={
           <EmptyState
             icon="notifications-outline"
@@ -73,3 +72,7 @@ export function NotificationsScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginTop: spacing.sm, marginBottom: spacing.xs },
+});
