@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import type { WorkerApplication } from '../../lib/api/models';
-import { useFormat } from '../../lib/hooks/useFormat';
+import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { useJobText } from '../../lib/hooks/useJobText';
-import { getToday } from '../../lib/utils/calendarDate';
+import { useToday } from '../../lib/hooks/useToday';
 import { formatAddress } from '../../lib/utils/jobLocation';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
@@ -27,14 +27,10 @@ export const HiredCard = memo(function HiredCard({ application }: HiredCardProps
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { gradients } = useTheme();
-  const { formatDate, formatTime, formatRelativeDay } = useFormat();
   const jobText = useJobText();
-
+  const isNarrow = useIsNarrowLayout();
   const { job, isConfirmed } = application;
-  const relativeDay = formatRelativeDay(job.date, getToday(job.timeZone));
-  const schedule = relativeDay
-    ? `${relativeDay}, ${formatDate(job.date, 'monthDay')} · ${formatTime(job.startTime)}`
-    : jobText.formatSchedule(job);
+  const today = useToday(job.timeZone);
 
   return (
     <LinearGradient colors={gradients.hired} {...GRADIENT_DIRECTION} style={styles.card}>
@@ -43,15 +39,17 @@ export const HiredCard = memo(function HiredCard({ application }: HiredCardProps
         style={styles.overview}
       >
         <View style={styles.header}>
-          <Tag label={schedule} tone="accent" />
-          <AppText variant="title" color="onBrand">
-            {jobText.formatPayAmount(job)}
+          <Tag label={jobText.formatRelativeSchedule(job, today)} tone="accent" />
+          <View style={styles.pay}>
+            <AppText variant="title" color="onBrand">
+              {jobText.formatPayAmount(job)}
+            </AppText>
             <AppText variant="label" color="onBrand">
               {jobText.getPaySuffix(job)}
             </AppText>
-          </AppText>
+          </View>
         </View>
-        <AppText variant="title" color="onBrand" numberOfLines={3}>
+        <AppText variant={isNarrow ? 'heading' : 'title'} color="onBrand" numberOfLines={2}>
           {jobText.getTitle(job)}
         </AppText>
         <DetailLine icon="location" text={formatAddress(job)} />
@@ -88,6 +86,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingBottom: spacing.sm,
   },
+  pay: { flexDirection: 'row', alignItems: 'baseline' },
   detail: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs + spacing.xxs },
   detailText: { flex: 1 },
 });

@@ -50,7 +50,7 @@ export function HiredCardActions({
           {job.address !== undefined && (
             <Button
               isCompact
-              variant={canConfirm ? 'onBrandMuted' : 'onBrand'}
+              variant={canConfirm && !isOffline ? 'onBrandMuted' : 'onBrand'}
               icon="navigate"
               label={t('applications.hired.directions')}
               onPress={() => openDirections(job)}

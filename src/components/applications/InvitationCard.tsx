@@ -13,6 +13,7 @@ import { JobCard } from '../jobs/JobCard';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
+import { EqualColumns } from '../ui/EqualColumns';
 
 interface InvitationCardProps {
   invitation: ReceivedInvitation;
@@ -41,7 +42,7 @@ function InvitationActions({ invitation }: InvitationCardProps): ReactElement {
 
   function applyToJob(): void {
     application.mutate(invitation.jobId, {
-      onSuccess: () => showSuccessToast(t('applications.invitation.applied', { name })),
+      onSuccess: () => showSuccessToast(t('applications.invitation.appliedToast', { name })),
       onError: showError,
     });
   }
@@ -54,25 +55,23 @@ function InvitationActions({ invitation }: InvitationCardProps): ReactElement {
           {t('applications.invitation.invitedBy', { name })}
         </AppText>
       </View>
-      <View style={styles.buttons}>
+      <EqualColumns minColumnWidth={120}>
         <Button
           isCompact
           variant="outline"
           label={t('applications.invitation.dismiss')}
           isLoading={dismissal.isPending}
-          isDisabled={isOffline || application.isPending}
+          isDisabled={isOffline || application.isPending || application.isSuccess}
           onPress={() => dismissal.mutate(invitation.id, { onError: showError })}
-          style={styles.fill}
         />
         <Button
           isCompact
-          label={t('applications.invitation.apply')}
+          label={t(`applications.invitation.${application.isSuccess ? 'applied' : 'apply'}`)}
           isLoading={application.isPending}
           isDisabled={isOffline || dismissal.isPending || application.isSuccess}
           onPress={applyToJob}
-          style={styles.fill}
         />
-      </View>
+      </EqualColumns>
       {isOffline && (
         <AppText variant="caption" color="textMuted" align="center">
           {t('common.offlineAction')}
@@ -84,6 +83,5 @@ function InvitationActions({ invitation }: InvitationCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
 });

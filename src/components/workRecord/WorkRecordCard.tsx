@@ -28,29 +28,35 @@ export const WorkRecordCard = memo(function WorkRecordCard({
 
   const { job, employer, placeLabel, agreedPayCents, wasEndedEarly } = entry;
   const title = jobText.getTitle(job);
-  const terms = [formatDate(job.date, 'weekdayMonthDay'), jobText.formatDuration(job)];
-  if (job.payType === 'hourly') terms.push(jobText.formatPay(job));
 
   return (
     <Card>
       <View accessible style={styles.header}>
         <CategoryIcon category={job.category} />
         <View style={styles.details}>
-          <AppText variant="heading">{title}</AppText>
-          <AppText variant="small">{terms.join(' · ')}</AppText>
-          <AppText variant="small" color="textMuted">
+          <AppText variant="heading" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="small">
+            {`${formatDate(job.date, 'weekdayMonthDay')} · ${jobText.formatDuration(job)}`}
+          </AppText>
+          <AppText variant="small" color="textMuted" numberOfLines={2}>
             {`${getDisplayName(employer)} · ${placeLabel}`}
           </AppText>
         </View>
       </View>
-      {wasEndedEarly ? <Banner message={t('workRecord.endedEarly')} /> : <Divider />}
+      {wasEndedEarly ? <Banner tone="neutral" message={t('workRecord.endedEarly')} /> : <Divider />}
       <View style={styles.footer}>
-        <AppText variant="heading" color={wasEndedEarly ? 'textMuted' : 'text'} style={styles.pay}>
-          {`${formatMoney(agreedPayCents, job.currency)} `}
-          <AppText variant="small" color="textMuted">
-            {t('workRecord.agreed')}
+        <View accessible style={styles.pay}>
+          <AppText variant="heading" color={wasEndedEarly ? 'textMuted' : 'primary'}>
+            {formatMoney(agreedPayCents, job.currency)}
           </AppText>
-        </AppText>
+          <AppText variant="caption" color="textMuted">
+            {job.payType === 'hourly'
+              ? t('workRecord.agreedAtRate', { rate: jobText.formatPay(job) })
+              : t('workRecord.agreed')}
+          </AppText>
+        </View>
         <ShareRecordButton subject={title} getText={() => describeEntry(entry)} />
       </View>
     </Card>
@@ -61,5 +67,11 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: spacing.md },
   details: { flex: 1, gap: spacing.xxs },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  pay: { flex: 1 },
+  pay: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
 });

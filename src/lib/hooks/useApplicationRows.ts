@@ -1,4 +1,4 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { FetchNextPageOptions, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { buildApplicationRows, type ApplicationRow } from '../utils/applicationRows';
@@ -8,16 +8,11 @@ import { useHiredApplications, useWorkerApplications } from './useWorkerApplicat
 
 interface ApplicationRowsQuery extends Pick<
   UseInfiniteQueryResult,
-  | 'dataUpdatedAt'
-  | 'error'
-  | 'isFetching'
-  | 'isPaused'
-  | 'hasNextPage'
-  | 'isFetchingNextPage'
-  | 'fetchNextPage'
+  'dataUpdatedAt' | 'error' | 'isFetching' | 'hasNextPage' | 'isFetchingNextPage'
 > {
   data: ApplicationRow[] | undefined;
   refetch: () => Promise<unknown>;
+  fetchNextPage: (options: FetchNextPageOptions) => Promise<unknown>;
 }
 
 /** Combines the hires, invitations and other applications into the state of one paged query. */
@@ -31,7 +26,7 @@ export function useApplicationRows(): ApplicationRowsQuery {
     () =>
       buildApplicationRows({
         hires: flattenPages(hires.data),
-        invitations: flattenPages(invitations.data),
+        invitations: invitations.data ?? [],
         applications: flattenPages(applications.data),
         groupCounts: applications.data?.pages[0]?.groupCounts,
       }),
@@ -46,7 +41,6 @@ export function useApplicationRows(): ApplicationRowsQuery {
     dataUpdatedAt: hires.dataUpdatedAt,
     error: hires.error ?? applications.error ?? invitations.error,
     isFetching: queries.some((query) => query.isFetching),
-    isPaused: hires.isPaused,
     refetch: () => Promise.all(queries.map((query) => query.refetch())),
     hasNextPage: pagedQuery.hasNextPage,
     isFetchingNextPage: pagedQuery.isFetchingNextPage,

@@ -1,21 +1,10 @@
-import {
-  useInfiniteQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import type { WorkRecordMonth } from '../api/models';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
-import { useApi } from '../../context/ApiContext';
-import { unwrapData } from '../api/client';
-import { cursorPagination } from '../api/cursorPagination';
-import type { Page, WorkRecordMonth } from '../api/models';
-
-export function useWorkRecord(): UseInfiniteQueryResult<InfiniteData<Page<WorkRecordMonth>>> {
-  const api = useApi();
-  return useInfiniteQuery({
+export function useWorkRecord(): PagedQuery<WorkRecordMonth> {
+  return usePagedQuery({
     queryKey: ['workRecord'],
-    queryFn: ({ pageParam: cursor }) =>
-      unwrapData(api.GET('/me/work-record', { params: { query: { cursor } } })),
-    ...cursorPagination,
+    fetchPage: (api, cursor) => api.GET('/me/work-record', { params: { query: { cursor } } }),
     meta: { isPersisted: true },
   });
 }

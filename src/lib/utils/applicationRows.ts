@@ -5,8 +5,10 @@ import type {
   WorkerApplicationPage,
 } from '../api/models';
 
+export type ApplicationSection = ApplicationGroup | 'invited';
+
 export type ApplicationRow =
-  | { type: 'header'; id: ApplicationGroup | 'invited'; count: number }
+  | { type: 'header'; id: ApplicationSection; count: number }
   | { type: 'hire' | 'application'; id: string; application: WorkerApplication }
   | { type: 'invitation'; id: string; invitation: ReceivedInvitation };
 
@@ -19,7 +21,7 @@ interface ApplicationSources {
 }
 
 function buildSection(
-  id: ApplicationGroup | 'invited',
+  id: ApplicationSection,
   rows: ApplicationRow[],
   count = rows.length,
 ): ApplicationRow[] {

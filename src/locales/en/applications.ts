@@ -23,6 +23,7 @@ export const applications = {
     invitedBy: '{{name}} invited you',
     apply: 'Apply',
     dismiss: 'No thanks',
-    applied: 'Application sent to {{name}}',
+    applied: 'Applied',
+    appliedToast: 'Application sent to {{name}}',
   },
 };

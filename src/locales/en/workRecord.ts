@@ -7,6 +7,7 @@ export const workRecord = {
   hours_other: 'Hours',
   agreedPay: 'Agreed pay',
   agreed: 'agreed',
+  agreedAtRate: 'agreed at {{rate}}',
   endedEarly: 'Ended by the employer after work began. Not in the totals.',
   empty: {
     title: 'Your record starts with your first job',

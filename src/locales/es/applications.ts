@@ -1,13 +1,13 @@
 import type { applications as english } from '../en/applications';
 
 export const applications: typeof english = {
-  title: 'Mis solicitudes',
+  title: 'Mi agenda',
   groups: {
     hired: 'Te contrataron',
     invited: 'Invitaciones',
     waiting: 'Esperando respuesta',
     done: 'Terminados',
-    closed: 'Cerradas',
+    closed: 'Cerrados',
   },
   empty: {
     title: 'Aún no tienes solicitudes',
@@ -25,6 +25,7 @@ export const applications: typeof english = {
     invitedBy: '{{name}} te invitó',
     apply: 'Solicitar',
     dismiss: 'No, gracias',
-    applied: 'Solicitud enviada a {{name}}',
+    applied: 'Enviada',
+    appliedToast: 'Solicitud enviada a {{name}}',
   },
 };

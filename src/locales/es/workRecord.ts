@@ -1,7 +1,7 @@
 import type { workRecord as english } from '../en/workRecord';
 
 export const workRecord: typeof english = {
-  title: 'Historial de trabajo',
+  title: 'Historial laboral',
   note: 'Las horas y el pago son los acordados. Sunup no ve ni maneja los pagos.',
   jobs_one: 'Trabajo',
   jobs_other: 'Trabajos',
@@ -9,7 +9,8 @@ export const workRecord: typeof english = {
   hours_other: 'Horas',
   agreedPay: 'Pago acordado',
   agreed: 'acordado',
-  endedEarly: 'El empleador lo terminó después de empezar. No cuenta en los totales.',
+  agreedAtRate: 'acordado a {{rate}}',
+  endedEarly: 'El empleador lo interrumpió ya empezado. No cuenta en los totales.',
   empty: {
     title: 'Tu historial empieza con tu primer trabajo',
     message: 'Aquí se guardan tus trabajos terminados, con las horas y el pago que acordaste.',
@@ -18,7 +19,7 @@ export const workRecord: typeof english = {
   share: {
     button: 'Compartir',
     buttonLabel: 'Compartir {{subject}}',
-    heading: 'Historial de trabajo en Sunup: {{name}}',
+    heading: 'Historial laboral en Sunup: {{name}}',
     employer: 'Empleador: {{name}}',
     pay: 'Pago acordado: {{amount}}',
     totals_one: 'Total acordado: {{count}} trabajo, {{hours}}, {{amount}}',

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildApplication,
@@ -59,6 +60,15 @@ describe('sections', () => {
     expect(await screen.findByText('12')).toBeOnTheScreen();
   });
 
+  it('opens the work record from the Done section', async () => {
+    const api = createApplicationsApi([buildWorkerApplication({ group: 'done' })]);
+    const { getCurrentRoute } = await renderScreen(MyApplicationsScreen, { api });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Work record' }));
+
+    expect(getCurrentRoute().name).toBe('WorkRecord');
+  });
+
   it('shows the empty state', async () => {
     await renderScreen(MyApplicationsScreen, { api: createApplicationsApi([]) });
 
@@ -105,6 +115,18 @@ describe('hired card', () => {
     expect(await screen.findByText('100 Example Ave, Logan Square, IL')).toBeOnTheScreen();
   });
 
+  it('changes "Tomorrow" to "Today" when the app returns to the foreground the next morning', async () => {
+    jest.useFakeTimers({ now: new Date('2027-01-14T20:00:00Z') });
+    await renderScreen(MyApplicationsScreen, { api: createApplicationsApi([buildHire()]) });
+    await screen.findByText(/^Tomorrow, Jan/);
+    act(() => focusManager.setFocused(false));
+
+    jest.setSystemTime(new Date('2027-01-15T12:00:00Z'));
+    act(() => focusManager.setFocused(undefined));
+
+    expect(await screen.findByText(/^Today, Jan/)).toBeOnTheScreen();
+  });
+
   it('shows a confirmation even if the refetch after it fails', async () => {
     const api = createApplicationsApi([buildHire()]);
     api.on('POST /applications/{id}/confirm', () => {
@@ -116,6 +138,19 @@ describe('hired card', () => {
     fireEvent.press(await screen.findByRole('button', { name: "I'll be there" }));
 
     expect(await screen.findByText("You confirmed you'll be there")).toBeOnTheScreen();
+  });
+
+  it('is shown for the hires of every page', async () => {
+    const api = createApplicationsApi([]);
+    api.on('GET /me/applications', ({ query }) => ({
+      items: [buildHire({ id: query.cursor ? 'application-2' : 'application-1' })],
+      nextCursor: query.cursor ? null : 'page-2',
+      groupCounts: { hired: 2, waiting: 0, done: 0, closed: 0 },
+    }));
+
+    await renderScreen(MyApplicationsScreen, { api });
+
+    expect(await screen.findAllByText('Gate code 4412')).toHaveLength(2);
   });
 
   it('has no confirm button unless allowedActions includes confirm', async () => {
@@ -171,9 +206,21 @@ describe('invitation card', () => {
     expect(await screen.findByText('Waiting for an answer')).toBeOnTheScreen();
   });
 
-  it('is removed by "No thanks"', async () => {
+  it('shows "Applied" if the refetch after applying fails', async () => {
     const { api } = await renderInvitation();
-    api.on('DELETE /invitations/{id}', () => void api.on('GET /me/invitations', buildPage([])));
+    api.on('POST /jobs/{id}/applications', () => {
+      api.disconnect();
+      return buildApplication();
+    });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Apply' }));
+
+    expect(await screen.findByRole('button', { name: 'Applied' })).toBeDisabled();
+  });
+
+  it('is removed by "No thanks" even if the refetch fails', async () => {
+    const { api } = await renderInvitation();
+    api.on('DELETE /invitations/{id}', () => void api.disconnect());
 
     fireEvent.press(screen.getByRole('button', { name: 'No thanks' }));
 

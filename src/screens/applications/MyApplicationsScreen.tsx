@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ApplicationSectionHeader } from '../../components/applications/ApplicationSectionHeader';
 import { HiredCard } from '../../components/applications/HiredCard';
 import { InvitationCard } from '../../components/applications/InvitationCard';
 import { JobCard } from '../../components/jobs/JobCard';
@@ -12,31 +13,30 @@ import { RatePrompt } from '../../components/ratings/RatePrompt';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
-import { SectionHeader } from '../../components/ui/SectionHeader';
 import { TabHeader } from '../../components/ui/TabHeader';
 import { spacing } from '../../constants/theme';
 import { useApplicationRows } from '../../lib/hooks/useApplicationRows';
 import type { ApplicationRow } from '../../lib/utils/applicationRows';
 import type { TabScreenProps } from '../../navigation/types';
 
+function renderRow({ item: row }: ListRenderItemInfo<ApplicationRow>): ReactElement {
+  switch (row.type) {
+    case 'header':
+      return <ApplicationSectionHeader section={row.id} count={row.count} />;
+    case 'hire':
+      return <HiredCard application={row.application} />;
+    case 'invitation':
+      return <InvitationCard invitation={row.invitation} />;
+    case 'application':
+      return <JobCard job={row.application.job} isDateShown />;
+  }
+}
+
 export function MyApplicationsScreen({
   navigation,
 }: TabScreenProps<'MyApplications'>): ReactElement {
   const { t } = useTranslation();
   const rowsQuery = useApplicationRows();
-
-  function renderRow({ item: row }: ListRenderItemInfo<ApplicationRow>): ReactElement {
-    switch (row.type) {
-      case 'header':
-        return <SectionHeader title={t(`applications.groups.${row.id}`)} detail={row.count} />;
-      case 'hire':
-        return <HiredCard application={row.application} />;
-      case 'invitation':
-        return <InvitationCard invitation={row.invitation} />;
-      case 'application':
-        return <JobCard job={row.application.job} isDateShown />;
-    }
-  }
 
   return (
     <Screen>

@@ -15,7 +15,6 @@ import { spacing } from '../../constants/theme';
 import type { WorkRecordEntry, WorkRecordMonth } from '../../lib/api/models';
 import { useMe } from '../../lib/hooks/useAccount';
 import { useWorkRecord } from '../../lib/hooks/useWorkRecord';
-import { flattenPages } from '../../lib/utils/pagination';
 import type { RootScreenProps } from '../../navigation/types';
 
 type WorkRecordRow = WorkRecordMonth | WorkRecordEntry;
@@ -28,7 +27,7 @@ export function WorkRecordScreen({ navigation }: RootScreenProps<'WorkRecord'>):
   const { t } = useTranslation();
   const { activeRole } = useMe();
   const workRecord = useWorkRecord();
-  const rows = flattenPages(workRecord.data).flatMap((month) => [month, ...month.entries]);
+  const rows = workRecord.data?.flatMap((month) => [month, ...month.entries]) ?? [];
 
   return (
     <Screen>
