@@ -51,7 +51,7 @@ test('job list and its sheets', async ({ server, openApp }) => {
   await captureScreen(page, 'jobs-offline');
 });
 
-test('job alerts, and the list and the map without content', async ({ server, openApp }) => {
+test('job alerts, and the list without content', async ({ server, openApp }) => {
   const t = getTranslator();
   const page = await openApp(await createWorker(server));
   const alertsButton = page.getByRole('button', { name: t('jobs.empty.openAlerts') });
@@ -61,66 +61,23 @@ test('job alerts, and the list and the map without content', async ({ server, op
   await alertsButton.click();
   await captureScreen(page, 'jobs-alerts');
   await page.getByRole('button', { name: t('alerts.turnOn') }).click();
-  await alertsButton.click();
+  await page.getByRole('button', { name: t('jobs.empty.editAlerts') }).click();
   await page.getByText(t('alerts.saved')).waitFor({ state: 'hidden' });
   await captureScreen(page, 'jobs-alerts-on');
+  await failRequests(page, '/me');
+  await page.getByRole('button', { name: t('common.save') }).click();
+  await captureScreen(page, 'jobs-alerts-error');
   await page.getByRole('button', { name: t('common.back') }).click();
 
-  await stallRequests(page, '/jobs');
+  await page.getByRole('button', { name: t('jobs.empty.widenRadius', { radiusKm: 50 }) }).click();
   await page.getByRole('checkbox', { name: t('categories.landscaping') }).click();
+  await page.getByText(t('jobs.empty.filteredMessage')).waitFor();
+  await captureScreen(page, 'jobs-empty-filtered');
+
+  await stallRequests(page, '/jobs');
+  await page.getByRole('checkbox', { name: t('categories.moving') }).click();
   await captureScreen(page, 'jobs-loading');
   await failRequests(page, '/jobs');
-  await page.getByRole('checkbox', { name: t('categories.moving') }).click();
+  await page.getByRole('checkbox', { name: t('categories.cleaning') }).click();
   await captureScreen(page, 'jobs-error');
-
-  await page.route(/chicago.*\.png/, (route) => route.abort());
-  await page.getByRole('tab', { name: t('tabs.Map') }).click();
-  await page.getByText(t('map.failure.title')).waitFor();
-  await captureScreen(page, 'map-failure');
-});
-
-test('map', async ({ server, openApp }) => {
-  const t = getTranslator();
-  await server.seedDatabase();
-  const page = await openApp(await signInSeededUser(server, 'worker'));
-  await page.getByRole('tab', { name: t('tabs.Map') }).click();
-  const pins = page.locator('[data-lat]').getByRole('button', { name: /\$/ });
-  await pins.first().waitFor();
-  await captureScreen(page, 'map');
-
-  await page.mouse.move(40, 300);
-  await page.mouse.down();
-  await page.mouse.move(80, 420, { steps: 4 });
-  await page.mouse.up();
-  await captureScreen(page, 'map-panned');
-});
-
-test('map cards and states', async ({ server, openApp }) => {
-  const t = getTranslator();
-  const employer = await createEmployer(server);
-  await createJob(employer, { ...getVariantContent().job, lat: 41.87, lng: -87.66 });
-  for (const title of ['Paint two bedrooms', 'Stain a back deck']) {
-    await createJob(employer, { title, category: 'painting', lat: 41.84, lng: -87.64 });
-  }
-  const page = await openApp(await createWorker(server));
-  await page.getByRole('tab', { name: t('tabs.Map') }).click();
-  const markers = page.locator('[data-lat]');
-
-  await markers.getByRole('button', { name: /\$/ }).click();
-  await page.getByRole('button', { name: t('map.viewJob') }).waitFor();
-  await captureScreen(page, 'map-pin');
-  await markers
-    .getByRole('button', { name: t('map.jobCount', { count: 2 }) })
-    .dispatchEvent('click');
-  await page.getByText(t('map.jobsHere', { count: 2 })).waitFor();
-  await captureScreen(page, 'map-shared-pin');
-
-  await page.getByRole('checkbox', { name: t('categories.landscaping') }).click();
-  await captureScreen(page, 'map-empty');
-  await failRequests(page, '/jobs/pins');
-  await page.getByRole('checkbox', { name: t('categories.moving') }).click();
-  await captureScreen(page, 'map-error');
-  await page.setOffline(true);
-  await page.getByRole('checkbox', { name: t('jobs.allCategories'), exact: true }).click();
-  await captureScreen(page, 'map-offline');
 });

@@ -1,17 +1,14 @@
 import { useEffect, useImperativeHandle, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type {
-  MapCircleProps,
-  MapMarkerProps,
-  MapService,
-  MapViewProps,
-} from '../../src/lib/services/map';
-import { formatCoordinates } from '../../src/lib/utils/coordinates';
+import type { MapCircleProps, MapMarkerProps, MapService } from '../../src/lib/services/map';
+import type { MapViewProps } from '../../src/lib/services/mapView';
+import { formatCoordinates, type Coordinates } from '../../src/lib/utils/coordinates';
 import type { MapRegion } from '../../src/lib/utils/mapRegion';
 
 export interface FakeMapService extends MapService {
   moveToRegion: jest.Mock<void, [MapRegion]>;
+  moveToPoint: jest.Mock<void, [Coordinates]>;
   /** Called with the marker's accessibility label. */
   onMarkerRender: jest.Mock<void, [string]>;
   onMarkerMount: jest.Mock<void, []>;
@@ -22,6 +19,7 @@ type MapFailure = 'missingKey' | 'neverLoads' | 'renderError';
 /** A test pans the map with `fireEvent(screen.getByTestId('map'), 'regionChange', region)`. */
 export function createFakeMapService(failure?: MapFailure): FakeMapService {
   const moveToRegion = jest.fn<void, [MapRegion]>();
+  const moveToPoint = jest.fn<void, [Coordinates]>();
   const onMarkerRender = jest.fn<void, [string]>();
   const onMarkerMount = jest.fn<void, []>();
 
@@ -31,6 +29,7 @@ export function createFakeMapService(failure?: MapFailure): FakeMapService {
         moveToRegion(region);
         onRegionChange?.(region);
       },
+      moveToPoint,
     }));
     useEffect(() => {
       if (failure !== 'neverLoads') onLoad();
@@ -65,5 +64,14 @@ export function createFakeMapService(failure?: MapFailure): FakeMapService {
   }
 
   const isConfigured = failure !== 'missingKey';
-  return { isConfigured, MapView, Marker, Circle, moveToRegion, onMarkerRender, onMarkerMount };
+  return {
+    isConfigured,
+    MapView,
+    Marker,
+    Circle,
+    moveToRegion,
+    moveToPoint,
+    onMarkerRender,
+    onMarkerMount,
+  };
 }

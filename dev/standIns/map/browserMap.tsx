@@ -8,9 +8,16 @@ import {
 } from 'react';
 import { StyleSheet, Text, View, type LayoutChangeEvent } from 'react-native';
 
-import type { MapService, MapViewProps } from '../../../src/lib/services/map';
+import type { MapService } from '../../../src/lib/services/map';
+import type { MapViewProps } from '../../../src/lib/services/mapView';
 import { Backdrop, BrowserCircle, BrowserMarker, CameraContext } from './layers';
-import { fitCamera, getVisibleRegion, type Camera, type Size } from './projection';
+import {
+  fitCamera,
+  getVisibleRegion,
+  projectCoordinates,
+  type Camera,
+  type Size,
+} from './projection';
 
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 400;
 
@@ -28,11 +35,13 @@ function BrowserMapView({
   const [layoutSize, setLayoutSize] = useState<Size>({ width: 0, height: 0 });
   const paddingHeight = padding.top + padding.bottom;
   const size = { width: layoutSize.width, height: layoutSize.height - paddingHeight };
+  // The region that the first layout fits.
+  const [openingRegion, setOpeningRegion] = useState(initialRegion);
   const [movedCamera, setMovedCamera] = useState<Camera | null>(null);
   // react-native-web loads an image again whenever its onLoad callback changes.
   const [handleImageLoad] = useState(() => onLoad);
   const isDraggingRef = useRef(false);
-  const camera = movedCamera ?? fitCamera(initialRegion, size);
+  const camera = movedCamera ?? fitCamera(openingRegion, size);
 
   function commitCamera(nextCamera: Camera): void {
     setMovedCamera(nextCamera);
@@ -40,14 +49,18 @@ function BrowserMapView({
   }
 
   useImperativeHandle(ref, () => ({
-    moveToRegion: (region) => commitCamera(fitCamera(region, size)),
+    moveToRegion(region) {
+      if (movedCamera) commitCamera(fitCamera(region, size));
+      else setOpeningRegion(region);
+    },
+    moveToPoint: (point) => commitCamera({ ...camera, ...projectCoordinates(point) }),
   }));
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that is covered by another one has no size in a browser.
     if (layout.width === 0) return;
     const nextSize = { width: layout.width, height: layout.height - paddingHeight };
-    const nextCamera = movedCamera ?? fitCamera(initialRegion, nextSize);
+    const nextCamera = movedCamera ?? fitCamera(openingRegion, nextSize);
     setLayoutSize(layout);
     setMovedCamera(nextCamera);
     onRegionChange?.(getVisibleRegion(nextCamera, nextSize));

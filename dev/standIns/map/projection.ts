@@ -16,7 +16,7 @@ export interface Camera extends Point {
   worldSizePx: number;
 }
 
-function projectCoordinates({ lat, lng }: Coordinates): Point {
+export function projectCoordinates({ lat, lng }: Coordinates): Point {
   const y = 0.5 - Math.asinh(Math.tan(convertToRadians(lat))) / (2 * Math.PI);
   return { x: 0.5 + lng / 360, y };
 }

@@ -40,7 +40,7 @@ export function ApplicationActions({
           <Button
             label={application.note === null ? t('jobDetail.note.add') : t('jobDetail.note.edit')}
             icon="create-outline"
-            variant="outline"
+            variant="tinted"
             isCompact
             isDisabled={isOffline}
             onPress={() => setIsSheetVisible(true)}

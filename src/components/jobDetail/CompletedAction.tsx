@@ -21,7 +21,6 @@ export function CompletedAction({ label, tone }: CompletedActionProps): ReactEle
       accessible
       role="status"
       aria-label={label}
-      aria-live="polite"
       style={[styles.box, { backgroundColor: colors[background] }]}
     >
       <Icon name={tone === 'success' ? 'checkmark-circle' : 'checkmark'} color={foreground} />

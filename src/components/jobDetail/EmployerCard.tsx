@@ -17,11 +17,6 @@ export function EmployerCard({ employer }: { employer: UserSummary }): ReactElem
   const navigation = useNavigation();
   const name = useDisplayName()(employer);
   const { paidAsAgreedCount: paidCount, payAnswerCount: answerCount } = employer;
-  const payTally = (
-    <AppText variant="label" color={paidCount === answerCount ? 'success' : 'warning'}>
-      {t('jobDetail.paidAsAgreed', { paidCount, answerCount })}
-    </AppText>
-  );
 
   function openProfile(): void {
     navigation.navigate('UserProfile', { userId: employer.id });
@@ -38,11 +33,14 @@ export function EmployerCard({ employer }: { employer: UserSummary }): ReactElem
         <AppText variant="heading" numberOfLines={2}>
           {name}
         </AppText>
-        <RatingSummary
-          ratingAvg={employer.ratingAvg}
-          ratingCount={employer.ratingCount}
-          detail={answerCount > 0 ? payTally : undefined}
-        />
+        <View style={styles.reputation}>
+          <RatingSummary ratingAvg={employer.ratingAvg} ratingCount={employer.ratingCount} />
+          {answerCount > 0 && (
+            <AppText variant="label" color={paidCount === answerCount ? 'success' : 'warning'}>
+              {t('jobDetail.paidAsAgreed', { paidCount, answerCount })}
+            </AppText>
+          )}
+        </View>
       </View>
       {!employer.isDeleted && <Icon name="chevron-forward" color="textMuted" />}
     </Card>
@@ -51,5 +49,6 @@ export function EmployerCard({ employer }: { employer: UserSummary }): ReactElem
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  text: { flex: 1 },
+  text: { flex: 1, gap: spacing.xxs },
+  reputation: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

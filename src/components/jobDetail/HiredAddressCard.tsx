@@ -6,8 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import type { Job } from '../../lib/api/models';
+import { useJobText } from '../../lib/hooks/useJobText';
 import { useOpenDirections } from '../../lib/hooks/useOpenDirections';
 import { useOpenUrl } from '../../lib/hooks/useOpenUrl';
+import { useToday } from '../../lib/hooks/useToday';
 import { formatAddress } from '../../lib/utils/jobLocation';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -19,16 +21,21 @@ export function HiredAddressCard({ job }: { job: Job }): ReactElement {
   const { gradients } = useTheme();
   const openDirections = useOpenDirections();
   const openUrl = useOpenUrl();
+  const { formatRelativeSchedule } = useJobText();
+  const today = useToday(job.timeZone);
   const { arrivalNotes, employerPhone } = job;
 
   return (
     <LinearGradient colors={gradients.hired} start={[0, 0]} end={[1, 1]} style={styles.card}>
       <Tag tone="accent" icon="checkmark-circle" label={t('jobDetail.hired')} />
-      <AppText variant="heading" color="onBrand" selectable>
-        {formatAddress(job)}
-      </AppText>
+      <View style={styles.section}>
+        <AppText variant="heading" color="onBrand" selectable>
+          {formatAddress(job)}
+        </AppText>
+        <AppText color="onBrand">{formatRelativeSchedule(job, today)}</AppText>
+      </View>
       {arrivalNotes !== undefined && (
-        <View>
+        <View style={styles.section}>
           <AppText variant="captionStrong" color="onBrand">
             {t('jobDetail.arrivalNotes')}
           </AppText>
@@ -63,6 +70,7 @@ export function HiredAddressCard({ job }: { job: Job }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
+  section: { gap: spacing.xxs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
 });

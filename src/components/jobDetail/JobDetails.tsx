@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { Job } from '../../lib/api/models';
 import { useJobText } from '../../lib/hooks/useJobText';
-import { formatAddress } from '../../lib/utils/jobLocation';
+import { getApproximatePoint, getExactPoint } from '../../lib/utils/jobLocation';
 import { CategoryTag } from '../categories/CategoryTag';
 import { ConfirmedCountTag } from '../jobs/ConfirmedCountTag';
+import { MapPreview } from '../map/MapPreview';
 import { AppText } from '../ui/AppText';
 import { Tag } from '../ui/Tag';
-import { DetailRow } from './DetailRow';
 import { EmployerCard } from './EmployerCard';
-import { JobLocationMap } from './JobLocationMap';
+import { JobFacts } from './JobFacts';
 import { PayCard } from './PayCard';
 import { WithdrawButton } from './WithdrawButton';
 import { WorkerStatusCard } from './WorkerStatusCard';
@@ -26,12 +26,11 @@ interface JobDetailsProps {
 const MAX_DISPLAY_TITLE_LENGTH = 40;
 
 export function JobDetails({ job, isOwnJob }: JobDetailsProps): ReactElement {
-  const { t } = useTranslation();
   const jobText = useJobText();
   const { application } = job;
   const title = jobText.getTitle(job);
   const description = jobText.getDescription(job);
-  const isActive = job.status === 'open' || job.status === 'filled';
+  const exactPoint = getExactPoint(job);
   const isHired = application?.displayStatus === 'hired';
 
   return (
@@ -39,16 +38,7 @@ export function JobDetails({ job, isOwnJob }: JobDetailsProps): ReactElement {
       <View style={styles.heading}>
         <View style={styles.tags}>
           <CategoryTag category={job.category} />
-          {isOwnJob && (
-            <Tag
-              tone={isActive ? 'success' : 'neutral'}
-              label={
-                job.cancelReason === 'expired'
-                  ? t('jobs.status.expired')
-                  : t(`jobDetail.ownStatus.${job.status}`)
-              }
-            />
-          )}
+          {isOwnJob && <JobStatusTag job={job} />}
           {isOwnJob && <ConfirmedCountTag job={job} />}
         </View>
         <AppText
@@ -60,31 +50,25 @@ export function JobDetails({ job, isOwnJob }: JobDetailsProps): ReactElement {
       </View>
       {!isOwnJob && <WorkerStatusCard job={job} />}
       <PayCard job={job} />
-      <DetailRow
-        icon="calendar"
-        title={jobText.formatDay(job)}
-        detail={jobText.formatTimeRange(job)}
-      />
-      <DetailRow
-        icon="people"
-        title={t('jobDetail.workersNeeded', { count: job.workersNeeded })}
-        detail={
-          job.status === 'open'
-            ? t('jobDetail.spotsLeft', { count: job.workersNeeded - job.hiredCount })
-            : t('jobDetail.hiredCount', { count: job.hiredCount })
-        }
-      />
-      {job.address !== undefined && !isHired && (
-        <DetailRow icon="location" title={formatAddress(job)} detail={job.arrivalNotes} />
-      )}
+      <JobFacts job={job} />
       {description !== '' && <AppText selectable>{description}</AppText>}
       {!isOwnJob && <EmployerCard employer={job.employer} />}
-      <JobLocationMap job={job} />
+      <MapPreview
+        coordinates={exactPoint ?? getApproximatePoint(job)}
+        isExact={exactPoint !== null}
+      />
       {isHired && application.allowedActions.includes('withdraw') && (
         <WithdrawButton application={application} employer={job.employer} />
       )}
     </>
   );
+}
+
+function JobStatusTag({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const status = job.cancelReason === 'expired' ? 'expired' : job.status;
+  const isActive = status === 'open' || status === 'filled';
+  return <Tag tone={isActive ? 'success' : 'neutral'} label={t(`jobs.status.${status}`)} />;
 }
 
 const styles = StyleSheet.create({

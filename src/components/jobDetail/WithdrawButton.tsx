@@ -38,7 +38,6 @@ export function WithdrawButton({
     <>
       <Button
         label={t('jobDetail.withdraw.action')}
-        icon="arrow-undo-outline"
         variant="outline"
         isCompact
         isDisabled={isOffline}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { Job } from '../../lib/api/models';
+import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
 import { useApplyToJob, useConfirmAttendance } from '../../lib/hooks/useApplications';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
@@ -24,27 +25,30 @@ export function WorkerJobActions({ job }: { job: Job }): ReactElement {
   const confirmMutation = useConfirmAttendance();
   const { application } = job;
   const action = getWorkerAction(job);
-  const mutation = action === 'confirm' ? confirmMutation : applyMutation;
   const needsServer = action === 'apply' || action === 'confirm';
+  const { error } = action === 'confirm' ? confirmMutation : applyMutation;
   const offlineNote = action === 'apply' ? t('jobDetail.applyOffline') : t('common.offlineAction');
+  useAnnouncement(applyMutation.isSuccess ? t('jobs.status.applied') : undefined);
+  useAnnouncement(confirmMutation.isSuccess ? t('jobDetail.confirmed') : undefined);
 
   function renderMainAction(): ReactElement {
-    const requestProps = { isLoading: mutation.isPending, isDisabled: isOffline };
     switch (action) {
       case 'apply':
         return (
           <Button
-            {...requestProps}
             label={application ? t('jobDetail.applyAgain') : t('jobDetail.apply')}
-            onPress={() => mutation.mutate(job.id)}
+            isLoading={applyMutation.isPending}
+            isDisabled={isOffline}
+            onPress={() => applyMutation.mutate(job.id)}
           />
         );
       case 'confirm':
         return (
           <Button
-            {...requestProps}
             label={t('jobDetail.confirm')}
-            onPress={() => application && mutation.mutate(application.id)}
+            isLoading={confirmMutation.isPending}
+            isDisabled={isOffline}
+            onPress={() => application && confirmMutation.mutate(application.id)}
           />
         );
       case 'applied':
@@ -73,8 +77,8 @@ export function WorkerJobActions({ job }: { job: Job }): ReactElement {
 
   return (
     <ActionBar note={needsServer && isOffline ? offlineNote : undefined}>
-      {needsServer && !isOffline && mutation.error && (
-        <Banner tone="danger" message={getErrorMessage(mutation.error)} />
+      {needsServer && !isOffline && error && (
+        <Banner tone="danger" message={getErrorMessage(error)} />
       )}
       <View style={styles.buttons}>
         <View style={styles.button}>{renderMainAction()}</View>

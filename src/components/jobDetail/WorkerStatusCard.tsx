@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import type { Tone } from '../../constants/theme';
+import { spacing, type Tone } from '../../constants/theme';
 import type { Job } from '../../lib/api/models';
 import { useDisplayName } from '../../lib/hooks/useDisplayName';
 import { getWorkerStatus, type WorkerStatus } from '../../lib/utils/workerStatus';
@@ -31,7 +32,7 @@ export function WorkerStatusCard({ job }: { job: Job }): ReactElement | null {
   if (status === 'hired') return <HiredAddressCard job={job} />;
 
   return (
-    <Card variant="outlined">
+    <Card variant="outlined" style={styles.card}>
       <DetailRow
         {...STATUS_ICONS[status]}
         title={t(`jobDetail.status.${status}.title`)}
@@ -43,3 +44,7 @@ export function WorkerStatusCard({ job }: { job: Job }): ReactElement | null {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md },
+});

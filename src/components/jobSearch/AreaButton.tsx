@@ -36,7 +36,7 @@ export function AreaButton({ icon, areaLabel, radiusKm, onPress }: AreaButtonPro
       <AppText variant="label" color="primary" numberOfLines={1} style={styles.label}>
         {areaLabel}
       </AppText>
-      <AppText variant="label" color="primary">
+      <AppText variant="label" color="primary" style={styles.radius}>
         {`· ${t('jobs.distance', { distanceKm: radiusKm })}`}
       </AppText>
       <Icon name="chevron-down" size={16} color="primary" />
@@ -56,4 +56,5 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.md,
   },
   label: { flexShrink: 1 },
+  radius: { flexShrink: 0 },
 });

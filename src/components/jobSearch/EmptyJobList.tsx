@@ -3,15 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useJobSearch } from '../../context/JobSearchContext';
+import { useMe } from '../../lib/hooks/useAccount';
 import { MAX_RADIUS_KM } from '../../lib/utils/jobFilters';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { useWidenSearchAction } from './useWidenSearchAction';
 
 /** Offers each change that can still widen the search, and job alerts. */
 export function EmptyJobList({ onChangeArea }: { onChangeArea: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { filters, updateFilters } = useJobSearch();
+  const { jobAlert } = useMe();
+  const widenAction = useWidenSearchAction(onChangeArea);
   const canWiden = filters.radiusKm < MAX_RADIUS_KM;
   const isFiltered = filters.categories.length > 0 || filters.dates !== 'anyDay';
 
@@ -24,14 +28,7 @@ export function EmptyJobList({ onChangeArea }: { onChangeArea: () => void }): Re
       }
       message={isFiltered ? t('jobs.empty.filteredMessage') : undefined}
     >
-      {canWiden ? (
-        <Button
-          label={t('jobs.empty.widenRadius', { radiusKm: MAX_RADIUS_KM })}
-          onPress={() => updateFilters({ radiusKm: MAX_RADIUS_KM })}
-        />
-      ) : (
-        <Button label={t('jobs.empty.changeArea')} onPress={onChangeArea} />
-      )}
+      <Button {...widenAction} />
       {isFiltered && (
         <Button
           label={t('jobs.empty.clearFilters')}
@@ -40,8 +37,8 @@ export function EmptyJobList({ onChangeArea }: { onChangeArea: () => void }): Re
         />
       )}
       <Button
-        label={t('jobs.empty.openAlerts')}
-        icon="notifications-outline"
+        label={jobAlert ? t('jobs.empty.editAlerts') : t('jobs.empty.openAlerts')}
+        icon={jobAlert ? 'notifications' : 'notifications-outline'}
         variant={isFiltered ? 'text' : 'tinted'}
         onPress={() => navigation.navigate('JobAlerts')}
       />

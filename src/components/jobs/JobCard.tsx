@@ -3,14 +3,16 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import type { Job } from '../../lib/api/models';
 import { Card } from '../ui/Card';
 import { ScalePressable } from '../ui/ScalePressable';
-import { JobOverview, type JobOverviewProps } from './JobOverview';
+import { JobOverview } from './JobOverview';
 
-interface JobCardProps extends JobOverviewProps {
+interface JobCardProps {
+  job: Job;
+  isDateShown?: boolean;
   /** Buttons below the job. */
   actions?: ReactNode;
-  variant?: 'raised' | 'outlined';
 }
 
 /** Opens Job detail. It is memoized, so that a change to one job renders only that card. */
@@ -18,7 +20,6 @@ export const JobCard = memo(function JobCard({
   job,
   isDateShown,
   actions,
-  variant,
 }: JobCardProps): ReactElement {
   const navigation = useNavigation();
   const overview = <JobOverview job={job} isDateShown={isDateShown} />;
@@ -27,16 +28,11 @@ export const JobCard = memo(function JobCard({
     navigation.navigate('JobDetail', { jobId: job.id });
   }
 
-  if (!actions)
-    return (
-      <Card variant={variant} onPress={openJob}>
-        {overview}
-      </Card>
-    );
+  if (!actions) return <Card onPress={openJob}>{overview}</Card>;
 
   // Screen readers cannot reach a button inside another button.
   return (
-    <Card variant={variant}>
+    <Card>
       <ScalePressable onPress={openJob} style={styles.overview}>
         {overview}
       </ScalePressable>

@@ -6,8 +6,7 @@ import type { Job } from '../../lib/api/models';
 import { useFormat } from '../../lib/hooks/useFormat';
 import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { useJobText } from '../../lib/hooks/useJobText';
-import { useDistanceLabel } from '../../lib/hooks/useSearchLabels';
-import { getPlaceName } from '../../lib/utils/jobLocation';
+import { useLocationLabel } from '../../lib/hooks/useSearchLabels';
 import { getWorkerStatus } from '../../lib/utils/workerStatus';
 import { CategoryIcon } from '../categories/CategoryIcon';
 import { RatingSummary } from '../profile/RatingSummary';
@@ -16,10 +15,11 @@ import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
 import { WorkerStatusTag } from './WorkerStatusTag';
 
-export interface JobOverviewProps {
+interface JobOverviewProps {
   job: Job;
   /** Shows the date in place of the duration, for a job that is not under a date header. */
   isDateShown?: boolean;
+  maxTitleLineCount?: number;
 }
 
 // A longer amount moves below the title, which would otherwise be too narrow to read.
@@ -29,8 +29,8 @@ const MAX_INLINE_PAY_LENGTH = 6;
 export function JobOverview({
   job,
   isDateShown = false,
-  maxTitleLineCount,
-}: JobOverviewProps & { maxTitleLineCount?: number }): ReactElement {
+  maxTitleLineCount = 3,
+}: JobOverviewProps): ReactElement {
   const jobText = useJobText();
   const { formatTime } = useFormat();
   const isNarrow = useIsNarrowLayout();
@@ -75,7 +75,7 @@ export function JobOverview({
 }
 
 function OverviewFooter({ job }: { job: Job }): ReactElement {
-  const distanceLabel = useDistanceLabel(job);
+  const locationLabel = useLocationLabel(job);
   const status = getWorkerStatus(job);
 
   return (
@@ -83,7 +83,7 @@ function OverviewFooter({ job }: { job: Job }): ReactElement {
       <View style={styles.location}>
         <Icon name="location-outline" size={16} color="textMuted" />
         <AppText variant="small" color="textMuted" style={styles.locationText}>
-          {`${getPlaceName(job)} · ${distanceLabel}`}
+          {locationLabel}
         </AppText>
       </View>
       {status ? (
@@ -112,7 +112,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
   location: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
   locationText: { flexShrink: 1 },

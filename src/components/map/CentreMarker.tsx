@@ -6,7 +6,10 @@ import { useSearchCentre } from '../../context/JobSearchContext';
 import { useServices } from '../../context/ServicesContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useCentreLabel } from '../../lib/hooks/useSearchLabels';
+import { AREA_ICONS } from '../jobSearch/AreaButton';
+import { Icon } from '../ui/Icon';
 
+/** Only the device's position is a plain dot, which on a map means "you are here". */
 export const CentreMarker = memo(function CentreMarker(): ReactElement {
   const styles = useStyles();
   const { map } = useServices();
@@ -17,7 +20,13 @@ export const CentreMarker = memo(function CentreMarker(): ReactElement {
     <map.Marker coordinates={centre} accessibilityLabel={centreLabel} zIndex={0}>
       <View collapsable={false} style={styles.bounds}>
         <View style={styles.halo} />
-        <View style={styles.dot} />
+        {centre.source === 'device' ? (
+          <View style={styles.dot} />
+        ) : (
+          <View style={[styles.dot, styles.iconDot]}>
+            <Icon name={AREA_ICONS[centre.source]} size={12} color="onBrand" />
+          </View>
+        )}
       </View>
     </map.Marker>
   );
@@ -45,4 +54,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.brand,
   },
+  iconDot: { alignItems: 'center', justifyContent: 'center', width: 28, height: 28 },
 }));

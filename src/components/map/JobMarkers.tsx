@@ -10,6 +10,7 @@ import { createPinIndex, getVisibleMarkers, type PinCluster } from '../../lib/ut
 import { CategoryGlyph } from '../categories/CategoryGlyph';
 import { Icon } from '../ui/Icon';
 import { MapPill } from './MapPill';
+import { useAppendOnlyOrder } from './useAppendOnlyOrder';
 
 interface JobMarkersProps {
   pins: JobPin[];
@@ -30,7 +31,8 @@ interface ClusterMarkerProps {
   onPress: (cluster: PinCluster) => void;
 }
 
-const Z_INDEX = { pin: 1, cluster: 2, selected: 3 };
+// Above the marker of the search centre.
+const Z_INDEX = 1;
 
 const PinMarker = memo(function PinMarker({
   pin,
@@ -48,7 +50,7 @@ const PinMarker = memo(function PinMarker({
     <map.Marker
       coordinates={pin}
       accessibilityLabel={job ? `${t(`categories.${job.category}`)}, ${label}` : label}
-      zIndex={isSelected ? Z_INDEX.selected : Z_INDEX.pin}
+      zIndex={Z_INDEX}
       onPress={() => onPress(pin)}
     >
       <MapPill
@@ -77,7 +79,7 @@ const ClusterMarker = memo(function ClusterMarker({
     <map.Marker
       coordinates={cluster}
       accessibilityLabel={t('map.clusterLabel', { count: cluster.jobCount })}
-      zIndex={Z_INDEX.cluster}
+      zIndex={Z_INDEX}
       onPress={() => onPress(cluster)}
     >
       <MapPill label={t('map.jobCount', { count: cluster.jobCount })} variant="cluster" />
@@ -96,10 +98,11 @@ export function JobMarkers({
   const { width, height } = useWindowDimensions();
   const pinIndex = useMemo(() => createPinIndex(pins), [pins]);
   // `region` excludes the map's padding. Markers beneath the pin card must stay mounted too.
-  const markers = useMemo(
+  const visibleMarkers = useMemo(
     () => getVisibleMarkers(pinIndex, resizeRegion(region, height / width), width),
     [pinIndex, region, width, height],
   );
+  const markers = useAppendOnlyOrder(visibleMarkers);
 
   return markers.map((marker) =>
     marker.kind === 'pin' ? (

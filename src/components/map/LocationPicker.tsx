@@ -30,7 +30,7 @@ export function LocationPicker({
 }: LocationPickerProps): ReactElement {
   const { t } = useTranslation();
   const [isModalVisible, setIsModalVisible] = useState(false);
-  const { requestPosition, isLocating, failure } = usePrecisePosition(onChange);
+  const { requestPosition, isLocating, failure, clearFailure } = usePrecisePosition(onChange);
   const settingsAction = {
     label: t('common.openSettings'),
     onPress: () => void Linking.openSettings(),
@@ -38,6 +38,7 @@ export function LocationPicker({
 
   function handleConfirm(point: Coordinates): void {
     setIsModalVisible(false);
+    clearFailure();
     onChange(point);
   }
 

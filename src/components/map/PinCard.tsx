@@ -1,13 +1,14 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { spacing } from '../../constants/theme';
 import type { JobPin } from '../../lib/api/models';
 import { useBackHandler } from '../../lib/hooks/useBackHandler';
 import { useBottomInset } from '../../lib/hooks/useBottomInset';
+import { formatCoordinates } from '../../lib/utils/coordinates';
 import { SheetBackground, SheetHandle } from '../ui/SheetFrame';
 import { PinJobs } from './PinJobs';
 
@@ -19,8 +20,9 @@ interface PinCardProps {
   onClose: () => void;
 }
 
-const MAX_HEIGHT_RATIO = 0.62;
-const HANDLE_HEIGHT = 21;
+const MAX_HEIGHT_RATIO = 0.65;
+/** Vertical travel before a touch drags the card, so that taps and scrolls still work. */
+const DRAG_THRESHOLD = 12;
 
 /** Unlike a Sheet, this card is not modal: the map and the tab bar stay usable. */
 export function PinCard({ pin, animatedTop, onResize, onClose }: PinCardProps): ReactElement {
@@ -28,35 +30,36 @@ export function PinCard({ pin, animatedTop, onResize, onClose }: PinCardProps): 
   const paddingBottom = useBottomInset();
   useBackHandler(useIsFocused(), onClose);
 
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    onResize(Math.min(nativeEvent.layout.height + HANDLE_HEIGHT, maxHeight));
-  }
-
   return (
     <BottomSheet
+      // By default the card is one accessibility element, which hides its controls on iOS.
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
       enablePanDownToClose
-      maxDynamicContentSize={maxHeight}
+      enableOverDrag={false}
+      activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
       animatedPosition={animatedTop}
       backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
+      // The handle is part of the content, so that onResize reports the whole card.
+      handleComponent={null}
       onClose={onClose}
     >
-      <BottomSheetScrollView>
+      <BottomSheetView>
         <View
           aria-live="polite"
-          onLayout={handleLayout}
-          style={[styles.content, { paddingBottom }]}
+          onAccessibilityEscape={onClose}
+          onLayout={({ nativeEvent }) => onResize(nativeEvent.layout.height)}
+          style={[styles.content, { maxHeight, paddingBottom }]}
         >
-          <PinJobs pin={pin} />
+          <SheetHandle />
+          <PinJobs key={formatCoordinates(pin)} pin={pin} />
         </View>
-      </BottomSheetScrollView>
+      </BottomSheetView>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: { paddingHorizontal: spacing.lg },
 });

@@ -1,78 +1,95 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+// Gesture Handler's ScrollView takes precedence over the card's drag gesture while it scrolls.
+import { ScrollView } from 'react-native-gesture-handler';
 
-import { radii, sizes } from '../../constants/theme';
+import { radii, sizes, spacing } from '../../constants/theme';
 import type { Job, JobPin } from '../../lib/api/models';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { usePinJobs } from '../../lib/hooks/useJobs';
-import { flattenPages } from '../../lib/utils/pagination';
-import { JobCard } from '../jobs/JobCard';
+import { useLocationLabel } from '../../lib/hooks/useSearchLabels';
 import { JobOverview } from '../jobs/JobOverview';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Skeleton } from '../ui/Skeleton';
 import { SkeletonList } from '../ui/SkeletonList';
+import { PinJobRow } from './PinJobRow';
 
-/** The jobs at one rounded point: one job with its button, or a card for each of several. */
+/** The jobs at one rounded point: one job with its button, or a row for each of several. */
 export function PinJobs({ pin }: { pin: JobPin }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const query = usePinJobs(pin);
-  const jobs = flattenPages(query.data);
-  const [firstJob] = jobs;
+  const jobs = query.data;
+
+  function openJob(job: Job): void {
+    navigation.navigate('JobDetail', { jobId: job.id });
+  }
 
   if (query.isPending) return <PinJobSkeleton />;
-  if (!query.data) {
+  if (!jobs) {
     const action = { label: t('common.retry'), onPress: () => void query.refetch() };
     return <Banner tone="danger" message={getErrorMessage(query.error)} action={action} />;
   }
+
+  const [firstJob] = jobs;
   if (!firstJob) return <Banner tone="neutral" message={t('map.noLongerOpen')} />;
-  if (jobs.length === 1) return <SingleJob job={firstJob} />;
+  if (jobs.length === 1) {
+    return (
+      <>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.overview}>
+          <JobOverview job={firstJob} isDateShown maxTitleLineCount={2} />
+        </ScrollView>
+        <Button label={t('map.viewJob')} onPress={() => openJob(firstJob)} style={styles.button} />
+      </>
+    );
+  }
 
   return (
     <>
-      <SectionHeader
-        title={t('map.jobsHere', { count: query.hasNextPage ? pin.jobCount : jobs.length })}
-      />
-      {jobs.map((job) => (
-        <JobCard key={job.id} job={job} isDateShown variant="outlined" />
-      ))}
-      {query.hasNextPage && (
-        <Button
-          label={t('map.showMore')}
-          variant="tinted"
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <SharedPinHeader job={firstJob} jobCount={query.hasNextPage ? pin.jobCount : jobs.length} />
+      <ScrollView alwaysBounceVertical={false} style={styles.rows}>
+        {jobs.map((job) => (
+          <PinJobRow key={job.id} job={job} onPress={() => openJob(job)} />
+        ))}
+        {query.hasNextPage && (
+          <Button
+            label={t('map.showMore')}
+            variant="tinted"
+            isCompact
+            isLoading={query.isFetchingNextPage}
+            onPress={() => void query.fetchNextPage()}
+          />
+        )}
+      </ScrollView>
     </>
   );
 }
 
-function SingleJob({ job }: { job: Job }): ReactElement {
+function SharedPinHeader({ job, jobCount }: { job: Job; jobCount: number }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  return (
-    <>
-      {/* With large text, a longer title would push the button behind the tab bar. */}
-      <JobOverview job={job} isDateShown maxTitleLineCount={2} />
-      <Button
-        label={t('map.viewJob')}
-        onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
-      />
-    </>
-  );
+  const locationLabel = useLocationLabel(job);
+  return <SectionHeader title={t('map.jobCount', { count: jobCount })} detail={locationLabel} />;
 }
 
 function PinJobSkeleton(): ReactElement {
+  const { t } = useTranslation();
+
   return (
-    <>
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.overview}>
       <SkeletonList variant="row" count={1} />
       <Skeleton width="45%" height={20} />
       <Skeleton height={sizes.control} radius={radii.control} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  overview: { gap: spacing.md, paddingTop: spacing.xs },
+  button: { marginTop: spacing.md },
+  rows: { marginTop: spacing.md },
+});

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
 import { getDistanceKm, type Coordinates } from '../../lib/utils/coordinates';
 import { getRegionAround } from '../../lib/utils/mapRegion';
 import { ActionBar } from '../ui/ActionBar';
@@ -45,39 +44,38 @@ export function PinPickerModal({
     >
       <Screen background="surface">
         <StackHeader title={t('map.picker.title')} backIcon="close" onBack={onClose} />
-        <View style={styles.map}>
-          <GuardedMap
-            initialRegion={getRegionAround(initialPoint, VIEW_RADIUS_KM)}
-            isInteractive
-            onRegionChange={({ lat, lng }) => setPoint({ lat, lng })}
-            overlay={
-              <View style={styles.pinLayer}>
-                <LocationPin />
-              </View>
-            }
-            renderFallback={(onRetry) => (
-              <MapFailure
-                message={t('map.picker.failureMessage')}
-                action={{ label: t('common.back'), onPress: onClose }}
-                onRetry={onRetry}
+        <GuardedMap
+          initialRegion={getRegionAround(initialPoint, VIEW_RADIUS_KM)}
+          isInteractive
+          onRegionChange={({ lat, lng }) => setPoint({ lat, lng })}
+          overlay={
+            <View style={styles.pinLayer}>
+              <LocationPin />
+            </View>
+          }
+          footer={
+            <ActionBar note={t('map.picker.instructions')}>
+              <Button
+                label={t('map.picker.confirm')}
+                isDisabled={isAtPlaceCentre}
+                onPress={() => onConfirm(point)}
               />
-            )}
-          />
-        </View>
-        <ActionBar note={t('map.picker.instructions')}>
-          <Button
-            label={t('map.picker.confirm')}
-            isDisabled={isAtPlaceCentre}
-            onPress={() => onConfirm(point)}
-          />
-        </ActionBar>
+            </ActionBar>
+          }
+          renderFallback={(onRetry) => (
+            <MapFailure
+              message={t('map.picker.failureMessage')}
+              action={{ label: t('map.picker.closeFailure'), onPress: onClose }}
+              onRetry={onRetry}
+            />
+          )}
+        />
       </Screen>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, marginTop: spacing.xs },
   pinLayer: {
     position: 'absolute',
     inset: 0,

@@ -2,7 +2,7 @@ import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query'
 
 import type { JobSearch } from '../utils/jobSearch';
 import { flattenPages } from '../utils/pagination';
-import type { Application, Job, Page, WorkerApplication } from './models';
+import type { Application, Job, JobPin, Page, WorkerApplication } from './models';
 import type { operations } from './schema';
 import { workerApplicationKeys } from './workerApplicationCache';
 
@@ -50,6 +50,22 @@ export function findLatestList(
   keyPrefix: QueryKey,
 ): CacheEntry<JobPages> | undefined {
   return findLatestEntry(getCacheEntries<JobPages>(queryClient, keyPrefix));
+}
+
+/** Returns the jobs of `pin` from the latest list of `search`, if that list has all of them. */
+export function findListedPinJobs(
+  queryClient: QueryClient,
+  search: JobSearch,
+  pin: JobPin,
+): CacheEntry<JobPages> | undefined {
+  const list = findLatestList(queryClient, jobKeys.listsOf(search));
+  if (!list) return undefined;
+
+  const items = flattenPages(list.data).filter(
+    (job) => job.approxLat === pin.lat && job.approxLng === pin.lng,
+  );
+  if (items.length !== pin.jobCount) return undefined;
+  return { ...list, data: { pages: [{ items, nextCursor: null }], pageParams: [undefined] } };
 }
 
 /** Returns the most recently fetched copy of a job in any cached list of jobs or applications. */

@@ -7,7 +7,7 @@ import { roundCoordinates, type Coordinates } from '../utils/coordinates';
 export type LocationStatus =
   Exclude<LocationPermission, 'granted'> | 'servicesOff' | 'locating' | 'noFix' | 'located';
 
-export interface DeviceLocation {
+interface DeviceLocation {
   /** False until the permission and the system's cached position have been read. */
   isChecked: boolean;
   status: LocationStatus;
@@ -33,6 +33,7 @@ interface PrecisePositionControl {
   isLocating: boolean;
   /** Why the last request gave no position. */
   failure: LocationStatus | null;
+  clearFailure: () => void;
 }
 
 const locationKeys = {
@@ -112,7 +113,7 @@ export function usePrecisePosition(
     return position ?? ((await location.isEnabled()) ? 'noFix' : 'servicesOff');
   }
 
-  const { mutate, isPending, data } = useMutation({
+  const { mutate, reset, isPending, data } = useMutation({
     networkMode: 'always',
     mutationFn: readPosition,
     onSuccess: (result) => {
@@ -124,5 +125,6 @@ export function usePrecisePosition(
     requestPosition: mutate,
     isLocating: isPending,
     failure: typeof data === 'string' ? data : null,
+    clearFailure: reset,
   };
 }

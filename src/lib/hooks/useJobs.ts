@@ -1,47 +1,42 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
-  useInfiniteQuery,
   useQuery,
   useQueryClient,
-  type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useApi } from '../../context/ApiContext';
 import { useJobSearch } from '../../context/JobSearchContext';
-import { unwrapData, type ApiClient } from '../api/client';
-import { cursorPagination } from '../api/cursorPagination';
+import { unwrapData } from '../api/client';
 import {
   findLatestList,
   findListedJob,
+  findListedPinJobs,
   jobKeys,
-  type JobPages,
   type JobSearchParams,
 } from '../api/jobCache';
-import type { Job, JobPin, Page } from '../api/models';
-import { getToday } from '../utils/calendarDate';
+import type { Job, JobPin } from '../api/models';
 import { resolveDateRange } from '../utils/jobFilters';
 import { useIsOffline } from './useIsOffline';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { useToday } from './useToday';
 
 function useJobSearchParams(): JobSearchParams {
   const { centre, filters } = useJobSearch();
+  const today = useToday(centre.timeZone);
   return {
     lat: centre.lat,
     lng: centre.lng,
     radiusKm: filters.radiusKm,
     category: filters.categories,
-    ...resolveDateRange(filters.dates, getToday(centre.timeZone)),
+    ...resolveDateRange(filters.dates, today),
   };
 }
 
-function fetchJobPage(api: ApiClient, query: JobSearchParams): Promise<Page<Job>> {
-  return unwrapData(api.GET('/jobs', { params: { query } }));
-}
-
-export function useJobList(): UseInfiniteQueryResult<JobPages> {
-  const api = useApi();
+/** Queries the current search. Its caller also renders again when the date changes. */
+export function useJobList(): PagedQuery<Job> {
   const queryClient = useQueryClient();
   const { isReady, area, filters } = useJobSearch();
   const params = useJobSearchParams();
@@ -49,10 +44,9 @@ export function useJobList(): UseInfiniteQueryResult<JobPages> {
   const fallbackKey = useIsOffline() ? jobKeys.lists : jobKeys.listsOf({ area, filters });
   const lastList = findLatestList(queryClient, fallbackKey);
 
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: jobKeys.list({ area, filters }, params),
-    queryFn: ({ pageParam: cursor }) => fetchJobPage(api, { ...params, cursor }),
-    ...cursorPagination,
+    fetchPage: (api, cursor) => api.GET('/jobs', { params: { query: { ...params, cursor } } }),
     initialData: lastList?.data,
     initialDataUpdatedAt: lastList?.updatedAt,
     enabled: isReady,
@@ -77,14 +71,17 @@ export function useJobPins(): UseQueryResult<JobPin[]> {
   });
 }
 
-export function usePinJobs(pin: JobPin): UseInfiniteQueryResult<JobPages> {
-  const api = useApi();
+/** Starts from the jobs in the same search's list, so that a pin opens at once and offline. */
+export function usePinJobs(pin: JobPin): PagedQuery<Job> {
+  const { area, filters } = useJobSearch();
   const params = { ...useJobSearchParams(), pinLat: pin.lat, pinLng: pin.lng };
+  const listedJobs = findListedPinJobs(useQueryClient(), { area, filters }, pin);
 
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: jobKeys.pinJobs(params),
-    queryFn: ({ pageParam: cursor }) => fetchJobPage(api, { ...params, cursor }),
-    ...cursorPagination,
+    fetchPage: (api, cursor) => api.GET('/jobs', { params: { query: { ...params, cursor } } }),
+    initialData: listedJobs?.data,
+    initialDataUpdatedAt: listedJobs?.updatedAt,
   });
 }
 

@@ -3,61 +3,43 @@ import { useWindowDimensions } from 'react-native';
 
 import { useJobSearch } from '../../context/JobSearchContext';
 import type { JobPin } from '../api/models';
-import type { MapViewHandle } from '../services/map';
-import { formatCoordinates } from '../utils/coordinates';
-import {
-  frameNearestPoints,
-  getRegionAtZoom,
-  resizeRegion,
-  type MapRegion,
-} from '../utils/mapRegion';
+import type { MapViewHandle } from '../services/mapView';
+import { frameNearestPoints, getRegionAtZoom, type MapRegion } from '../utils/mapRegion';
 import type { PinCluster } from '../utils/pinClusters';
 
 interface MapViewport {
   mapRef: RefObject<MapViewHandle | null>;
+  /** The region that the map last reported through `onRegionChange`. */
   region: MapRegion;
-  handleLoad: () => void;
-  handleRegionChange: (region: MapRegion) => void;
+  onRegionChange: (region: MapRegion) => void;
   /** Frames the search centre. After "Search this area", returns to the device or home area. */
   recentreMap: () => void;
   expandCluster: (cluster: PinCluster) => void;
 }
 
-interface MapViewportOptions {
-  /** Undefined until the current search has results. */
-  pins: JobPin[] | undefined;
-  selectedPin: JobPin | undefined;
-  bottomPadding: number;
-}
-
-// A map fits a region this flat by its width, so moving to it keeps the zoom level.
-const FLAT_REGION_RATIO = 0.1;
-
-/** Controls the camera of the Map tab. */
-export function useMapViewport({
-  pins,
-  selectedPin,
-  bottomPadding,
-}: MapViewportOptions): MapViewport {
+/** Controls the camera of the Map tab. `pins` is undefined until the current search has results. */
+export function useMapViewport(pins: JobPin[] | undefined): MapViewport {
   const { centre, filters, setArea } = useJobSearch();
   const { width } = useWindowDimensions();
   const mapRef = useRef<MapViewHandle>(null);
-  const [isLoaded, setIsLoaded] = useState(false);
   const [region, setRegion] = useState(() => frameNearestPoints(centre, pins ?? []));
+  const isAreaPickedOnMap = centre.source === 'mapPoint';
 
   function frameResults(): void {
     mapRef.current?.moveToRegion(frameNearestPoints(centre, pins ?? []));
   }
 
-  // Each new search is framed once. A refetch, and "Search this area", leave the camera alone.
-  const handleSearchChange = useEffectEvent(() => {
-    if (centre.source !== 'mapPoint') frameResults();
-  });
-  const centreKey = formatCoordinates(centre);
-  const hasResults = pins !== undefined;
+  // Each new search is framed once. `pins` is no dependency, so a refetch does not move the camera.
+  const shouldFrameResults = pins !== undefined && !isAreaPickedOnMap;
+  const handleNewSearch = useEffectEvent(frameResults);
   useEffect(() => {
-    if (isLoaded && hasResults) handleSearchChange();
-  }, [isLoaded, hasResults, centreKey, filters]);
+    if (shouldFrameResults) handleNewSearch();
+  }, [shouldFrameResults, centre.lat, centre.lng, filters]);
+
+  function recentreMap(): void {
+    if (isAreaPickedOnMap) setArea({ source: 'device' });
+    else frameResults();
+  }
 
   const expandCluster = useCallback(
     (cluster: PinCluster) =>
@@ -65,22 +47,5 @@ export function useMapViewport({
     [width],
   );
 
-  // Keeps the selected pin in the middle of the area above its card, whose height can change.
-  const centreOnLatitude = useEffectEvent((lat: number) => {
-    mapRef.current?.moveToRegion(resizeRegion({ ...region, lat }, FLAT_REGION_RATIO));
-  });
-  const selectedLat = selectedPin?.lat;
-  useEffect(() => {
-    if (selectedLat !== undefined) centreOnLatitude(selectedLat);
-  }, [selectedLat, bottomPadding]);
-
-  return {
-    mapRef,
-    region,
-    expandCluster,
-    handleLoad: () => setIsLoaded(true),
-    handleRegionChange: setRegion,
-    recentreMap: () =>
-      centre.source === 'mapPoint' ? setArea({ source: 'device' }) : frameResults(),
-  };
+  return { mapRef, region, onRegionChange: setRegion, recentreMap, expandCluster };
 }

@@ -4,7 +4,7 @@ import { useSearchCentre } from '../../context/JobSearchContext';
 import type { Job } from '../api/models';
 import { getDisplayDistanceKm } from '../utils/coordinates';
 import type { JobFilters } from '../utils/jobFilters';
-import { getApproximatePoint } from '../utils/jobLocation';
+import { getApproximatePoint, getPlaceName } from '../utils/jobLocation';
 import { useFormat } from './useFormat';
 
 /** Returns "Chicago, IL", "Your location" or "Map area". */
@@ -25,9 +25,9 @@ export function useDateFilterLabel(dates: JobFilters['dates']): string {
   return firstDay === lastDay ? firstDay : `${firstDay} – ${lastDay}`;
 }
 
-/** Returns "4 km", measured from the search centre to the job's approximate point. */
-export function useDistanceLabel(job: Job): string {
+/** Returns "Logan Square · 4 km", measured from the search centre to the approximate point. */
+export function useLocationLabel(job: Job): string {
   const { t } = useTranslation();
   const distanceKm = getDisplayDistanceKm(useSearchCentre(), getApproximatePoint(job));
-  return t('jobs.distance', { distanceKm });
+  return `${getPlaceName(job)} · ${t('jobs.distance', { distanceKm })}`;
 }

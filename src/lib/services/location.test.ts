@@ -64,6 +64,19 @@ describe('getCurrentPosition', () => {
     expect(await service.getCurrentPosition('precise')).toEqual({ lat: 41.8781, lng: -87.6298 });
   });
 
+  it.each([
+    ['precise', null],
+    ['approximate', { lat: 41.8781, lng: -87.6298 }],
+  ] as const)(
+    'resolves a %s request whose fix has a 2 km error to %j',
+    async (accuracy, expected) => {
+      const coords = { ...POSITION.coords, accuracy: 2000 };
+      nativeLocation.getCurrentPositionAsync.mockResolvedValue({ ...POSITION, coords });
+
+      expect(await service.getCurrentPosition(accuracy)).toEqual(expected);
+    },
+  );
+
   it('shows no settings dialog for an approximate position', async () => {
     nativeLocation.getCurrentPositionAsync.mockResolvedValue(POSITION);
 

@@ -24,8 +24,9 @@ type WorkerAction = 'apply' | 'applied' | 'confirm' | 'confirmed' | 'hired' | 'r
 export function getWorkerAction({ application, allowedActions }: Job): WorkerAction {
   if (allowedActions.includes('rate')) return 'rate';
   if (application?.allowedActions.includes('confirm')) return 'confirm';
-  if (application?.displayStatus === 'hired')
+  if (application?.displayStatus === 'hired') {
     return application.isConfirmed ? 'confirmed' : 'hired';
+  }
   // This precedes 'apply', because a new application is cached before its job is refetched.
   if (application?.displayStatus === 'applied') return 'applied';
   return allowedActions.includes('apply') ? 'apply' : 'browse';

@@ -10,7 +10,6 @@ export const jobDetail = {
   hiredCount_other: '{{count}} hired',
   paidAsAgreed: 'Paid as agreed {{paidCount}}\u00a0of\u00a0{{answerCount}}',
   addressHidden: 'Address shown once hired',
-  approximateArea: 'Approximate area',
   hired: "You're hired",
   arrivalNotes: 'When you arrive',
   directions: 'Directions',
@@ -43,13 +42,12 @@ export const jobDetail = {
     },
     cancelled: {
       title: 'This job was cancelled',
-      message: "There's no need to go.",
+      message: "It won't take place, so there's no need to go.",
     },
     expired: { title: 'This job has expired', message: 'Its date has passed.' },
     ended_early: { title: 'Ended early', message: '{{name}} ended your hire after work began.' },
     done: { title: 'This job is done', message: 'The work has been marked as finished.' },
   },
-  ownStatus: { open: 'Open', filled: 'Filled', done: 'Done', cancelled: 'Cancelled' },
   note: {
     title: 'Note to the employer',
     label: 'Your note',

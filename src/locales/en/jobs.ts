@@ -1,6 +1,6 @@
 export const jobs = {
   title: 'Jobs near you',
-  distance: '{{distanceKm}} km',
+  distance: '{{distanceKm}}\u00a0km',
   allCategories: 'All',
   area: {
     title: 'Where to look',
@@ -19,7 +19,7 @@ export const jobs = {
     servicesOff: "Your phone's location is turned off.",
     locating: 'Finding your location…',
     noFix: "We couldn't find your location.",
-    located: 'Rounded to about 1 km for your privacy.',
+    located: 'Rounded to about 1\u00a0km for your privacy.',
   },
   filters: {
     title: 'Filters',
@@ -39,14 +39,17 @@ export const jobs = {
   },
   empty: {
     title: 'No jobs nearby yet — widen your radius.',
-    widenRadius: 'Search within {{radiusKm}} km',
-    maxRadiusTitle: 'No jobs within {{radiusKm}} km yet.',
+    widenRadius: 'Search within {{radiusKm}}\u00a0km',
+    maxRadiusTitle: 'No jobs within {{radiusKm}}\u00a0km yet.',
     changeArea: 'Search another area',
     filteredMessage: 'Your filters may be hiding some.',
     clearFilters: 'Clear filters',
     openAlerts: 'Tell me about new jobs',
+    editAlerts: 'Edit my job alerts',
   },
   status: {
+    open: 'Open',
+    filled: 'Filled',
     invited: 'Invited',
     applied: 'Applied',
     hired: 'Hired',

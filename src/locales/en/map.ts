@@ -1,15 +1,14 @@
 export const map = {
   jobCount_one: '{{count}} job',
   jobCount_other: '{{count}} jobs',
-  jobsHere: '{{count}} jobs here',
   clusterLabel: '{{count}} jobs, zoom in',
   recentre: 'Center the map',
   searchArea: 'Search this area',
   loading: 'Looking for jobs…',
-  empty: 'No matching jobs within {{radiusKm}} km.',
+  empty: 'No matching jobs within {{radiusKm}}\u00a0km.',
   viewJob: 'View job',
   showMore: 'Show more',
-  noLongerOpen: 'These jobs are no longer open.',
+  noLongerOpen: 'Nothing is open here anymore.',
   reload: 'Load the map',
   failure: {
     title: "The map didn't load.",
@@ -19,7 +18,7 @@ export const map = {
   picker: {
     label: 'Exact spot (optional)',
     privacy:
-      'Workers see only the area, to about 1 km. They get the address and the pin once you hire them.',
+      'Workers see only the area, to about 1\u00a0km. They get the address and the pin once you hire them.',
     setPin: 'Set pin',
     movePin: 'Move pin',
     removePin: 'Remove pin',
@@ -28,6 +27,8 @@ export const map = {
     instructions: 'Move the map until the pin is on the entrance.',
     confirm: 'Use this spot',
     failureMessage: 'You can publish without a pin. Workers you hire still get the address.',
+    closeFailure: 'Back to the form',
   },
+  approximateArea: 'Approximate area',
   exactLocation: 'Exact location',
 };

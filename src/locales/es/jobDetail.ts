@@ -12,7 +12,6 @@ export const jobDetail: typeof english = {
   hiredCount_other: '{{count}} personas contratadas',
   paidAsAgreed: 'Pagó lo acordado {{paidCount}}\u00a0de\u00a0{{answerCount}}',
   addressHidden: 'Verás la dirección si te contratan',
-  approximateArea: 'Zona aproximada',
   hired: 'Te contrataron',
   arrivalNotes: 'Al llegar',
   directions: 'Cómo llegar',
@@ -41,11 +40,11 @@ export const jobDetail: typeof english = {
       title: 'Puesto cubierto',
       message: 'Por ahora todos los puestos están ocupados.',
     },
-    declined: { title: 'No te eligieron', message: '{{name}} no te eligió esta vez.' },
+    declined: { title: 'No te eligieron', message: 'Esta vez {{name}} no aceptó tu solicitud.' },
     withdrawn: { title: 'Te retiraste', message: 'Ya no te tendrán en cuenta para este trabajo.' },
     cancelled: {
       title: 'Este trabajo se canceló',
-      message: 'No hace falta que vayas.',
+      message: 'Ya no se hará, así que no tienes que ir.',
     },
     expired: { title: 'Este trabajo venció', message: 'Su fecha ya pasó.' },
     ended_early: {
@@ -54,7 +53,6 @@ export const jobDetail: typeof english = {
     },
     done: { title: 'Este trabajo terminó', message: 'El trabajo se marcó como terminado.' },
   },
-  ownStatus: { open: 'Abierto', filled: 'Cubierto', done: 'Terminado', cancelled: 'Cancelado' },
   note: {
     title: 'Nota para el empleador',
     label: 'Tu nota',

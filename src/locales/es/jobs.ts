@@ -2,7 +2,7 @@ import type { jobs as english } from '../en/jobs';
 
 export const jobs: typeof english = {
   title: 'Trabajos cerca',
-  distance: '{{distanceKm}} km',
+  distance: '{{distanceKm}}\u00a0km',
   allCategories: 'Todos',
   area: {
     title: 'Dónde buscar',
@@ -21,7 +21,7 @@ export const jobs: typeof english = {
     servicesOff: 'La ubicación de tu teléfono está apagada.',
     locating: 'Buscando tu ubicación…',
     noFix: 'No pudimos encontrar tu ubicación.',
-    located: 'Se redondea a cerca de 1 km por tu privacidad.',
+    located: 'Se redondea a cerca de 1\u00a0km por tu privacidad.',
   },
   filters: {
     title: 'Filtros',
@@ -41,14 +41,17 @@ export const jobs: typeof english = {
   },
   empty: {
     title: 'Aún no hay trabajos cerca. Amplía la distancia.',
-    widenRadius: 'Buscar hasta {{radiusKm}} km',
-    maxRadiusTitle: 'Aún no hay trabajos a menos de {{radiusKm}} km.',
+    widenRadius: 'Buscar hasta {{radiusKm}}\u00a0km',
+    maxRadiusTitle: 'Aún no hay trabajos a menos de {{radiusKm}}\u00a0km.',
     changeArea: 'Buscar en otra zona',
     filteredMessage: 'Puede que tus filtros oculten algunos.',
     clearFilters: 'Quitar filtros',
     openAlerts: 'Avísame si hay trabajo',
+    editAlerts: 'Editar mis alertas',
   },
   status: {
+    open: 'Abierto',
+    filled: 'Cubierto',
     invited: 'Te invitaron',
     applied: 'Solicitud enviada',
     hired: 'Te contrataron',

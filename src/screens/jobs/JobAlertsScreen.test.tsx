@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMe } from '../../../test/builders';
-import { createFakeApi } from '../../../test/fakes/api';
+import { createFakeApi, stallRequest } from '../../../test/fakes/api';
 import { renderScreen } from '../../../test/renderScreen';
 import { JobAlertsScreen } from './JobAlertsScreen';
 
@@ -53,6 +53,18 @@ describe('JobAlertsScreen', () => {
 
     expect(await screen.findByRole('alert')).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Painting' })).toBeChecked();
+  });
+
+  it('disables Turn off while a save is in flight', async () => {
+    const api = createFakeApi();
+    api.on('PATCH /me', stallRequest);
+    await renderScreen(JobAlertsScreen, { api, me: SUBSCRIBER });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+    expect(
+      await screen.findByRole('button', { name: 'Turn off', disabled: true }),
+    ).toBeOnTheScreen();
   });
 
   it('disables saving offline', async () => {

@@ -2,14 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CategoryPicker } from '../../components/categories/CategoryPicker';
 import { RadiusField } from '../../components/jobs/RadiusField';
+import { CategoryFilterChips } from '../../components/jobSearch/CategoryFilterChips';
 import { PushPermissionBanner } from '../../components/notifications/PushPermissionBanner';
 import { ActionBar } from '../../components/ui/ActionBar';
 import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { ChipGroup } from '../../components/ui/ChipGroup';
+import { EqualColumns } from '../../components/ui/EqualColumns';
 import { Field } from '../../components/ui/Field';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
@@ -34,7 +36,8 @@ export function JobAlertsScreen({ navigation }: RootScreenProps<'JobAlerts'>): R
   const isOffline = useIsOffline();
   const [radiusKm, setRadiusKm] = useState((savedAlert ?? filters).radiusKm);
   const [categories, setCategories] = useState((savedAlert ?? filters).categories);
-  const isTurningOff = updateMe.variables?.jobAlert === null;
+  const isTurningOff = updateMe.isPending && updateMe.variables.jobAlert === null;
+  const isSaving = updateMe.isPending && !isTurningOff;
 
   function saveAlert(jobAlert: Me['jobAlert']): void {
     updateMe.mutate(
@@ -52,25 +55,23 @@ export function JobAlertsScreen({ navigation }: RootScreenProps<'JobAlerts'>): R
   const actionBar = (
     <ActionBar note={isOffline ? t('common.offlineAction') : undefined}>
       {updateMe.error && <Banner tone="danger" message={getErrorMessage(updateMe.error)} />}
-      <View style={styles.buttons}>
+      <EqualColumns minColumnWidth={136}>
         {savedAlert && (
           <Button
             label={t('alerts.turnOff')}
             variant="outline"
-            isLoading={updateMe.isPending && isTurningOff}
-            isDisabled={isOffline}
+            isLoading={isTurningOff}
+            isDisabled={isOffline || isSaving}
             onPress={() => saveAlert(null)}
-            style={styles.button}
           />
         )}
         <Button
           label={savedAlert ? t('common.save') : t('alerts.turnOn')}
-          isLoading={updateMe.isPending && !isTurningOff}
-          isDisabled={isOffline}
+          isLoading={isSaving}
+          isDisabled={isOffline || isTurningOff}
           onPress={() => saveAlert({ radiusKm, categories })}
-          style={styles.button}
         />
-      </View>
+      </EqualColumns>
     </ActionBar>
   );
 
@@ -90,8 +91,10 @@ export function JobAlertsScreen({ navigation }: RootScreenProps<'JobAlerts'>): R
         <RadiusField value={radiusKm} onChange={setRadiusKm} />
       </Card>
       <Card>
-        <Field label={t('jobs.filters.categories')} hint={t('alerts.anyCategory')}>
-          <CategoryPicker value={categories} onChange={setCategories} />
+        <Field label={t('jobs.filters.categories')}>
+          <ChipGroup>
+            <CategoryFilterChips value={categories} onChange={setCategories} />
+          </ChipGroup>
         </Field>
       </Card>
       <AppText variant="small" color="textMuted" align="center">
@@ -108,6 +111,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
 });

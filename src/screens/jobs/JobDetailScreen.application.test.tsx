@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildApplication, buildJob } from '../../../test/builders';
-import { createFakeApi } from '../../../test/fakes/api';
+import { createFakeApi, stallRequest } from '../../../test/fakes/api';
 import { renderScreen } from '../../../test/renderScreen';
 import type { Application } from '../../lib/api/models';
 import { JobDetailScreen } from './JobDetailScreen';
@@ -18,7 +19,7 @@ async function renderJob(application: Application | null) {
   api.on('GET /jobs/{id}', buildJob({ application, allowedActions: application ? [] : ['apply'] }));
   const controls = await renderScreen(JobDetailScreen, { api, params: { jobId: 'job-1' } });
   await screen.findByText('Help move a 2-bedroom');
-  api.on('GET /jobs/{id}', () => new Promise(jest.fn()));
+  api.on('GET /jobs/{id}', stallRequest);
   return { api, ...controls };
 }
 
@@ -38,6 +39,16 @@ describe('Apply', () => {
 
     expect(await screen.findByRole('status', { name: 'Applied' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Message' })).toBeOnTheScreen();
+  });
+
+  it('announces the application to a screen reader', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    const { api } = await renderJob(null);
+    api.on('POST /jobs/{id}/applications', buildApplication());
+
+    fireEvent.press(screen.getByRole('button', { name: 'Apply' }));
+
+    await waitFor(() => expect(announce).toHaveBeenCalledWith('Applied'));
   });
 
   it('is disabled offline, with the reason', async () => {

@@ -8,7 +8,7 @@ import {
   buildPage,
   buildWorkerApplication,
 } from '../../../test/builders';
-import { createFakeApi } from '../../../test/fakes/api';
+import { createFakeApi, stallRequest } from '../../../test/fakes/api';
 import { renderScreen } from '../../../test/renderScreen';
 import * as overviewModule from '../../components/jobs/JobOverview';
 import { jobKeys } from '../../lib/api/jobCache';
@@ -45,6 +45,17 @@ function openJob(): void {
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-14T15:00:00Z') }));
 
 describe('Job detail and the cached lists', () => {
+  it('applies in two presses from the list, without waiting for the job to load', async () => {
+    const { api } = await renderList();
+    api.on('GET /jobs/{id}', stallRequest);
+    api.on('POST /jobs/{id}/applications', buildApplication());
+
+    openJob();
+    fireEvent.press(screen.getByRole('button', { name: 'Apply' }));
+
+    expect(await screen.findByText('Waiting for an answer')).toBeOnTheScreen();
+  });
+
   it('opens a listed job offline', async () => {
     const { setOffline } = await renderList();
     setOffline(true);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildApplication, buildJob, buildMe, buildUserSummary } from '../../../test/builders';
@@ -36,6 +36,21 @@ async function renderJob(job: Job, options: RenderOptions = {}) {
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-14T15:00:00Z') }));
 
+it("marks the job's notifications as read", async () => {
+  const api = createFakeApi();
+  api.on('GET /jobs/{id}', buildJob());
+  api.on('GET /me/unread-counts', { messageCount: 0, notificationCount: 1 });
+  api.on('POST /notifications/read');
+
+  await renderScreen(JobDetailScreen, { api, params: { jobId: 'job-1' } });
+
+  await waitFor(() =>
+    expect(api.getRequests('POST /notifications/read')).toMatchObject([
+      { body: { jobId: 'job-1' } },
+    ]),
+  );
+});
+
 describe('for a worker who has not applied', () => {
   it('shows the terms of the job', async () => {
     await renderJob(buildJob({ hiredCount: 1 }));
@@ -48,6 +63,7 @@ describe('for a worker who has not applied', () => {
       '$100 for 4 hours',
       'Tomorrow, Fri, Jan 15',
       '8:00 AM to 12:00 PM',
+      'Logan Square · 9 km',
       '2 workers needed',
       '1 spot left',
       'Carry boxes and furniture to the truck.',
@@ -77,7 +93,8 @@ describe('for a worker who has not applied', () => {
       buildJob({ employer: buildUserSummary({ paidAsAgreedCount: 16, payAnswerCount: 17 }) }),
     );
 
-    expect(screen.getByText('4.9 (23) · Paid as agreed 16 of 17')).toBeOnTheScreen();
+    expect(screen.getByText('4.9 (23)')).toBeOnTheScreen();
+    expect(screen.getByText('Paid as agreed 16 of 17')).toBeOnTheScreen();
   });
 
   it("opens the employer's profile", async () => {
@@ -129,6 +146,14 @@ describe('for an applicant', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('does not promise the address after a decline', async () => {
+    const application = buildApplication({ status: 'declined', displayStatus: 'declined' });
+
+    await renderJob(buildJob({ application, allowedActions: [] }));
+
+    expect(screen.queryByText('Address shown once hired')).toBeNull();
+  });
+
   it('opens the conversation', async () => {
     const { getCurrentRoute } = await renderJob(buildJob({ application: buildApplication() }));
 
@@ -148,6 +173,18 @@ describe('for a hired worker', () => {
     expect(screen.getByText('100 Example Ave, Logan Square, IL')).toBeOnTheScreen();
     expect(screen.getByText('Use the side gate.')).toBeOnTheScreen();
     expect(screen.getByTestId('marker:41.9231,-87.7012')).toBeOnTheScreen();
+  });
+
+  it('shows no Withdraw button unless the server allows the action', async () => {
+    await renderJob(HIRED_JOB);
+
+    expect(screen.queryByText('Withdraw')).toBeNull();
+  });
+
+  it('shows no Call button when the employer shares no phone number', async () => {
+    await renderJob({ ...HIRED_JOB, employerPhone: undefined });
+
+    expect(screen.queryByText('Call')).toBeNull();
   });
 
   it('shows no pin when the employer set no exact point', async () => {
@@ -196,6 +233,12 @@ describe('for the employer', () => {
     await renderJob(job, { me });
 
     expect(screen.getByText('100 Example Ave, Logan Square, IL')).toBeOnTheScreen();
+  });
+
+  it('tags a job that was cancelled by expiry as Expired', async () => {
+    await renderJob({ ...job, status: 'cancelled', cancelReason: 'expired' }, { me });
+
+    expect(screen.getByText('Expired')).toBeOnTheScreen();
   });
 
   it("shows the employer's actions", async () => {

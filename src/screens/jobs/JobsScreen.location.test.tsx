@@ -3,9 +3,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildJob, buildPage, buildPlace } from '../../../test/builders';
-import { createFakeApi, type FakeApi } from '../../../test/fakes/api';
+import { createFakeApi, stallRequest, type FakeApi } from '../../../test/fakes/api';
 import { createFakeLocationService, type FakeLocationState } from '../../../test/fakes/location';
-import { renderScreen } from '../../../test/renderScreen';
+import { renderComponent, renderScreen } from '../../../test/renderScreen';
+import { AreaSheet } from '../../components/jobSearch/AreaSheet';
 import { JobsScreen } from './JobsScreen';
 
 const HOME_QUERY = { lat: '41.85', lng: '-87.65' };
@@ -74,9 +75,9 @@ describe.each<[string, Partial<FakeLocationState>, string]>([
   });
 
   it('states the reason in the area sheet', async () => {
-    await renderJobs(locationState);
+    const location = createFakeLocationService(locationState);
 
-    await openAreaSheet();
+    await renderComponent(<AreaSheet isVisible onClose={jest.fn()} />, { services: { location } });
 
     expect(await screen.findByText(expectedReason)).toBeOnTheScreen();
   });
@@ -107,7 +108,7 @@ describe('with a device position', () => {
         permission: 'granted',
         lastKnownPosition: DEVICE_POSITION,
       });
-      api.on('GET /jobs', () => new Promise(jest.fn()));
+      api.on('GET /jobs', stallRequest);
       setOffline(isOffline);
       location.state.currentPosition = { lat: 41.7, lng: -87.7 };
 

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { FlashList } from '@shopify/flash-list';
+import { focusManager } from '@tanstack/react-query';
 import { RefreshControl } from 'react-native';
 
 import { buildApplication, buildJob, buildPage } from '../../../test/builders';
-import { createFakeApi, type FakeApi } from '../../../test/fakes/api';
+import { createFakeApi, stallRequest, type FakeApi } from '../../../test/fakes/api';
 import { renderScreen } from '../../../test/renderScreen';
 import type { Job } from '../../lib/api/models';
 import { JobsScreen } from './JobsScreen';
@@ -59,6 +60,16 @@ describe('list', () => {
 
     const headings = screen.getAllByRole('heading').map((heading) => heading.children.at(0));
     expect(headings).toEqual(['Jobs near you', 'Today', 'Tomorrow', 'Mon, Jan\u00a018']);
+  });
+
+  it('changes Tomorrow to Today on return to the foreground after midnight', async () => {
+    const { api } = await renderJobs([buildJob({ date: '2027-01-15' })]);
+    api.on('GET /jobs', stallRequest);
+    jest.setSystemTime(new Date('2027-01-15T12:00:00Z'));
+
+    act(() => focusManager.onFocus());
+
+    expect(await screen.findByText('Today')).toBeOnTheScreen();
   });
 
   it('tags a job that the worker applied to', async () => {
@@ -132,6 +143,15 @@ describe('empty list', () => {
     expect(await screen.findByRole('button', { name: 'Search another area' })).toBeOnTheScreen();
   });
 
+  it('clears the categories on Clear filters', async () => {
+    await renderJobs([]);
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Moving' }));
+
+    fireEvent.press(await screen.findByText('Clear filters'));
+
+    expect(screen.getByRole('checkbox', { name: 'All' })).toBeChecked();
+  });
+
   it('opens Job alerts', async () => {
     const { getCurrentRoute } = await renderJobs([]);
 
@@ -180,6 +200,14 @@ describe('filters', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Show jobs' }));
 
     await expectLastQuery(api, { dateFrom: '2027-01-18', dateTo: '2027-01-22' });
+  });
+
+  it('offers a radius of 5, 10, 25 or 50 km', async () => {
+    await renderJobs([]);
+
+    await openFilters();
+
+    expect(screen.getAllByRole('radio', { name: /^(5|10|25|50) km$/ })).toHaveLength(4);
   });
 
   it('restores the defaults on Clear', async () => {

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { JobCard } from '../../components/jobs/JobCard';
-import { AREA_ICONS, AreaButton } from '../../components/jobSearch/AreaButton';
 import { AreaSheet } from '../../components/jobSearch/AreaSheet';
 import { DateHeader } from '../../components/jobSearch/DateHeader';
 import { EmptyJobList } from '../../components/jobSearch/EmptyJobList';
 import { FilterBar } from '../../components/jobSearch/FilterBar';
+import { SearchAreaButton } from '../../components/jobSearch/SearchAreaButton';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { QueryList } from '../../components/query/QueryList';
 import { RatePrompt } from '../../components/ratings/RatePrompt';
@@ -18,9 +18,7 @@ import { TabHeader } from '../../components/ui/TabHeader';
 import { spacing } from '../../constants/theme';
 import { useJobSearch } from '../../context/JobSearchContext';
 import { useJobList } from '../../lib/hooks/useJobs';
-import { useCentreLabel } from '../../lib/hooks/useSearchLabels';
 import { buildJobListRows, type JobListRow } from '../../lib/utils/jobListRows';
-import { flattenPages } from '../../lib/utils/pagination';
 
 function renderRow({ item: row }: { item: JobListRow }): ReactElement {
   return row.kind === 'header' ? (
@@ -32,24 +30,16 @@ function renderRow({ item: row }: { item: JobListRow }): ReactElement {
 
 export function JobsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { area, centre, filters } = useJobSearch();
-  const centreLabel = useCentreLabel();
+  const { area, filters } = useJobSearch();
   const jobsQuery = useJobList();
-  const rows = buildJobListRows(flattenPages(jobsQuery.data), filters);
+  const rows = buildJobListRows(jobsQuery.data ?? [], filters);
   const [isAreaSheetVisible, setIsAreaSheetVisible] = useState(false);
 
   return (
     <Screen>
       <TabHeader
         title={t('jobs.title')}
-        subtitle={
-          <AreaButton
-            icon={AREA_ICONS[centre.source]}
-            areaLabel={centreLabel}
-            radiusKm={filters.radiusKm}
-            onPress={() => setIsAreaSheetVisible(true)}
-          />
-        }
+        subtitle={<SearchAreaButton onPress={() => setIsAreaSheetVisible(true)} />}
         right={<NotificationBell />}
       />
       <FilterBar />

@@ -8,9 +8,6 @@ import type { JobPin } from '../../lib/api/models';
 import { JobsScreen } from './JobsScreen';
 import { MapScreen } from './MapScreen';
 
-// The test renderer has no native view tags, and the card's scroll view warns without one.
-jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
-
 const FAILURE_TITLE = "The map didn't load.";
 const PAINTING_PIN = buildJobPin({
   lat: 41.8,
@@ -26,6 +23,11 @@ async function renderMap(pins: JobPin[]) {
   const controls = await renderScreen(MapScreen, { api, services: { map } });
   await waitFor(() => expect(map.moveToRegion).toHaveBeenCalled());
   return { api, map, ...controls };
+}
+
+async function selectPin(label: string): Promise<void> {
+  fireEvent.press(screen.getByLabelText(label));
+  await screen.findByText('View job');
 }
 
 function panMap(lat: number, lng: number, delta = 0.2): void {
@@ -49,50 +51,39 @@ describe('pins', () => {
 
   it('opens Job detail from the card of a pin', async () => {
     const { getCurrentRoute } = await renderMap([buildJobPin()]);
+    await selectPin('Moving, $25/hr');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Moving, $25/hr' }));
-    fireEvent.press(await screen.findByRole('button', { name: 'View job' }));
+    fireEvent.press(screen.getByRole('button', { name: 'View job' }));
 
     expect(getCurrentRoute()).toEqual({ name: 'JobDetail', params: { jobId: 'job-1' } });
   });
 
-  it('lists both jobs of a shared pin in its card', async () => {
-    const { api } = await renderMap([buildJobPin({ jobCount: 2, job: null })]);
-    api.on(
-      'GET /jobs',
-      buildPage([
-        buildJob({ title: 'Move a sofa' }),
-        buildJob({ id: 'job-2', title: 'Move a piano' }),
-      ]),
-    );
-
-    fireEvent.press(screen.getByRole('button', { name: '2 jobs' }));
-
-    expect(await screen.findAllByRole('button', { name: /Move a (sofa|piano)/ })).toHaveLength(2);
-  });
-
-  it('requests the jobs of a pin with its point and the search', async () => {
-    const { api } = await renderMap([buildJobPin()]);
-
-    fireEvent.press(screen.getByRole('button', { name: 'Moving, $25/hr' }));
-    await screen.findByRole('button', { name: 'View job' });
-
-    expect(api.getRequests('GET /jobs')[0]?.query).toEqual({
-      lat: '41.85',
-      lng: '-87.65',
-      radiusKm: '25',
-      pinLat: '41.92',
-      pinLng: '-87.7',
-    });
-  });
-
-  it('pans a selected pin out of the area that its card covers', async () => {
+  it('centres the map on a selected pin', async () => {
     const { map } = await renderMap([PAINTING_PIN]);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Painting, $140' }));
-    await screen.findByRole('button', { name: 'View job' });
+    await selectPin('Painting, $140');
 
-    expect(map.moveToRegion.mock.lastCall).toMatchObject([{ lat: 41.8, lng: -87.65 }]);
+    expect(map.moveToPoint.mock.lastCall).toMatchObject([{ lat: 41.8, lng: -87.6 }]);
+  });
+
+  it('closes the card on a press outside every marker', async () => {
+    await renderMap([PAINTING_PIN]);
+    await selectPin('Painting, $140');
+
+    fireEvent.press(screen.getByTestId('map'));
+
+    expect(screen.queryByText('View job')).toBeNull();
+  });
+
+  it('mounts a new marker after the existing ones', async () => {
+    const { api, queryClient } = await renderMap([PAINTING_PIN]);
+    panMap(41.85, -87.65);
+    api.on('GET /jobs/pins', buildPage([buildJobPin(), PAINTING_PIN]));
+
+    await act(() => queryClient.refetchQueries({ queryKey: ['jobs'] }));
+    await screen.findByTestId('marker:41.92,-87.7');
+
+    expect(screen.getAllByTestId(/^marker:/).at(-1)).toHaveAccessibleName('Moving, $25/hr');
   });
 
   it('splits a cluster into its pins on press', async () => {
@@ -120,17 +111,18 @@ describe('pins', () => {
     map.onMarkerRender.mockClear();
     map.onMarkerMount.mockClear();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Painting, $140' }));
-    await screen.findByRole('button', { name: 'View job' });
+    await selectPin('Painting, $140');
 
     expect(map.onMarkerRender.mock.calls).toEqual([['Painting, $140']]);
     expect(map.onMarkerMount).not.toHaveBeenCalled();
   });
 
-  it('offers a wider radius when there is no pin', async () => {
+  it('offers another area when the maximum radius has no pin', async () => {
     await renderMap([]);
 
-    expect(screen.getByRole('button', { name: 'Search within 50 km' })).toBeOnTheScreen();
+    fireEvent.press(screen.getByRole('button', { name: 'Search within 50 km' }));
+
+    expect(await screen.findByText('Search another area')).toBeOnTheScreen();
   });
 });
 
@@ -139,6 +131,16 @@ describe('search', () => {
     const { map } = await renderMap([buildJobPin()]);
 
     expect(map.moveToRegion.mock.calls).toMatchObject([[{ lat: 41.85, lng: -87.65 }]]);
+  });
+
+  it('does not move the camera when a refetch adds a pin', async () => {
+    const { api, map, queryClient } = await renderMap([buildJobPin()]);
+    api.on('GET /jobs/pins', buildPage([buildJobPin(), PAINTING_PIN]));
+
+    await act(() => queryClient.refetchQueries({ queryKey: ['jobs'] }));
+    await screen.findByTestId('marker:41.8,-87.6');
+
+    expect(map.moveToRegion).toHaveBeenCalledTimes(1);
   });
 
   it('names the search centre before a pan', async () => {
