@@ -4,13 +4,7 @@ import NativeDateTimePicker, {
 import type { ComponentType, ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import type { CalendarDate } from '../utils/calendarDate';
-import {
-  parseCalendarDate,
-  parseClockTime,
-  toCalendarDate,
-  toClockTime,
-} from '../utils/calendarDate';
+import { parseCalendarDate, toCalendarDate, type CalendarDate } from '../utils/calendarDate';
 
 export interface PickerOptions {
   mode: 'date' | 'time';
@@ -37,21 +31,38 @@ interface NativePickerProps {
   value: Date;
   minimumDate?: Date;
   maximumDate?: Date;
+  timeZoneName?: string;
   onValueChange: (event: unknown, picked: Date) => void;
 }
 
-// The native pickers work in the device's time zone, so values are converted in that zone only.
-function toNativeProps(options: PickerOptions): NativePickerProps {
-  const { mode, value, minimumDate, maximumDate, onChange } = options;
+/** Uses the device's time zone, because Android draws `minimumDate` and `maximumDate` in it. */
+function toDateProps({
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+}: PickerOptions): NativePickerProps {
   return {
-    mode,
-    value: mode === 'date' ? parseCalendarDate(value) : parseClockTime(value),
+    mode: 'date',
+    value: parseCalendarDate(value),
     minimumDate: minimumDate ? parseCalendarDate(minimumDate) : undefined,
     maximumDate: maximumDate ? parseCalendarDate(maximumDate) : undefined,
-    onValueChange: (_event, picked) => {
-      onChange(mode === 'date' ? toCalendarDate(picked) : toClockTime(picked));
-    },
+    onValueChange: (_event, picked) => onChange(toCalendarDate(picked)),
   };
+}
+
+/** Uses UTC, because Hermes and the OS can disagree on the device's offset at an arbitrary date. */
+function toTimeProps({ value, onChange }: PickerOptions): NativePickerProps {
+  return {
+    mode: 'time',
+    timeZoneName: 'UTC',
+    value: new Date(`2001-01-01T${value}:00Z`),
+    onValueChange: (_event, picked) => onChange(picked.toISOString().slice(11, 16)),
+  };
+}
+
+function toNativeProps(options: PickerOptions): NativePickerProps {
+  return options.mode === 'date' ? toDateProps(options) : toTimeProps(options);
 }
 
 function IosPicker({ label, locale, accentColor, ...options }: InlinePickerProps): ReactElement {

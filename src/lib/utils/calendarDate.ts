@@ -112,7 +112,7 @@ export function formatCalendarDate(
 }
 
 const has24HourClock = memoize((locale: string) =>
-  parseClockTime('13:00').toLocaleTimeString(locale).includes('13'),
+  new Date('2001-01-01T13:00:00Z').toLocaleTimeString(locale, { timeZone: 'UTC' }).includes('13'),
 );
 
 /** `locale` selects the 12-hour or the 24-hour clock. */
