@@ -45,7 +45,7 @@ describe('useJobText', () => {
     ['formatTimeRange', 'en', '8:00\u00a0AM to 12:00\u00a0PM'],
     ['formatPayTotal', 'en', '$100 total'],
     ['formatDuration', 'es', '4 horas'],
-    ['formatDatedTitle', 'en', 'Help move a 2-bedroom · Jan\u00a015'],
+    ['formatDatedTitle', 'en', 'Help move a 2-bedroom\u00a0·\u00a0Jan\u00a015'],
   ] as const)('describes an hourly job with %s in %s', async (functionName, language, expected) => {
     const jobText = await renderJobText(language);
 
@@ -59,6 +59,15 @@ describe('useJobText', () => {
     const jobText = await renderJobText('en');
 
     expect(jobText[functionName](buildJob({ payType: 'fixed', payCents: 14000 }))).toBe(expected);
+  });
+
+  it.each([
+    ['2027-01-14', 'Tomorrow, Jan\u00a015 · 8:00\u00a0AM'],
+    ['2027-01-13', 'Fri, Jan\u00a015 · 8:00\u00a0AM'],
+  ])('formats the schedule relative to %s', async (today, expected) => {
+    const { formatRelativeSchedule } = await renderJobText('en');
+
+    expect(formatRelativeSchedule(buildJob(), today)).toBe(expected);
   });
 
   it.each([

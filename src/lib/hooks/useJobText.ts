@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Job } from '../api/models';
-import { addClockHours, getToday } from '../utils/calendarDate';
+import { addClockHours, getToday, type CalendarDate } from '../utils/calendarDate';
 import {
   getJobDescription,
   getJobTitle,
@@ -31,11 +31,13 @@ export interface JobText {
   /** "4 hours" */
   formatDuration: (job: Pick<Job, 'durationHours'>) => string;
   /** "Tomorrow, Fri, Jan 15" or "Mon, Jan 18" */
-  formatDay: (job: Pick<Job, 'date' | 'timeZone'>) => string;
+  formatDay: (job: Pick<Job, 'date' | 'timeZone'>, today?: CalendarDate) => string;
   /** "8:00 AM to 12:00 PM" */
   formatTimeRange: (job: Pick<Job, 'startTime' | 'durationHours'>) => string;
   /** "Fri, Jan 15 · 8:00 AM" */
   formatSchedule: (job: JobStart) => string;
+  /** "Tomorrow, Jan 15 · 8:00 AM" or "Mon, Jan 18 · 8:00 AM" */
+  formatRelativeSchedule: (job: JobStart, today: CalendarDate) => string;
   /** "Fri, Jan 15 · 8:00 AM · $25/hr" */
   formatSummary: (job: JobStart & JobPay) => string;
 }
@@ -49,7 +51,9 @@ export function useJobText(): JobText {
     const jobText: JobText = {
       getTitle: (job) => getJobTitle(t, job),
       getDescription: (job) => getJobDescription(t, job),
-      formatDatedTitle: (job) => `${getJobTitle(t, job)} · ${formatDate(job.date, 'monthDay')}`,
+      // The no-break spaces keep the separator from ending or starting a line.
+      formatDatedTitle: (job) =>
+        `${getJobTitle(t, job)}\u00a0·\u00a0${formatDate(job.date, 'monthDay')}`,
       formatPayAmount: (job) => formatMoney(job.payCents, job.currency),
       getPaySuffix: (job) => (job.payType === 'hourly' ? t('format.hourlySuffix') : ''),
       formatPay: (job) => jobText.formatPayAmount(job) + jobText.getPaySuffix(job),
@@ -58,8 +62,8 @@ export function useJobText(): JobText {
           ? t('format.total', { amount: formatMoney(getWorkerTotalCents(job), job.currency) })
           : t('format.perPerson'),
       formatDuration: (job) => t('format.hours', { count: job.durationHours }),
-      formatDay: (job) => {
-        const relativeDay = formatRelativeDay(job.date, getToday(job.timeZone));
+      formatDay: (job, today = getToday(job.timeZone)) => {
+        const relativeDay = formatRelativeDay(job.date, today);
         const date = formatDate(job.date, 'weekdayMonthDay');
         return relativeDay ? `${relativeDay}, ${date}` : date;
       },
@@ -70,6 +74,11 @@ export function useJobText(): JobText {
         }),
       formatSchedule: (job) =>
         `${formatDate(job.date, 'weekdayMonthDay')} · ${formatTime(job.startTime)}`,
+      formatRelativeSchedule: (job, today) => {
+        const relativeDay = formatRelativeDay(job.date, today);
+        if (!relativeDay) return jobText.formatSchedule(job);
+        return `${relativeDay}, ${formatDate(job.date, 'monthDay')} · ${formatTime(job.startTime)}`;
+      },
       formatSummary: (job) => `${jobText.formatSchedule(job)} · ${jobText.formatPay(job)}`,
     };
     return jobText;
