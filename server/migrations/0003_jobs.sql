@@ -85,9 +85,8 @@ CREATE TABLE applications (
 CREATE INDEX applications_worker_index ON applications (worker_id, rating_deadline);
 CREATE INDEX applications_employer_rating_index ON applications (employer_id, rating_deadline)
   WHERE rating_deadline IS NOT NULL;
-CREATE INDEX applications_employer_hire_index ON applications (employer_id, worker_id)
-  INCLUDE (job_id, hired_at)
-  WHERE status = 'hired';
+CREATE INDEX applications_employer_index ON applications (employer_id, status, worker_id)
+  INCLUDE (job_id, hired_at);
 
 CREATE TABLE invitations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

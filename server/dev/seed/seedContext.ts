@@ -1,7 +1,9 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays, set, subMinutes } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { set } from 'date-fns/set';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { AppContext } from '../../src/context.ts';
-import { addCalendarDays, getLocalDate } from '../../src/modules/jobs/schedule.ts';
+import { addCalendarDays, getLocalDate } from '../../src/modules/jobs/rules/schedule.ts';
 import type { UserKey } from './sampleUsers.ts';
 
 const TIME_ZONE = 'America/Chicago';

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import type { AppContext } from '../../src/context.ts';
 import { upsertAccount } from '../../src/modules/auth/accountQueries.ts';
 import { completeOnboarding, updateMe } from '../../src/modules/users/service.ts';

@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { buildJobSchedule } from '../../src/modules/jobs/schedule.ts';
+import { buildJobSchedule } from '../../src/modules/jobs/rules/schedule.ts';
 
 const NOW = new Date('2027-01-14T15:00:00Z');
 

@@ -3,7 +3,7 @@ import type { Updateable } from 'kysely';
 import type { z } from 'zod';
 import type { Jobs, NotificationKind } from '../../src/db/schema.ts';
 import type { applicantSchema, applicationSchema } from '../../src/modules/applications/schemas.ts';
-import { addCalendarDays, getLocalDate } from '../../src/modules/jobs/schedule.ts';
+import { addCalendarDays, getLocalDate } from '../../src/modules/jobs/rules/schedule.ts';
 import type { jobInputSchema, jobSchema } from '../../src/modules/jobs/schemas.ts';
 import { fetchAllItems } from './pagination.ts';
 import { clock, db } from './testServer.ts';

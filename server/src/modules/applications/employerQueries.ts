@@ -1,15 +1,15 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { PAGE_SIZE } from '../../http/pagination.ts';
-import { buildEndTime } from '../jobs/statusQueries.ts';
+import { buildEndTime } from '../jobs/queries/statusQueries.ts';
 import type { UserSummary } from '../users/schemas.ts';
 import { selectUserSummary } from '../users/summaryQueries.ts';
-import { buildApplicationRow, type ApplicationRow } from './queries.ts';
+import { buildApplicationView, type ApplicationView } from './queries.ts';
 import type { ApplicantCursor } from './schemas.ts';
 import { AWAITS_DECISION, buildDisplayStatus, buildIsNewApplication } from './statusQueries.ts';
 
 interface ApplicantRow {
-  application: ApplicationRow;
+  application: ApplicationView;
   worker: UserSummary;
   hasScheduleConflict: boolean;
   isNew: boolean;
@@ -54,7 +54,7 @@ export function findApplicants(
     .selectFrom('applications')
     .innerJoin('jobs', 'jobs.id', 'applications.jobId')
     .select([
-      buildApplicationRow(employerId, now).as('application'),
+      buildApplicationView(employerId, now).as('application'),
       selectUserSummary('applications.workerId').as('worker'),
       HAS_SCHEDULE_CONFLICT.as('hasScheduleConflict'),
       buildIsNewApplication(now).as('isNew'),

@@ -1,17 +1,16 @@
+import type { Policy, Precondition } from '../../http/policy.ts';
 import {
-  createActionPolicy,
   DATE_HAS_NOT_PASSED,
   JOB_HAS_FREE_SLOT,
   JOB_IS_ACTIVE,
   VIEWER_IS_EMPLOYER,
   type JobState,
-  type Precondition,
-} from '../jobs/preconditions.ts';
-import type { ApplicationRow } from './queries.ts';
+} from '../jobs/rules/policy.ts';
+import type { ApplicationView } from './queries.ts';
 import type { ApplicationAction, DisplayStatus } from './schemas.ts';
 
 export interface ApplicationState extends JobState {
-  application: ApplicationRow;
+  application: ApplicationView;
 }
 
 type ApplicationPrecondition = Precondition<ApplicationState>;
@@ -70,7 +69,7 @@ function requireDisplayStatus(...statuses: DisplayStatus[]): ApplicationPrecondi
 const IS_WAITING = requireDisplayStatus('applied', 'position_filled');
 const IS_HIRED = requireDisplayStatus('hired');
 
-export const applicationPolicy = createActionPolicy<ApplicationAction, ApplicationState>({
+export const APPLICATION_POLICY: Policy<ApplicationAction, ApplicationState> = {
   message: [COUNTERPART_IS_AVAILABLE],
   edit_note: [
     VIEWER_IS_WORKER,
@@ -105,4 +104,4 @@ export const applicationPolicy = createActionPolicy<ApplicationAction, Applicati
   decline: [VIEWER_IS_EMPLOYER, DATE_HAS_NOT_PASSED, JOB_IS_ACTIVE, IS_WAITING],
   undo_hire: [VIEWER_IS_EMPLOYER, JOB_IS_ACTIVE, IS_HIRED],
   rate: [RATING_IS_PENDING],
-});
+};

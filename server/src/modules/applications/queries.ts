@@ -1,6 +1,8 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import { buildIdFilter } from '../../db/idFilter.ts';
 import type { ApplicationStatus } from '../../db/schema.ts';
+import { selectJobRecords, type JobRecord } from '../jobs/queries/recordQueries.ts';
 import { buildCanInteract } from '../moderation/interactionQueries.ts';
 import type { DisplayStatus } from './schemas.ts';
 import {
@@ -18,13 +20,13 @@ export interface ApplicationParties {
 }
 
 /** An application as one of its parties sees it. Respond with buildApplication. */
-export interface ApplicationRow extends ApplicationParties {
+export interface ApplicationView extends ApplicationParties {
   id: string;
   conversationId: string;
   note: string | null;
   status: ApplicationStatus;
   displayStatus: DisplayStatus;
-  /** An ISO 8601 string, because the row is read as JSON. */
+  /** An ISO 8601 string, because the view is read as JSON. */
   createdAt: string;
   isConfirmed: boolean;
   isInProgress: boolean;
@@ -40,7 +42,7 @@ const PARTIES_CAN_INTERACT = buildCanInteract(
 );
 
 /** One JSON value, from the `applications` and `jobs` tables of the enclosing statement. */
-export function buildApplicationRow(viewerId: string, now: Date): RawBuilder<ApplicationRow> {
+export function buildApplicationView(viewerId: string, now: Date): RawBuilder<ApplicationView> {
   return sql`json_build_object(
     'id', applications.id,
     'jobId', applications.job_id,
@@ -63,20 +65,17 @@ export function buildApplicationRow(viewerId: string, now: Date): RawBuilder<App
   )`;
 }
 
-/** The application must exist. */
-export async function loadApplication(
+export function findJobWithApplication(
   db: Database,
   viewerId: string,
   applicationId: string,
   now: Date,
-): Promise<ApplicationRow> {
-  const { application } = await db
-    .selectFrom('applications')
-    .innerJoin('jobs', 'jobs.id', 'applications.jobId')
-    .select(buildApplicationRow(viewerId, now).as('application'))
+): Promise<(JobRecord & { application: ApplicationView }) | undefined> {
+  return selectJobRecords(db, now)
+    .innerJoin('applications', 'applications.jobId', 'jobs.id')
+    .select(buildApplicationView(viewerId, now).as('application'))
     .where('applications.id', '=', applicationId)
-    .executeTakeFirstOrThrow();
-  return application;
+    .executeTakeFirst();
 }
 
 export function findParties(
@@ -87,29 +86,27 @@ export function findParties(
   return db
     .selectFrom('applications')
     .select(['jobId', 'workerId', 'employerId'])
-    .where('jobId', '=', db.fn.any(sql.val(jobIds)))
+    .where(buildIdFilter('jobId', jobIds))
     .where('status', 'in', statuses)
     .execute();
 }
 
+/** A string is an id; pass a column as `sql.ref('users.id')`. */
 export function buildHasApplied(
-  jobId: string | RawBuilder<string>,
-  workerIdRef: string,
+  jobId: string | Expression<string>,
+  workerId: string | Expression<string>,
 ): RawBuilder<boolean> {
   return sql`EXISTS (
     SELECT FROM applications
     WHERE applications.job_id = ${jobId}
-      AND applications.worker_id = ${sql.ref(workerIdRef)}
+      AND applications.worker_id = ${workerId}
       AND applications.status <> 'withdrawn'
   )`;
 }
 
 export async function hasApplied(db: Database, jobId: string, workerId: string): Promise<boolean> {
-  const worker = await db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', workerId)
-    .where(buildHasApplied(jobId, 'users.id'))
-    .executeTakeFirst();
-  return worker !== undefined;
+  const row = await db
+    .selectNoFrom(buildHasApplied(jobId, workerId).as('hasApplied'))
+    .executeTakeFirstOrThrow();
+  return row.hasApplied;
 }

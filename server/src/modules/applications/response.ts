@@ -1,4 +1,5 @@
-import { applicationPolicy, type ApplicationState } from './policy.ts';
+import { listAllowedActions } from '../../http/policy.ts';
+import { APPLICATION_POLICY, type ApplicationState } from './policy.ts';
 import type { Application } from './schemas.ts';
 
 export function buildApplication(state: ApplicationState): Application {
@@ -13,6 +14,6 @@ export function buildApplication(state: ApplicationState): Application {
     displayStatus: application.displayStatus,
     isConfirmed: application.isConfirmed,
     createdAt: new Date(application.createdAt),
-    allowedActions: applicationPolicy.listAllowedActions(state),
+    allowedActions: listAllowedActions(APPLICATION_POLICY, state),
   };
 }

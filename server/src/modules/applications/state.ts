@@ -1,11 +1,22 @@
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { ApiError } from '../../http/errors.ts';
-import { lockJobOfApplication } from '../jobs/lockQueries.ts';
+import { lockJobOfApplication } from '../jobs/queries/lockQueries.ts';
 import type { ApplicationState } from './policy.ts';
-import { loadApplication } from './queries.ts';
+import { findJobWithApplication } from './queries.ts';
 import { buildApplication } from './response.ts';
 import type { Application } from './schemas.ts';
+
+export async function loadApplicationState(
+  db: Database,
+  viewerId: string,
+  applicationId: string,
+  now: Date,
+): Promise<ApplicationState> {
+  const job = await findJobWithApplication(db, viewerId, applicationId, now);
+  if (!job) throw new ApiError('not_found', `application ${applicationId} does not exist`);
+  return { job, application: job.application, viewerId, now };
+}
 
 export async function lockApplicationState(
   transaction: Database,
@@ -13,10 +24,8 @@ export async function lockApplicationState(
   applicationId: string,
   now: Date,
 ): Promise<ApplicationState> {
-  const job = await lockJobOfApplication(transaction, applicationId, now);
-  if (!job) throw new ApiError('not_found', `application ${applicationId} does not exist`);
-  const application = await loadApplication(transaction, viewerId, applicationId, now);
-  return { job, application, viewerId, now };
+  await lockJobOfApplication(transaction, applicationId);
+  return loadApplicationState(transaction, viewerId, applicationId, now);
 }
 
 /**
@@ -33,6 +42,6 @@ export function changeApplication(
   return preparedDb.transaction().execute(async (transaction) => {
     const state = await lockApplicationState(transaction, viewerId, applicationId, now);
     await applyChange(transaction, state);
-    return buildApplication(await lockApplicationState(transaction, viewerId, applicationId, now));
+    return buildApplication(await loadApplicationState(transaction, viewerId, applicationId, now));
   });
 }

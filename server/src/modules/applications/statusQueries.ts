@@ -1,6 +1,6 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { sql, type RawBuilder } from 'kysely';
-import { buildCurrentStatus, buildIsPositionFilled } from '../jobs/statusQueries.ts';
+import { buildCurrentStatus, buildIsPositionFilled } from '../jobs/queries/statusQueries.ts';
 import { SUSPENDED_USER_IDS } from '../moderation/interactionQueries.ts';
 import type { ApplicationGroup, DisplayStatus } from './schemas.ts';
 

@@ -1,7 +1,5 @@
 import { sql, type AliasedSelectQueryBuilder, type NotNull } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import { selectJobRows, type JobRow } from '../jobs/queries.ts';
-import type { ApplicationRow } from './queries.ts';
 import { applicationGroupSchema, type ApplicationGroup } from './schemas.ts';
 import { buildApplicationGroup } from './statusQueries.ts';
 import type { WorkerApplicationQuery } from './workerSchemas.ts';
@@ -15,8 +13,8 @@ interface GroupedApplication {
   applicationGroup: ApplicationGroup;
 }
 
-interface AppliedJobRow extends JobRow {
-  application: ApplicationRow;
+interface AppliedJobRow {
+  jobId: string;
   applicationGroup: ApplicationGroup;
   groupIndex: number;
   sortValue: number;
@@ -49,7 +47,8 @@ function selectGroupedApplications(
     .as('grouped');
 }
 
-export function findAppliedJobs(
+/** Selects one page plus one row. */
+export function findAppliedJobIds(
   db: Database,
   workerId: string,
   { group, cursor }: WorkerApplicationQuery,
@@ -68,15 +67,7 @@ export function findAppliedJobs(
       sql<boolean>`(${GROUP_INDEX}, ${SORT_VALUE}, job_id) > (${sql.join(cursor)})`,
     );
   }
-
-  return selectJobRows(db, workerId, now)
-    .innerJoin(page.as('page'), 'page.jobId', 'jobs.id')
-    .select(['page.applicationGroup', 'page.groupIndex', 'page.sortValue'])
-    .orderBy('page.groupIndex')
-    .orderBy('page.sortValue')
-    .orderBy('page.jobId')
-    .$narrowType<{ application: NotNull }>()
-    .execute();
+  return page.execute();
 }
 
 export async function countApplicationsByGroup(

@@ -1,7 +1,8 @@
 import { sql, type Updateable } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import { buildIdFilter } from '../../db/idFilter.ts';
 import type { Applications, ApplicationStatus } from '../../db/schema.ts';
-import { getRatingDeadline } from '../jobs/schedule.ts';
+import { getRatingDeadline } from '../jobs/rules/schedule.ts';
 import type { ApplicationParties } from './queries.ts';
 import { buildIsHireInProgress } from './statusQueries.ts';
 
@@ -55,7 +56,7 @@ export function withdrawApplications(
       .from('applications as previous')
       .set({ status: 'withdrawn', hiredAt: null, confirmedAt: null })
       .whereRef('previous.id', '=', 'applications.id')
-      .where('applications.jobId', '=', db.fn.any(sql.val(jobIds)))
+      .where(buildIdFilter('applications.jobId', jobIds))
       .where('applications.workerId', 'in', workerIds)
       .where('applications.status', 'in', ['applied', 'hired'])
       .returning([...PARTY_COLUMNS, sql<boolean>`previous.status = 'hired'`.as('wasHired')])
@@ -75,7 +76,7 @@ export function endHires(
   return db
     .updateTable('applications')
     .set({ status, hiredAt: null, confirmedAt: null })
-    .where('jobId', '=', db.fn.any(sql.val(jobIds)))
+    .where(buildIdFilter('jobId', jobIds))
     .where('status', '=', 'hired')
     .where((eb) => eb.or({ workerId: userId, employerId: userId }))
     .returning(PARTY_COLUMNS)
@@ -93,7 +94,7 @@ export function openRatingWindows(
     .from('jobs')
     .set({ ratingDeadline: getRatingDeadline(now) })
     .whereRef('jobs.id', '=', 'applications.jobId')
-    .where('jobs.id', '=', db.fn.any(sql.val(jobIds)))
+    .where(buildIdFilter('jobs.id', jobIds))
     .where('applications.status', '=', 'hired')
     .$if(scope === 'hires_in_progress', (query) => query.where(buildIsHireInProgress(now)))
     .returning(PARTY_COLUMNS)

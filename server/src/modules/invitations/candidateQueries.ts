@@ -1,10 +1,11 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { buildDistanceKm, type Point } from '../../db/geo.ts';
+import { buildIdFilter } from '../../db/idFilter.ts';
 import type { DB } from '../../db/schema.ts';
 import { PAGE_SIZE } from '../../http/pagination.ts';
 import { buildHasApplied } from '../applications/queries.ts';
-import type { JobRecord } from '../jobs/queries.ts';
+import type { JobRecord } from '../jobs/queries/recordQueries.ts';
 import { findDirectoryWorkers } from '../users/directoryQueries.ts';
 import type { DirectoryWorker } from '../users/schemas.ts';
 import { selectUserSummary } from '../users/summaryQueries.ts';
@@ -102,9 +103,9 @@ export function findCandidateFlags(
     .selectFrom('users')
     .select([
       'id',
-      buildIsInvited(jobId).as('isInvited'),
-      buildHasApplied(jobId, 'users.id').as('hasApplied'),
+      buildIsInvited(jobId, sql.ref('users.id')).as('isInvited'),
+      buildHasApplied(jobId, sql.ref('users.id')).as('hasApplied'),
     ])
-    .where('id', '=', db.fn.any(sql.val(workerIds)))
+    .where(buildIdFilter('id', workerIds))
     .execute();
 }

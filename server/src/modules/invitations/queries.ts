@@ -1,44 +1,54 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import { buildIdFilter } from '../../db/idFilter.ts';
 import { PAGE_SIZE, type TimestampCursor } from '../../http/pagination.ts';
 import { buildHasApplied } from '../applications/queries.ts';
-import { selectJobRows, type JobRecord, type JobRow } from '../jobs/queries.ts';
-import { buildCurrentStatus } from '../jobs/statusQueries.ts';
+import type { JobRecord } from '../jobs/queries/recordQueries.ts';
+import { buildCurrentStatus } from '../jobs/queries/statusQueries.ts';
 import { buildCanInteract } from '../moderation/interactionQueries.ts';
 import type { Invitation } from './schemas.ts';
+
+const INVITATION_COLUMNS = [
+  'invitations.id',
+  'invitations.jobId',
+  'invitations.workerId',
+  'invitations.createdAt',
+] as const;
 
 /** True for a row of `users` that the employer may invite to a job. */
 export function buildIsInvitable(employerId: string): RawBuilder<boolean> {
   return sql`(users.id <> ${employerId} AND ${buildCanInteract(employerId, sql.ref('users.id'))})`;
 }
 
-/** True for a row of `users` that was invited to the job, even if it dismissed the invitation. */
-export function buildIsInvited(jobId: string | RawBuilder<string>): RawBuilder<boolean> {
-  return sql`EXISTS (SELECT FROM invitations WHERE job_id = ${jobId} AND worker_id = users.id)`;
+/** True even if the worker has dismissed the invitation. A string is an id, not a column. */
+export function buildIsInvited(
+  jobId: string | Expression<string>,
+  workerId: string | Expression<string>,
+): RawBuilder<boolean> {
+  return sql`EXISTS (SELECT FROM invitations WHERE job_id = ${jobId} AND worker_id = ${workerId})`;
 }
 
-/** Skips workers who are invited, have applied or cannot be invited. Returns the others' ids. */
-export async function insertInvitations(
+/** Skips workers who are invited, have applied or cannot be invited. */
+export function insertInvitations(
   db: Database,
   job: JobRecord,
   workerIds: string[],
   now: Date,
-): Promise<string[]> {
-  const invitations = await db
+): Promise<Invitation[]> {
+  return db
     .insertInto('invitations')
     .columns(['jobId', 'workerId', 'createdAt'])
     .expression(
       db
         .selectFrom('users')
         .select([sql.val(job.id).as('jobId'), 'users.id', sql.val(now).as('createdAt')])
-        .where('users.id', 'in', workerIds)
+        .where(buildIdFilter('users.id', workerIds))
         .where(buildIsInvitable(job.employerId))
-        .where((eb) => eb.not(buildHasApplied(job.id, 'users.id'))),
+        .where((eb) => eb.not(buildHasApplied(job.id, sql.ref('users.id')))),
     )
     .onConflict((conflict) => conflict.doNothing())
-    .returning('workerId')
+    .returning(INVITATION_COLUMNS)
     .execute();
-  return invitations.map((invitation) => invitation.workerId);
 }
 
 export function findInvitation(
@@ -48,7 +58,7 @@ export function findInvitation(
 ): Promise<Invitation | undefined> {
   return db
     .selectFrom('invitations')
-    .select(['id', 'jobId', 'workerId', 'createdAt'])
+    .select(INVITATION_COLUMNS)
     .where((eb) => eb.and({ jobId, workerId }))
     .executeTakeFirst();
 }
@@ -61,33 +71,34 @@ export function findOpenJobFlags(
   now: Date,
 ): Promise<{ id: string; isInvited: boolean; hasApplied: boolean }[]> {
   return db
-    .selectFrom(['jobs', 'users'])
+    .selectFrom('jobs')
     .select([
-      'jobs.id',
-      buildIsInvited(sql.ref('jobs.id')).as('isInvited'),
-      buildHasApplied(sql.ref('jobs.id'), 'users.id').as('hasApplied'),
+      'id',
+      buildIsInvited(sql.ref('jobs.id'), workerId).as('isInvited'),
+      buildHasApplied(sql.ref('jobs.id'), workerId).as('hasApplied'),
     ])
-    .where('users.id', '=', workerId)
-    .where('jobs.employerId', '=', employerId)
-    .where('jobs.status', '=', 'open')
-    .where('jobs.expiresAt', '>', now)
+    .where('employerId', '=', employerId)
+    .where('status', '=', 'open')
+    .where('expiresAt', '>', now)
     .execute();
 }
 
-export function findInvitedJobs(
+/** Invitations to jobs that the worker can still apply to: one page plus one row. */
+export function findOpenInvitations(
   db: Database,
   workerId: string,
   cursor: TimestampCursor,
   now: Date,
-): Promise<(JobRow & { invitationId: string; invitedAt: Date })[]> {
-  let query = selectJobRows(db, workerId, now)
-    .innerJoin('invitations', 'invitations.jobId', 'jobs.id')
-    .select(['invitations.id as invitationId', 'invitations.createdAt as invitedAt'])
+): Promise<Invitation[]> {
+  let query = db
+    .selectFrom('invitations')
+    .innerJoin('jobs', 'jobs.id', 'invitations.jobId')
+    .select(INVITATION_COLUMNS)
     .where('invitations.workerId', '=', workerId)
     .where('invitations.isDismissed', '=', false)
     .where(buildCurrentStatus(now), '=', 'open')
     .where(buildCanInteract(workerId, sql.ref('jobs.employerId')))
-    .where((eb) => eb.not(buildHasApplied(sql.ref('jobs.id'), 'invitations.workerId')))
+    .where((eb) => eb.not(buildHasApplied(sql.ref('jobs.id'), workerId)))
     .orderBy('invitations.createdAt', 'desc')
     .orderBy('invitations.id', 'desc')
     .limit(PAGE_SIZE + 1);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createPageSchema, timestampCursorSchema } from '../../http/pagination.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
+import { listInvitationCandidates } from './candidateService.ts';
 import {
   candidateQuerySchema,
   invitationCandidateSchema,
@@ -14,7 +15,6 @@ import {
   dismissInvitation,
   getInvitationStates,
   inviteWorker,
-  listInvitationCandidates,
   listReceivedInvitations,
 } from './service.ts';
 

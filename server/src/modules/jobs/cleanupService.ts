@@ -3,12 +3,19 @@ import { notifyOfEndedHires, notifyOfWithdrawals } from '../applications/notific
 import { endHires, eraseApplicationNotes } from '../applications/writeQueries.ts';
 import { deleteWorkerInvitations } from '../invitations/queries.ts';
 import { cancelJobs, withdrawFromJobs } from './lifecycleService.ts';
-import { lockJob, lockJobsBetweenUsers, lockJobsOfUser, lockUsers } from './lockQueries.ts';
-import { hasJobStarted, isJobActive } from './preconditions.ts';
-import type { JobRecord } from './queries.ts';
+import {
+  acquireUserLocks,
+  lockJob,
+  lockJobsBetweenUsers,
+  lockJobsOfUser,
+} from './queries/lockQueries.ts';
+import type { JobRecord } from './queries/recordQueries.ts';
+import { eraseJobLocations, eraseJobText, updateStaffing } from './queries/writeQueries.ts';
+import { isJobActive } from './rules/policy.ts';
+import { hasJobStarted } from './rules/schedule.ts';
 import { createJobNotFoundError } from './state.ts';
-import { eraseJobLocations, eraseJobText, updateStaffing } from './writeQueries.ts';
 
+// What a block, a suspension, an account deletion and a removal do to jobs and applications.
 // Each exported function takes its own locks, so it must come first in the caller's transaction.
 
 function isJobUpcoming(job: JobRecord, now: Date): boolean {
@@ -27,7 +34,7 @@ export async function endApplicationsBetween(
   now: Date,
 ): Promise<void> {
   const userIds = [blockerId, blockedId];
-  await lockUsers(transaction, userIds);
+  await acquireUserLocks(transaction, userIds);
   const jobs = await lockJobsBetweenUsers(transaction, userIds, now);
 
   const applications = await withdrawFromJobs(
@@ -46,7 +53,7 @@ export async function endUpcomingHires(
   userId: string,
   now: Date,
 ): Promise<void> {
-  await lockUsers(transaction, [userId]);
+  await acquireUserLocks(transaction, [userId]);
   const jobs = await lockJobsOfUser(transaction, userId, now);
 
   const hires = await endHires(transaction, getUpcomingJobIds(jobs, now), userId);
@@ -60,7 +67,7 @@ export async function closeUserJobsAndApplications(
   userId: string,
   now: Date,
 ): Promise<void> {
-  await lockUsers(transaction, [userId]);
+  await acquireUserLocks(transaction, [userId]);
   const jobs = await lockJobsOfUser(transaction, userId, now);
 
   const cancelledJobIds = jobs

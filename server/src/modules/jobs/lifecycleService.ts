@@ -7,8 +7,8 @@ import {
   withdrawApplications,
   type WithdrawnApplication,
 } from '../applications/writeQueries.ts';
-import { incrementUserCounters } from '../ratings/counterQueries.ts';
-import { closeJobs, updateStaffing } from './writeQueries.ts';
+import { lockUserRows } from './queries/lockQueries.ts';
+import { closeJobs, incrementJobsCompleted, updateStaffing } from './queries/writeQueries.ts';
 
 // The caller has locked the jobs, and has checked that each is open or filled.
 
@@ -38,11 +38,20 @@ export async function completeJobs(
   await notifyWorkers(transaction, 'rating_requested', hires, now);
 
   const userIds = [...jobs.map((job) => job.employerId), ...hires.map((hire) => hire.workerId)];
-  await incrementUserCounters(
-    transaction,
-    userIds.map((userId) => ({ userId, jobsCompleted: 1 })),
-  );
+  await lockUserRows(transaction, userIds);
+  await incrementJobsCompleted(transaction, userIds);
   return hires;
+}
+
+async function releaseSlots(transaction: Database, jobIds: string[], now: Date): Promise<void> {
+  if (jobIds.length === 0) return;
+  const jobs = await updateStaffing(transaction, jobIds, now);
+
+  // A job that had started when its employer's account was deleted must not return to the list.
+  const orphanedJobIds = jobs
+    .filter((job) => job.status === 'open' && job.isEmployerDeleted)
+    .map((job) => job.id);
+  await cancelJobs(transaction, orphanedJobIds, 'account_deleted', now);
 }
 
 /** Withdraws the workers' applications to the jobs, and frees the slots of those who were hired. */
@@ -53,20 +62,7 @@ export async function withdrawFromJobs(
   now: Date,
 ): Promise<WithdrawnApplication[]> {
   const applications = await withdrawApplications(transaction, jobIds, workerIds);
-  const hires = applications.filter((application) => application.wasHired);
-  const jobs = await updateStaffing(
-    transaction,
-    hires.map((hire) => hire.jobId),
-    now,
-  );
-
-  // A job that had started when its employer's account was deleted must not return to the list.
-  const orphanedJobs = jobs.filter((job) => job.status === 'open' && job.isEmployerDeleted);
-  await cancelJobs(
-    transaction,
-    orphanedJobs.map((job) => job.id),
-    'account_deleted',
-    now,
-  );
+  const hireJobIds = applications.filter(({ wasHired }) => wasHired).map(({ jobId }) => jobId);
+  await releaseSlots(transaction, hireJobIds, now);
   return applications;
 }

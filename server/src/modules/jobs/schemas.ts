@@ -1,25 +1,23 @@
 import { z } from 'zod';
-import { createCursorSchema, timestampCursorSchema } from '../../http/pagination.ts';
 import {
   calendarDateSchema,
   categorySchema,
   clientIdSchema,
   createOptionalTextSchema,
   createPublicTextSchema,
-  createQueryArraySchema,
-  createQueryNumberSchema,
   createTextSchema,
   idSchema,
   latitudeSchema,
   longitudeSchema,
-  searchAreaSchema,
   timestampSchema,
 } from '../../http/schemas.ts';
 import { applicationSchema } from '../applications/schemas.ts';
 import { placeIdSchema, placeSchema } from '../places/schemas.ts';
 import { userSummarySchema } from '../users/schemas.ts';
 
-const jobStatusSchema = z.enum(['open', 'filled', 'done', 'cancelled']).meta({ id: 'JobStatus' });
+export const jobStatusSchema = z
+  .enum(['open', 'filled', 'done', 'cancelled'])
+  .meta({ id: 'JobStatus' });
 const payTypeSchema = z.enum(['hourly', 'fixed']).meta({ id: 'PayType' });
 
 const jobActionSchema = z
@@ -81,36 +79,6 @@ export const jobSchema = jobSummarySchema
   .meta({ id: 'Job' });
 export type Job = z.input<typeof jobSchema>;
 
-export const jobPinSchema = z
-  .object({
-    lat: z.number(),
-    lng: z.number(),
-    jobCount: z.int(),
-    job: jobSummarySchema
-      .pick({ category: true, payCents: true, payType: true, currency: true })
-      .nullable()
-      .describe('Null when several jobs share the pin.'),
-  })
-  .meta({ id: 'JobPin', description: 'The matching jobs at one rounded point.' });
-export type JobPin = z.input<typeof jobPinSchema>;
-
-export const employerOverviewSchema = z
-  .object({
-    hasJobs: z.boolean(),
-    applicantCounts: z.object({
-      open: z.int(),
-      filled: z.int(),
-      done: z.int(),
-      cancelled: z.int(),
-    }),
-    jobsAwaitingDone: z
-      .array(jobSchema)
-      .describe('The oldest jobs whose hours are over and that can be marked done.'),
-    lastPostedJob: jobSchema.nullable().describe("Its address is the form's default."),
-  })
-  .meta({ id: 'EmployerOverview' });
-export type EmployerOverview = z.input<typeof employerOverviewSchema>;
-
 const jobFieldsSchema = z.object({
   category: categorySchema,
   title: createPublicTextSchema(5, 80),
@@ -145,25 +113,3 @@ export type JobInput = z.output<typeof jobInputSchema>;
 
 export const jobUpdateSchema = jobFieldsSchema.partial().meta({ id: 'JobUpdate' });
 export type JobUpdate = z.output<typeof jobUpdateSchema>;
-
-export const jobFiltersSchema = searchAreaSchema.extend({
-  category: createQueryArraySchema(categorySchema).optional(),
-  dateFrom: calendarDateSchema.optional(),
-  dateTo: calendarDateSchema.optional(),
-});
-export type JobFilters = z.output<typeof jobFiltersSchema>;
-
-export const jobSearchSchema = jobFiltersSchema.extend({
-  pinLat: createQueryNumberSchema(latitudeSchema)
-    .optional()
-    .describe('With pinLng: only the jobs of that pin.'),
-  pinLng: createQueryNumberSchema(longitudeSchema).optional(),
-  cursor: createCursorSchema(z.tuple([calendarDateSchema, z.number(), idSchema])),
-});
-export type JobSearch = z.output<typeof jobSearchSchema>;
-
-export const employerJobQuerySchema = z.object({
-  status: jobStatusSchema.optional(),
-  cursor: timestampCursorSchema,
-});
-export type EmployerJobQuery = z.output<typeof employerJobQuerySchema>;

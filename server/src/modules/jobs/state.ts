@@ -1,8 +1,9 @@
 import type { Database } from '../../db/database.ts';
 import { ApiError } from '../../http/errors.ts';
-import { lockJob } from './lockQueries.ts';
-import type { JobState } from './preconditions.ts';
-import { findJob, type JobRow } from './queries.ts';
+import { lockJob } from './queries/lockQueries.ts';
+import { findJobRecord } from './queries/recordQueries.ts';
+import { findJobViews, type JobView } from './queries/viewQueries.ts';
+import type { JobState } from './rules/policy.ts';
 
 export function createJobNotFoundError(jobId: string): ApiError {
   return new ApiError('not_found', `job ${jobId} does not exist`);
@@ -13,8 +14,8 @@ export async function loadJobState(
   viewerId: string,
   jobId: string,
   now: Date,
-): Promise<JobState<JobRow>> {
-  const job = await findJob(db, viewerId, jobId, now);
+): Promise<JobState> {
+  const job = await findJobRecord(db, jobId, now);
   if (!job) throw createJobNotFoundError(jobId);
   return { job, viewerId, now };
 }
@@ -24,8 +25,19 @@ export async function lockJobState(
   viewerId: string,
   jobId: string,
   now: Date,
-): Promise<JobState<JobRow>> {
-  // A statement that waits for a lock keeps its earlier snapshot, so a second one reads the state.
-  await lockJob(transaction, jobId, now);
-  return loadJobState(transaction, viewerId, jobId, now);
+): Promise<JobState> {
+  const job = await lockJob(transaction, jobId, now);
+  if (!job) throw createJobNotFoundError(jobId);
+  return { job, viewerId, now };
+}
+
+export async function loadJobViewState(
+  preparedDb: Database,
+  viewerId: string,
+  jobId: string,
+  now: Date,
+): Promise<JobState<JobView>> {
+  const [job] = await findJobViews(preparedDb, viewerId, [jobId], now);
+  if (!job) throw createJobNotFoundError(jobId);
+  return { job, viewerId, now };
 }

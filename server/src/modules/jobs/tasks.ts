@@ -1,12 +1,12 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import type { AppContext } from '../../context.ts';
 import { notifyEmployers, notifyWorkers } from '../applications/notificationService.ts';
 import { findParties } from '../applications/queries.ts';
 import { createNotifications } from '../notifications/service.ts';
 import { completeJobs } from './lifecycleService.ts';
-import { processJobsInBatches } from './lockQueries.ts';
-import { hasJobStarted } from './preconditions.ts';
-import { clearReminders, updateStaffing } from './writeQueries.ts';
+import { processJobsInBatches } from './queries/lockQueries.ts';
+import { clearReminders, updateStaffing } from './queries/writeQueries.ts';
+import { hasJobStarted } from './rules/schedule.ts';
 
 // Counted from the end of the job's date, so a job of the 15th is completed as the 18th begins.
 const COMPLETION_DELAY_HOURS = 48;

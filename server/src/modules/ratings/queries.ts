@@ -1,9 +1,10 @@
-import { sql, type Insertable, type NotNull, type RawBuilder, type Selectable } from 'kysely';
+import { sql, type NotNull, type Selectable } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { Ratings } from '../../db/schema.ts';
 import { PAGE_SIZE, type TimestampCursor } from '../../http/pagination.ts';
+import type { Role } from '../../http/schemas.ts';
 import { buildCounterpartId, buildIsRatingPending } from '../applications/statusQueries.ts';
-import { selectJobSummary } from '../jobs/summaryQueries.ts';
+import { selectJobSummary } from '../jobs/queries/summaryQueries.ts';
 import { selectUserSummary } from '../users/summaryQueries.ts';
 import type { PendingRating, PendingRatingQuery, Review } from './schemas.ts';
 
@@ -41,40 +42,6 @@ export function findRating(db: Database, key: RatingKey): Promise<RatingRow | un
     .executeTakeFirst();
 }
 
-export function insertRating(db: Database, rating: Insertable<Ratings>): Promise<RatingRow> {
-  return db.insertInto('ratings').values(rating).returningAll().executeTakeFirstOrThrow();
-}
-
-/** True for an unpublished row of `ratings` once both sides have rated or the window ends. */
-function buildIsDueForPublication(now: Date): RawBuilder<boolean> {
-  return sql`(ratings.published_at IS NULL AND (
-    EXISTS (
-      SELECT FROM ratings AS reply
-      WHERE reply.job_id = ratings.job_id
-        AND reply.rater_id = ratings.ratee_id
-        AND reply.ratee_id = ratings.rater_id
-    )
-    OR ${now} >= (
-      SELECT rating_deadline FROM applications
-      WHERE job_id = ratings.job_id AND worker_id IN (ratings.rater_id, ratings.ratee_id)
-    )
-  ))`;
-}
-
-export function buildHasDueRatings(now: Date): RawBuilder<boolean> {
-  return sql`jobs.id IN (SELECT job_id FROM ratings WHERE ${buildIsDueForPublication(now)})`;
-}
-
-export function publishDueRatings(db: Database, jobIds: string[], now: Date): Promise<RatingRow[]> {
-  return db
-    .updateTable('ratings')
-    .set({ publishedAt: now })
-    .where('jobId', '=', db.fn.any(sql.val(jobIds)))
-    .where(buildIsDueForPublication(now))
-    .returningAll()
-    .execute();
-}
-
 export function findPendingRatings(
   db: Database,
   viewerId: string,
@@ -99,6 +66,7 @@ export function findPendingRatings(
     page = page.where((eb) => eb(eb.refTuple('ratingDeadline', 'id'), '<', eb.tuple(...cursor)));
   }
 
+  const raterRole = sql<Role>`CASE page.worker_id WHEN ${viewerId} THEN 'worker' ELSE 'employer' END`;
   return db
     .selectFrom(page.as('page'))
     .select([
@@ -106,9 +74,7 @@ export function findPendingRatings(
       'page.ratingDeadline as deadline',
       selectJobSummary('page.jobId').as('job'),
       selectUserSummary('page.rateeId').as('ratee'),
-      sql<
-        PendingRating['raterRole']
-      >`CASE WHEN page.worker_id = ${viewerId} THEN 'worker' ELSE 'employer' END`.as('raterRole'),
+      raterRole.as('raterRole'),
     ])
     .orderBy('page.ratingDeadline', 'desc')
     .orderBy('page.id', 'desc')

@@ -1,31 +1,19 @@
 import type { AppContext } from '../../context.ts';
 import { ApiError, createFieldError } from '../../http/errors.ts';
 import { buildPage, type Page, type TimestampCursor } from '../../http/pagination.ts';
-import { applicationPolicy } from '../applications/policy.ts';
+import { assertPreconditions } from '../../http/policy.ts';
+import { APPLICATION_POLICY } from '../applications/policy.ts';
 import { lockApplicationState } from '../applications/state.ts';
-import { processJobsInBatches } from '../jobs/lockQueries.ts';
-import { incrementUserCounters, type CounterIncrement } from './counterQueries.ts';
+import { lockUserRows, processJobsInBatches } from '../jobs/queries/lockQueries.ts';
+import { findPendingRatings, findRatedApplicationId, findRating, findReviews } from './queries.ts';
+import type { PendingRating, PendingRatingQuery, Rating, RatingInput, Review } from './schemas.ts';
 import {
+  addToPayTallies,
+  addToRatingTotals,
   buildHasDueRatings,
-  findPendingRatings,
-  findRatedApplicationId,
-  findRating,
-  findReviews,
   insertRating,
   publishDueRatings,
-  type RatingRow,
-} from './queries.ts';
-import type { PendingRating, PendingRatingQuery, Rating, RatingInput, Review } from './schemas.ts';
-
-function buildPayTallyIncrements(publishedRatings: RatingRow[]): CounterIncrement[] {
-  return publishedRatings
-    .filter((rating) => rating.wasPaidAsAgreed !== null)
-    .map((rating) => ({
-      userId: rating.rateeId,
-      payAnswerCount: 1,
-      paidAsAgreedCount: rating.wasPaidAsAgreed ? 1 : 0,
-    }));
-}
+} from './writeQueries.ts';
 
 export function createRating(
   { preparedDb, clock }: AppContext,
@@ -47,17 +35,17 @@ export function createRating(
     const state = await lockApplicationState(transaction, raterId, applicationId, now);
     const existingRating = await findRating(transaction, key);
     if (existingRating) return existingRating;
-    applicationPolicy.assertAllowed('rate', state);
+    assertPreconditions(APPLICATION_POLICY.rate, state);
     if (raterId === state.job.employerId && input.wasPaidAsAgreed !== undefined) {
       throw createFieldError('wasPaidAsAgreed', 'invalid', 'must be omitted by an employer');
     }
 
     const rating = await insertRating(transaction, { ...input, ...key, createdAt: now });
     const publishedRatings = await publishDueRatings(transaction, [jobId], now);
-    await incrementUserCounters(transaction, [
-      { userId: rating.rateeId, ratingCount: 1, ratingSum: rating.stars },
-      ...buildPayTallyIncrements(publishedRatings),
-    ]);
+    const rateeIds = [rating, ...publishedRatings].map(({ rateeId }) => rateeId);
+    await lockUserRows(transaction, rateeIds);
+    await addToRatingTotals(transaction, rating);
+    await addToPayTallies(transaction, publishedRatings);
     return rating;
   });
 }
@@ -70,7 +58,9 @@ export function publishUnansweredRatings({ db, clock }: AppContext): Promise<voi
     (query) => query.where(buildHasDueRatings(now)),
     async (transaction, jobIds) => {
       const publishedRatings = await publishDueRatings(transaction, jobIds, now);
-      await incrementUserCounters(transaction, buildPayTallyIncrements(publishedRatings));
+      const rateeIds = publishedRatings.map(({ rateeId }) => rateeId);
+      await lockUserRows(transaction, rateeIds);
+      await addToPayTallies(transaction, publishedRatings);
     },
   );
 }

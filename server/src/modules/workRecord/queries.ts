@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { PAGE_SIZE } from '../../http/pagination.ts';
 import { buildDisplayStatus } from '../applications/statusQueries.ts';
-import { selectJobSummary } from '../jobs/summaryQueries.ts';
+import { selectJobSummary } from '../jobs/queries/summaryQueries.ts';
 import { selectUserSummary } from '../users/summaryQueries.ts';
 import type { WorkRecordEntry } from './schemas.ts';
 

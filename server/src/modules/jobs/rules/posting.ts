@@ -1,8 +1,9 @@
-import type { Database } from '../../db/database.ts';
-import { computeDistanceKm, type Point } from '../../db/geo.ts';
-import { createFieldError } from '../../http/errors.ts';
-import { getPlace } from '../places/service.ts';
-import type { JobRecord } from './queries.ts';
+import type { Database } from '../../../db/database.ts';
+import { computeDistanceKm, type Point } from '../../../db/geo.ts';
+import { createFieldError } from '../../../http/errors.ts';
+import { getPlace } from '../../places/service.ts';
+import type { JobRecord } from '../queries/recordQueries.ts';
+import type { JobFields } from '../schemas.ts';
 import {
   addCalendarDays,
   buildJobSchedule,
@@ -10,7 +11,6 @@ import {
   MAX_DAYS_AHEAD,
   type JobSchedule,
 } from './schedule.ts';
-import type { JobFields } from './schemas.ts';
 
 const MAX_POINT_DISTANCE_KM = 50;
 

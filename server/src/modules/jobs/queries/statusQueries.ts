@@ -1,5 +1,5 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import type { CancelReason, JobStatus } from '../../db/schema.ts';
+import type { CancelReason, JobStatus } from '../../../db/schema.ts';
 
 // These expressions read the `jobs` table of the enclosing statement.
 
@@ -38,6 +38,16 @@ export function buildCancelReason(status: Expression<JobStatus>): RawBuilder<Can
 /** True while the applications that remain are hidden from the employer. */
 export function buildIsPositionFilled(now: Date): RawBuilder<boolean> {
   return sql`${buildCurrentStatus(now)} IN ('filled', 'done')`;
+}
+
+/** Hired workers, and the job's `waitingCount` applicants while the employer can see them. */
+export function buildApplicantCount(
+  waitingCount: Expression<number>,
+  now: Date,
+): RawBuilder<number> {
+  return sql`(
+    jobs.hired_count + CASE WHEN ${buildIsPositionFilled(now)} THEN 0 ELSE ${waitingCount} END
+  )`;
 }
 
 export function buildEndTime(jobTable: string): RawBuilder<Date> {

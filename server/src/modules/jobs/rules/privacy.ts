@@ -1,5 +1,5 @@
-import type { ApplicationRow } from '../applications/queries.ts';
-import type { JobRecord } from './queries.ts';
+import type { ApplicationView } from '../../applications/queries.ts';
+import type { JobRecord } from '../queries/recordQueries.ts';
 
 interface PrivateFields {
   address?: string;
@@ -16,7 +16,7 @@ interface PrivateFields {
  */
 export function getPrivateFields(
   job: JobRecord,
-  application: ApplicationRow | null,
+  application: ApplicationView | null,
   viewerId: string,
 ): PrivateFields {
   const location = {

@@ -1,8 +1,9 @@
-import type { ExpressionOrFactory, SelectQueryBuilder, SqlBool } from 'kysely';
-import type { Database } from '../../db/database.ts';
-import { acquireTransactionLock } from '../../db/locks.ts';
-import type { DB } from '../../db/schema.ts';
-import { selectJobRecords, type JobRecord } from './queries.ts';
+import { sql, type ExpressionOrFactory, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Database } from '../../../db/database.ts';
+import { buildIdFilter } from '../../../db/idFilter.ts';
+import { acquireTransactionLock } from '../../../db/locks.ts';
+import type { DB } from '../../../db/schema.ts';
+import { selectJobRecords, type JobRecord } from './recordQueries.ts';
 
 // Every transaction takes its locks in this order, so none can deadlock with another:
 //
@@ -10,13 +11,16 @@ import { selectJobRecords, type JobRecord } from './queries.ts';
 //    account deletion, which therefore cannot miss a row that is being inserted.
 // 2. Job rows, by id. A job's lock also guards its applications, invitations and ratings.
 // 3. User rows, by id. They come last because a job's hires are known only once it is locked.
+//
+// A statement that waited for a lock sees the current version of the locked rows only, so other
+// tables are read by a later statement.
 
 const BATCH_SIZE = 200;
 
 type JobFilter = ExpressionOrFactory<DB, 'jobs', SqlBool>;
 type JobIdQuery = SelectQueryBuilder<DB, 'jobs', { id: string }>;
 
-export async function lockUsers(transaction: Database, userIds: string[]): Promise<void> {
+export async function acquireUserLocks(transaction: Database, userIds: string[]): Promise<void> {
   for (const userId of userIds.toSorted()) {
     await acquireTransactionLock(transaction, `user:${userId}`);
   }
@@ -43,14 +47,12 @@ export async function lockJob(
 export async function lockJobOfApplication(
   transaction: Database,
   applicationId: string,
-  now: Date,
-): Promise<JobRecord | undefined> {
-  const jobId = transaction
-    .selectFrom('applications')
-    .select('jobId')
-    .where('id', '=', applicationId);
-  const [job] = await lockJobs(transaction, (eb) => eb('jobs.id', '=', jobId), now);
-  return job;
+): Promise<void> {
+  await sql`
+    SELECT FROM jobs
+    WHERE id = (SELECT job_id FROM applications WHERE id = ${applicationId})
+    FOR NO KEY UPDATE
+  `.execute(transaction);
 }
 
 /** Locks the jobs that one of the users posted and another applied to. */
@@ -81,6 +83,13 @@ export function lockJobsOfUser(
       transaction.selectFrom('jobs').select('id as jobId').where('employerId', '=', userId),
     );
   return lockJobs(transaction, (eb) => eb('jobs.id', 'in', jobIds), now);
+}
+
+/** Comes before an UPDATE of several users, which would lock them in an unspecified order. */
+export async function lockUserRows(transaction: Database, userIds: string[]): Promise<void> {
+  await sql`
+    SELECT FROM users WHERE ${buildIdFilter('id', userIds)} ORDER BY id FOR NO KEY UPDATE
+  `.execute(transaction);
 }
 
 /**

@@ -1,8 +1,8 @@
-import { createFieldError } from '../../http/errors.ts';
-import type { JobColumns } from './columns.ts';
-import { hasJobStarted } from './preconditions.ts';
-import type { JobRecord } from './queries.ts';
-import type { JobFields, JobUpdate } from './schemas.ts';
+import { createFieldError } from '../../../http/errors.ts';
+import type { JobRecord } from '../queries/recordQueries.ts';
+import type { JobFields, JobUpdate } from '../schemas.ts';
+import type { JobColumns } from './posting.ts';
+import { hasJobStarted } from './schedule.ts';
 
 const TERM_COLUMNS = [
   'date',

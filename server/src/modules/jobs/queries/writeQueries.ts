@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { sql, type Insertable } from 'kysely';
-import type { Database } from '../../db/database.ts';
-import type { CancelReason, Jobs, JobStatus } from '../../db/schema.ts';
-import type { JobColumns } from './columns.ts';
+import type { Database } from '../../../db/database.ts';
+import { buildIdFilter } from '../../../db/idFilter.ts';
+import type { CancelReason, Jobs, JobStatus } from '../../../db/schema.ts';
+import type { JobColumns } from '../rules/posting.ts';
 import { buildCancelReason, buildStaffingStatus } from './statusQueries.ts';
 
 interface UpdatedJob {
@@ -63,7 +64,7 @@ export function updateStaffing(
   return db
     .updateTable('jobs')
     .set({ hiredCount, status, cancelReason: buildCancelReason(status), updatedAt: now })
-    .where('id', '=', db.fn.any(sql.val(jobIds)))
+    .where(buildIdFilter('id', jobIds))
     .returning(['id', 'employerId', 'status', isEmployerDeleted.as('isEmployerDeleted')])
     .execute();
 }
@@ -77,9 +78,18 @@ export function closeJobs(
   return db
     .updateTable('jobs')
     .set({ ...finalStatus, reminderAt: null, updatedAt: now })
-    .where('id', '=', db.fn.any(sql.val(jobIds)))
+    .where(buildIdFilter('id', jobIds))
     .returning(['id', 'employerId', 'status'])
     .execute();
+}
+
+/** Adds one to a user's jobsCompleted for each time that `userIds` names the user. */
+export async function incrementJobsCompleted(db: Database, userIds: string[]): Promise<void> {
+  await sql`
+    UPDATE users SET jobs_completed = jobs_completed + totals.job_count
+    FROM (SELECT id, count(*) AS job_count FROM unnest(${userIds}::uuid[]) AS id GROUP BY id) AS totals
+    WHERE users.id = totals.id
+  `.execute(db);
 }
 
 export function clearReminders(
@@ -89,7 +99,7 @@ export function clearReminders(
   return db
     .updateTable('jobs')
     .set({ reminderAt: null })
-    .where('id', '=', db.fn.any(sql.val(jobIds)))
+    .where(buildIdFilter('id', jobIds))
     .returning(['id', 'startsAt'])
     .execute();
 }

@@ -1,5 +1,8 @@
 import { tzOffset } from '@date-fns/tz';
-import { addHours, addMinutes, max, subMinutes } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { max } from 'date-fns/max';
+import { subMinutes } from 'date-fns/subMinutes';
 
 export const MAX_DAYS_AHEAD = 90;
 const RATING_WINDOW_HOURS = 14 * 24;
@@ -58,6 +61,10 @@ export function buildJobSchedule(
     expiresAt: getInstant(addCalendarDays(date, 1), '00:00', timeZone),
     reminderAt: reminderAt > now ? reminderAt : null,
   };
+}
+
+export function hasJobStarted(job: { startsAt: Date }, now: Date): boolean {
+  return job.startsAt <= now;
 }
 
 export function getRatingDeadline(now: Date): Date {
