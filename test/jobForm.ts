@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Job, JobInput } from '../src/lib/api/models';
 import { JobFormScreen } from '../src/screens/jobs/JobFormScreen';
-import { buildEmployerOverview } from './builders';
+import { buildEmployerOverview, buildMe } from './builders';
 import { buildEmployerJob } from './employerJobs';
 import { createFakeApi, type FakeApi } from './fakes/api';
 import { createFakeDateTimePickerService } from './fakes/dateTimePicker';
@@ -22,6 +22,7 @@ export async function renderJobForm({
 
   const controls = await renderScreen(JobFormScreen, {
     api,
+    me: buildMe({ roles: ['employer'], activeRole: 'employer' }),
     params: { mode: 'create', category: 'moving' },
     services: { dateTimePicker },
     ...options,

@@ -62,6 +62,43 @@ test('applicants and their decisions', async ({ server, openApp }) => {
   await captureScreen(page, 'applicants-undo-hire');
 });
 
+test('the last hire fills a job', async ({ server, openApp }) => {
+  const t = getTranslator();
+  const employer = await createEmployer(server);
+  const job = await createJob(employer, { workersNeeded: 1 });
+  const worker = await createWorker(server, {
+    ...getVariantContent().user,
+    isListedInDirectory: false,
+  });
+  await applyToJob(worker, job.id);
+  const page = await openApp(employer);
+  await page.getByRole('button', { name: t('myJobs.applicants', { count: 1 }) }).click();
+  await page.getByRole('button', { name: t('myJobs.actions.invite') }).click();
+  await page.getByText(t('invitations.empty.title')).waitFor();
+  await captureScreen(page, 'invite-workers-empty');
+  await page.getByRole('button', { name: t('common.back') }).click();
+
+  const hireButton = page.getByRole('button', { name: t('applicants.hire.action') }).last();
+  await hireButton.click();
+  await page.setOffline(true);
+  await hireButton.click();
+  await page.getByText(t('errors.codes.network_unreachable')).last().waitFor();
+  await captureScreen(page, 'applicants-hire-failed');
+
+  await page.getByRole('button', { name: t('applicants.hire.dismiss') }).click();
+  await captureScreen(page, 'applicants-offline');
+
+  await page.setOffline(false);
+  await hireButton.click();
+  await hireButton.click();
+  await page.getByText(t('applicants.filledNotice')).waitFor();
+  await captureScreen(page, 'applicants-filled');
+
+  await page.getByRole('button', { name: t('common.back') }).click();
+  await page.getByText(t('myJobs.showFilled')).waitFor();
+  await captureScreen(page, 'my-jobs-all-filled');
+});
+
 test('inviting workers to a job without applicants', async ({ server, openApp }) => {
   const t = getTranslator();
   await server.seedDatabase();

@@ -38,6 +38,10 @@ test('my jobs in each status', async ({ server, openApp }) => {
   await page.getByText(openJob.title).waitFor();
   await captureScreen(page, 'my-jobs-open');
 
+  await page.getByRole('tab', { name: t('myJobs.statuses.done') }).click();
+  await page.getByText(t('myJobs.empty.done.title')).waitFor();
+  await captureScreen(page, 'my-jobs-empty-tab');
+
   const paintJob = await createJob(employer, {
     category: 'painting',
     title: 'Paint two bedrooms',
@@ -55,7 +59,6 @@ test('my jobs in each status', async ({ server, openApp }) => {
   await page.getByRole('tab', { name: t('myJobs.statuses.done') }).click();
   await page.getByText(t('myJobs.actions.repost')).waitFor();
   await captureScreen(page, 'my-jobs-done');
-  await page.getByRole('button', { name: t('ratings.prompt.dismiss') }).click();
 
   await employer.api.POST('/jobs/{id}/cancel', { params: { path: { id: deckJob.id } } });
   await page.getByRole('tab', { name: t('myJobs.statuses.cancelled') }).click();

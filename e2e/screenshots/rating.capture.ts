@@ -1,4 +1,4 @@
-import { captureScreen, getTranslator, getVariantContent } from '../support/capture';
+import { captureScreen, failRequests, getTranslator, getVariantContent } from '../support/capture';
 import { test } from '../support/fixtures';
 import { createJob, hireWorker, markJobDone } from '../support/jobs';
 import { TODAY } from '../support/time';
@@ -50,4 +50,19 @@ test('a worker rates an employer', async ({ server, openApp }) => {
   await page.getByRole('radio', { name: t('ratings.yes') }).click();
   await page.getByRole('radio', { name: t('common.stars', { count: 4 }) }).click();
   await captureScreen(page, 'rate-employer');
+
+  await failRequests(page, /\/ratings$/);
+  await page.getByRole('button', { name: t('ratings.send') }).click();
+  await page.getByText(t('errors.codes.internal_error')).waitFor();
+  await captureScreen(page, 'rate-failed');
+
+  await page.getByRole('button', { name: t('common.close') }).click();
+  await page.getByRole('button', { name: t('common.discard.confirm') }).click();
+  await worker.api.POST('/jobs/{id}/ratings', {
+    params: { path: { id: job.id } },
+    body: { rateeId: employer.id, stars: 4 },
+  });
+  await rateButton.click();
+  await page.getByText(t('ratings.empty.title')).waitFor();
+  await captureScreen(page, 'rate-empty');
 });

@@ -1,40 +1,34 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
-import type { Job } from '../../lib/api/models';
+import type { Applicant } from '../../lib/api/models';
 import type { ApplicantSection } from '../../lib/utils/applicantRows';
-import { ConfirmedCountTag } from '../jobs/ConfirmedCountTag';
+import { AppText } from '../ui/AppText';
 import { SectionHeader } from '../ui/SectionHeader';
 
 interface ApplicantSectionHeaderProps {
   section: ApplicantSection;
-  count: number;
-  job: Job | undefined;
+  applicants: Applicant[];
 }
 
 export function ApplicantSectionHeader({
   section,
-  count,
-  job,
+  applicants,
 }: ApplicantSectionHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const hasUnconfirmedHire = applicants.some(
+    ({ displayStatus, isConfirmed }) => displayStatus === 'hired' && !isConfirmed,
+  );
 
   return (
-    <View style={styles.row}>
-      <SectionHeader title={t(`applicants.sections.${section}`)} detail={count} />
-      {section === 'hired' && count > 1 && job && <ConfirmedCountTag job={job} />}
+    <View>
+      <SectionHeader title={t(`applicants.sections.${section}`)} detail={applicants.length} />
+      {hasUnconfirmedHire && (
+        <AppText variant="small" color="textMuted">
+          {t('applicants.confirmationHint')}
+        </AppText>
+      )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-});

@@ -35,6 +35,7 @@ export const DecidedApplicantCard = memo(function DecidedApplicantCard({
           onPress={() => navigation.navigate('Chat', { conversationId })}
         />
       )}
+      {/* The key stops a recycled list cell from keeping another applicant's menu open. */}
       <ApplicantMenu key={applicant.id} applicant={applicant} onDecide={onDecide} />
     </>
   );

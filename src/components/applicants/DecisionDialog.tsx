@@ -29,6 +29,7 @@ export function DecisionDialog({ decision, onClose }: DecisionDialogProps): Reac
         isConflictingHire ? t('applicants.hire.conflictMessage') : t(`applicants.${action}.message`)
       }
       confirmLabel={t(`applicants.${action}.action`)}
+      cancelLabel={t(`applicants.${action}.dismiss`)}
       isLoading={sendDecision.isPending}
       error={sendDecision.error ? getErrorMessage(sendDecision.error) : undefined}
       onConfirm={() => sendDecision.mutate(decision, { onSuccess: onClose })}

@@ -12,7 +12,6 @@ import { useIsOffline } from '../../lib/hooks/useIsOffline';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { EqualColumns } from '../ui/EqualColumns';
 import { IconButton } from '../ui/IconButton';
 import { Tag } from '../ui/Tag';
 import { TextLink } from '../ui/TextLink';
@@ -50,7 +49,11 @@ export const WaitingApplicantCard = memo(function WaitingApplicantCard({
     <Card>
       <WorkerHeading
         worker={worker}
-        nameTag={applicant.isNew && <Tag tone="warning" label={t('applicants.new')} />}
+        nameBadge={
+          applicant.isNew && (
+            <View accessible role="img" aria-label={t('applicants.new')} style={styles.newDot} />
+          )
+        }
         actions={
           isNarrow ? (
             <IconButton
@@ -82,19 +85,18 @@ export const WaitingApplicantCard = memo(function WaitingApplicantCard({
             onPress={() => navigation.navigate('Chat', { conversationId })}
           />
         )}
-        <EqualColumns minColumnWidth={96} style={styles.decisions}>
-          {decisionButtons.map(({ action, variant }) => (
-            <Button
-              key={action}
-              label={t(`applicants.${action}.action`)}
-              aria-label={t(`applicants.${action}.namedAction`, { name })}
-              variant={variant}
-              isCompact
-              isDisabled={isOffline}
-              onPress={() => onDecide({ action, applicant })}
-            />
-          ))}
-        </EqualColumns>
+        {decisionButtons.map(({ action, variant }) => (
+          <Button
+            key={action}
+            label={t(`applicants.${action}.action`)}
+            aria-label={t(`applicants.${action}.namedAction`, { name })}
+            variant={variant}
+            isCompact
+            isDisabled={isOffline}
+            onPress={() => onDecide({ action, applicant })}
+            style={isNarrow ? styles.wrappingButton : styles.equalButton}
+          />
+        ))}
       </View>
     </Card>
   );
@@ -110,5 +112,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   // The touch area extends into the card's padding, which leaves more width for the name.
   chevron: { marginLeft: -spacing.sm, marginRight: -spacing.lg },
-  decisions: { flex: 1 },
+  newDot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.primary },
+  equalButton: { flex: 1 },
+  // With large text, Hire wraps onto a full-width row of its own.
+  wrappingButton: { flexGrow: 1 },
 }));

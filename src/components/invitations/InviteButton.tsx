@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
-import { useInviteWorker } from '../../lib/hooks/useInvitationCandidates';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
+import { useInviteWorker } from '../../lib/hooks/useSentInvitations';
 import { showErrorToast } from '../../lib/toast';
 import { Button } from '../ui/Button';
 import { Tag } from '../ui/Tag';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
 import type { Job } from '../../lib/api/models';
-import { JobHeading } from '../jobs/JobHeading';
+import { JobHeading } from '../myJobs/JobHeading';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
@@ -23,10 +23,12 @@ export function OpenJobCard({ job, action }: OpenJobCardProps): ReactElement {
       <JobHeading job={job} />
       <Divider />
       <View style={styles.footer}>
-        <Icon name="people-outline" size={16} color="textMuted" />
-        <AppText variant="small" color="textMuted" style={styles.spotsLeft}>
-          {t('jobDetail.spotsLeft', { count: job.workersNeeded - job.hiredCount })}
-        </AppText>
+        <View style={styles.spotsLeft}>
+          <Icon name="people-outline" size={16} color="textMuted" />
+          <AppText variant="small" color="textMuted">
+            {t('jobDetail.spotsLeft', { count: job.workersNeeded - job.hiredCount })}
+          </AppText>
+        </View>
         {action}
       </View>
     </Card>
@@ -37,9 +39,12 @@ const styles = StyleSheet.create({
   card: { paddingBottom: spacing.md },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
     gap: spacing.sm,
     minHeight: sizes.compactControl,
   },
-  spotsLeft: { flex: 1 },
+  spotsLeft: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -5,9 +5,8 @@ import { CATEGORIES } from '../../constants/categories';
 import type { Category } from '../../lib/api/models';
 import { useEmployerJobs } from '../../lib/hooks/useEmployerJobs';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
-import { useInvitationStates } from '../../lib/hooks/useInvitationCandidates';
 import { useJobText } from '../../lib/hooks/useJobText';
-import { flattenPages } from '../../lib/utils/pagination';
+import { useInvitationStates } from '../../lib/hooks/useSentInvitations';
 import { CategoryChip } from '../categories/CategoryChip';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
@@ -32,17 +31,17 @@ export function OpenJobPicker({
   const { t } = useTranslation();
   const { getTitle } = useJobText();
   const getErrorMessage = useErrorMessage();
-  const query = useEmployerJobs('open');
-  const jobs = flattenPages(query.data).filter((job) => job.allowedActions.includes('invite'));
+  const jobsQuery = useEmployerJobs('open');
+  const jobs = (jobsQuery.data ?? []).filter((job) => job.allowedActions.includes('invite'));
   const statesQuery = useInvitationStates(workerId);
   // If the states fail to load, every job offers Invite, which is safe to repeat.
   const { invitedJobIds = [], appliedJobIds = [] } = statesQuery.data ?? {};
 
-  if (query.isPending || statesQuery.isPending) return <SkeletonList variant="row" count={3} />;
+  if (jobsQuery.isPending || statesQuery.isPending) return <SkeletonList variant="row" count={3} />;
 
-  if (query.isLoadingError) {
-    const retry = { label: t('common.retry'), onPress: () => void query.refetch() };
-    return <Banner tone="danger" message={getErrorMessage(query.error)} action={retry} />;
+  if (jobsQuery.isLoadingError) {
+    const retry = { label: t('common.retry'), onPress: () => void jobsQuery.refetch() };
+    return <Banner tone="danger" message={getErrorMessage(jobsQuery.error)} action={retry} />;
   }
 
   return (
@@ -64,12 +63,12 @@ export function OpenJobPicker({
           }
         />
       ))}
-      {query.hasNextPage && (
+      {jobsQuery.hasNextPage && (
         <Button
           label={t('invitations.moreJobs')}
           variant="text"
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
+          isLoading={jobsQuery.isFetchingNextPage}
+          onPress={() => void jobsQuery.fetchNextPage()}
         />
       )}
       <AppText color="textMuted">

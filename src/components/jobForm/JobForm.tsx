@@ -8,6 +8,7 @@ import { Banner } from '../ui/Banner';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { FormScreen } from '../ui/FormScreen';
 import { StackHeader } from '../ui/StackHeader';
+import { ArrivalSection } from './ArrivalSection';
 import { DefaultAddressNote } from './DefaultAddressNote';
 import { InviteesSection } from './InviteesSection';
 import { LocationSection } from './LocationSection';
@@ -16,17 +17,21 @@ import { ScheduleSection } from './ScheduleSection';
 import { TextSection } from './TextSection';
 import { useJobForm, type JobFormOptions } from './useJobForm';
 
-export type JobFormMode = 'create' | 'edit' | 'repost';
-
 interface JobFormProps extends JobFormOptions {
-  mode: JobFormMode;
   notice?: string;
 }
 
-export function JobForm({ mode, notice, ...options }: JobFormProps): ReactElement {
+export function JobForm({ notice, ...options }: JobFormProps): ReactElement {
   const { t } = useTranslation();
-  const { initialValues, category, invitees = [], mutation } = options;
-  const { control, scrolling, discardDialogProps, handleSubmit } = useJobForm(options);
+  const { mode, initialValues, category, invitees = [], mutation } = options;
+  const {
+    control,
+    scrolling,
+    discardDialogProps,
+    focusAddress,
+    handleAddressChange,
+    handleSubmit,
+  } = useJobForm(options);
   const { scrollRef, recordSectionOffset, scrollToSection } = scrolling;
   const inviteeCount = useWatch({ control, name: 'invitedWorkerIds' }).length;
 
@@ -63,10 +68,16 @@ export function JobForm({ mode, notice, ...options }: JobFormProps): ReactElemen
         <ScheduleSection control={control} />
       </View>
       <View onLayout={(event) => recordSectionOffset('pay', event)}>
-        <PaySection control={control} />
+        <PaySection
+          control={control}
+          onNext={initialValues.address === '' ? focusAddress : undefined}
+        />
       </View>
       <View onLayout={(event) => recordSectionOffset('location', event)}>
-        <LocationSection control={control} />
+        <LocationSection control={control} onAddressChange={handleAddressChange} />
+      </View>
+      <View onLayout={(event) => recordSectionOffset('arrival', event)}>
+        <ArrivalSection control={control} />
       </View>
       <ConfirmDialog {...discardDialogProps} />
     </FormScreen>

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryView, type QueryState } from '../query/QueryView';
 import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
-import type { JobFormMode } from './JobForm';
+import { JobFormSkeleton } from './JobFormSkeleton';
+import type { JobFormMode } from './useJobForm';
 
 interface JobFormFallbackProps {
   mode: JobFormMode;
@@ -18,7 +19,9 @@ export function JobFormFallback({ mode, query }: JobFormFallbackProps): ReactEle
   return (
     <Screen>
       <StackHeader title={t(`jobForm.headers.${mode}`)} />
-      <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
+      <QueryView query={{ ...query, data: undefined }} skeleton={<JobFormSkeleton />}>
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
-import { memo, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { LIMITS } from '../../constants/limits';
 import type { Place } from '../../lib/api/models';
 import type { Coordinates } from '../../lib/utils/coordinates';
 import { LocationPicker } from '../map/LocationPicker';
@@ -11,9 +10,11 @@ import { FormTextField } from '../ui/FormTextField';
 import { SectionCard } from '../ui/SectionCard';
 import type { JobFormControlProps } from './jobFormControl';
 
-export const LocationSection = memo(function LocationSection({
-  control,
-}: JobFormControlProps): ReactElement {
+interface LocationSectionProps extends JobFormControlProps {
+  onAddressChange: () => void;
+}
+
+export function LocationSection({ control, onAddressChange }: LocationSectionProps): ReactElement {
   const { t } = useTranslation();
   const { field: place, fieldState: placeState } = useController({ control, name: 'place' });
   const { field: point, fieldState: pointState } = useController({ control, name: 'point' });
@@ -32,6 +33,7 @@ export const LocationSection = memo(function LocationSection({
   // The initial point marks the initial address, so keeping it would misdirect hired workers.
   function handleAddressChange(): void {
     if (hasInitialPoint.current) handlePointChange(null);
+    onAddressChange();
   }
 
   return (
@@ -47,7 +49,9 @@ export const LocationSection = memo(function LocationSection({
         name="address"
         label={t('jobForm.address')}
         placeholder={t('jobForm.addressPlaceholder')}
+        hint={t('jobForm.privateFieldHint')}
         autoComplete="street-address"
+        autoCorrect={false}
         autoCapitalize="words"
         returnKeyType="done"
         onChange={handleAddressChange}
@@ -58,15 +62,6 @@ export const LocationSection = memo(function LocationSection({
         error={pointState.error?.message}
         onChange={handlePointChange}
       />
-      <FormTextField
-        control={control}
-        name="arrivalNotes"
-        label={t('jobForm.arrivalNotes')}
-        placeholder={t('jobForm.arrivalNotesPlaceholder')}
-        hint={t('jobForm.arrivalNotesHint')}
-        maxCodePoints={LIMITS.arrivalNotes.max}
-        multiline
-      />
     </SectionCard>
   );
-});
+}

@@ -12,10 +12,12 @@ import type { JobFormControlProps } from './jobFormControl';
 interface PayFieldProps extends JobFormControlProps {
   currency: string;
   payType: PayType;
+  /** Moves on to the next required field. Without it, the return key closes the keyboard. */
+  onNext?: () => void;
 }
 
 /** The field is too narrow for its error message, which the enclosing FieldPair shows. */
-export function PayField({ control, currency, payType }: PayFieldProps): ReactElement {
+export function PayField({ control, currency, payType, onNext }: PayFieldProps): ReactElement {
   const { t } = useTranslation();
   const { locale } = useLanguage();
   const { getPaySuffix } = useJobText();
@@ -30,7 +32,9 @@ export function PayField({ control, currency, payType }: PayFieldProps): ReactEl
       suffix={getPaySuffix({ payType })}
       inputMode="decimal"
       autoComplete="off"
-      returnKeyType="done"
+      returnKeyType={onNext ? 'next' : 'done'}
+      submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
+      onSubmitEditing={onNext}
       isInvalid={fieldState.invalid}
       value={field.value}
       onChangeText={field.onChange}

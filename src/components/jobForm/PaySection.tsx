@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +14,12 @@ import { PayTotal } from './PayTotal';
 
 const PAY_TYPES = ['hourly', 'fixed'] as const;
 
-export const PaySection = memo(function PaySection({ control }: JobFormControlProps): ReactElement {
+interface PaySectionProps extends JobFormControlProps {
+  /** Handles the pay field's return key. */
+  onNext?: () => void;
+}
+
+export function PaySection({ control, onNext }: PaySectionProps): ReactElement {
   const { t } = useTranslation();
   const { currency } = useWatch({ control, name: 'place' });
   const { field: payType } = useController({ control, name: 'payType' });
@@ -32,7 +37,7 @@ export const PaySection = memo(function PaySection({ control }: JobFormControlPr
         />
       </Field>
       <FieldPair firstError={errors.pay?.message} secondError={errors.workersNeeded?.message}>
-        <PayField control={control} currency={currency} payType={payType.value} />
+        <PayField control={control} currency={currency} payType={payType.value} onNext={onNext} />
         <Stepper
           {...LIMITS.workersNeeded}
           label={t('jobForm.workers')}
@@ -43,4 +48,4 @@ export const PaySection = memo(function PaySection({ control }: JobFormControlPr
       <PayTotal control={control} currency={currency} />
     </SectionCard>
   );
-});
+}

@@ -8,6 +8,7 @@ import { createThemedStyles } from '../../context/ThemeContext';
 import { useFormat } from '../../lib/hooks/useFormat';
 import { getEmployerTotalCents, getWorkerTotalCents, parsePayCents } from '../../lib/utils/money';
 import { AppText } from '../ui/AppText';
+import { Field } from '../ui/Field';
 import type { JobFormControlProps } from './jobFormControl';
 
 interface PayTotalProps extends JobFormControlProps {
@@ -29,21 +30,23 @@ export function PayTotal({ control, currency }: PayTotalProps): ReactElement | n
   const terms = { payCents: pay.cents, payType, durationHours, workersNeeded };
 
   return (
-    <View accessible style={styles.total}>
-      <View style={styles.text}>
-        <AppText variant="label">{t('jobForm.total')}</AppText>
-        <AppText variant="caption" color="textMuted">
-          {t('jobForm.totalDetail', {
-            count: workersNeeded,
-            duration: t('format.hours', { count: durationHours }),
-            amount: formatMoney(getWorkerTotalCents(terms), currency),
-          })}
+    <Field hint={t('jobForm.paymentHint')}>
+      <View accessible style={styles.total}>
+        <View style={styles.text}>
+          <AppText variant="label">{t('jobForm.total')}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {t('jobForm.totalDetail', {
+              count: workersNeeded,
+              duration: t('format.hours', { count: durationHours }),
+              amount: formatMoney(getWorkerTotalCents(terms), currency),
+            })}
+          </AppText>
+        </View>
+        <AppText variant="title" color="primary">
+          {formatMoney(getEmployerTotalCents(terms), currency)}
         </AppText>
       </View>
-      <AppText variant="title" color="primary">
-        {formatMoney(getEmployerTotalCents(terms), currency)}
-      </AppText>
-    </View>
+    </Field>
   );
 }
 

@@ -6,7 +6,6 @@ import { useApplicants } from '../../lib/hooks/useApplicants';
 import { usePublishJob } from '../../lib/hooks/useEmployerJobs';
 import { useJob } from '../../lib/hooks/useJobs';
 import { getRepostValues } from '../../lib/utils/jobFormValues';
-import { flattenPages } from '../../lib/utils/pagination';
 import { JobForm } from './JobForm';
 import { JobFormFallback } from './JobFormFallback';
 import { useFinishPublishing } from './useFinishPublishing';
@@ -25,8 +24,11 @@ export function RepostJobForm({ jobId }: { jobId: string }): ReactElement {
     return <JobFormFallback mode="repost" query={applicantsQuery} />;
   }
 
-  const hiredWorkers = flattenPages(applicantsQuery.data)
-    .filter(({ status, worker }) => status === 'hired' && !worker.isDeleted)
+  // A blocked, suspended or deleted worker can be neither messaged nor invited.
+  const hiredWorkers = applicantsQuery.data
+    .filter(
+      ({ status, allowedActions }) => status === 'hired' && allowedActions.includes('message'),
+    )
     .map(({ worker }) => worker);
 
   return (

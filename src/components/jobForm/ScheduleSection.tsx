@@ -1,11 +1,12 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '../../constants/limits';
 import { useFormat } from '../../lib/hooks/useFormat';
 import { useJobText } from '../../lib/hooks/useJobText';
-import { getToday, type CalendarDate } from '../../lib/utils/calendarDate';
+import { useToday } from '../../lib/hooks/useToday';
+import type { CalendarDate } from '../../lib/utils/calendarDate';
 import { getUpcomingStartTime } from '../../lib/utils/jobFormValues';
 import { SectionCard } from '../ui/SectionCard';
 import { SelectField } from '../ui/SelectField';
@@ -15,9 +16,7 @@ import { DateTimePickerTrigger } from './DateTimePickerTrigger';
 import { FieldPair } from './FieldPair';
 import type { JobFormControlProps } from './jobFormControl';
 
-export const ScheduleSection = memo(function ScheduleSection({
-  control,
-}: JobFormControlProps): ReactElement {
+export function ScheduleSection({ control }: JobFormControlProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormat();
   const { formatTimeRange } = useJobText();
@@ -31,7 +30,7 @@ export const ScheduleSection = memo(function ScheduleSection({
     control,
     name: 'durationHours',
   });
-  const today = getToday(timeZone);
+  const today = useToday(timeZone);
   const timeRange = formatTimeRange({ startTime: startTime.value, durationHours: duration.value });
 
   function handleDateChange(newDate: CalendarDate): void {
@@ -75,4 +74,4 @@ export const ScheduleSection = memo(function ScheduleSection({
       </FieldPair>
     </SectionCard>
   );
-});
+}

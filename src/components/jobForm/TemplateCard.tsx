@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import type { Category } from '../../lib/api/models';
 import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { CategoryIcon } from '../categories/CategoryIcon';
@@ -32,6 +33,6 @@ export function TemplateCard({ category, onPress }: TemplateCardProps): ReactEle
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%' },
-  row: { width: '100%', flexDirection: 'row', alignItems: 'center' },
+  row: { width: '100%', flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   text: { flexShrink: 1 },
 });

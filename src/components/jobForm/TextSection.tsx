@@ -1,10 +1,11 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '../../constants/limits';
 import type { Category } from '../../lib/api/models';
+import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { CategoryIcon } from '../categories/CategoryIcon';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -17,19 +18,18 @@ interface TextSectionProps extends JobFormControlProps {
 }
 
 /** Shows the initial title and description as a summary, until it is pressed or has an error. */
-export const TextSection = memo(function TextSection({
-  control,
-  category,
-}: TextSectionProps): ReactElement {
+export function TextSection({ control, category }: TextSectionProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { errors, defaultValues } = useFormState({ control, name: ['title', 'description'] });
   const [isExpanded, setIsExpanded] = useState(false);
+  // The state outlasts the error, so that the fields stay open while the user corrects them.
   if (!isExpanded && (errors.title ?? errors.description)) setIsExpanded(true);
 
   if (!isExpanded) {
     return (
       <Card onPress={() => setIsExpanded(true)} style={styles.summary}>
-        <CategoryIcon category={category} />
+        {!isNarrow && <CategoryIcon category={category} />}
         <View style={styles.summaryText}>
           <AppText variant="heading" numberOfLines={3}>
             {defaultValues?.title}
@@ -64,7 +64,7 @@ export const TextSection = memo(function TextSection({
       />
     </SectionCard>
   );
-});
+}
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center' },

@@ -3,10 +3,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import type { Category } from '../../lib/api/models';
+import type { Category, Job } from '../../lib/api/models';
 import { useDiscardGuard } from '../../lib/hooks/useDiscardGuard';
 import type { JobMutation, JobSubmission } from '../../lib/hooks/useEmployerJobs';
 import { useLanguage } from '../../lib/hooks/useLanguage';
+import { useSectionScrolling, type SectionScrolling } from '../../lib/hooks/useSectionScrolling';
 import { useServerFieldErrors } from '../../lib/hooks/useServerFieldErrors';
 import {
   createJobFormSchema,
@@ -16,7 +17,6 @@ import {
 import { toJobFields, type InitialJobValues } from '../../lib/utils/jobFormValues';
 import type { Invitee } from './InviteesSection';
 import type { JobFormControlProps } from './jobFormControl';
-import { useSectionScrolling, type SectionScrolling } from './useSectionScrolling';
 
 const API_FIELD_ALIASES = {
   payCents: 'pay',
@@ -25,24 +25,41 @@ const API_FIELD_ALIASES = {
   lng: 'point',
 } as const;
 
+/** In the order of the form. */
+const SECTIONS = [
+  { name: 'text', fields: ['title', 'description'] },
+  { name: 'schedule', fields: ['date', 'startTime', 'durationHours'] },
+  { name: 'pay', fields: ['payType', 'pay', 'workersNeeded'] },
+  { name: 'location', fields: ['place', 'address', 'point'] },
+  { name: 'arrival', fields: ['arrivalNotes'] },
+] as const satisfies { name: string; fields: (keyof JobFormValues)[] }[];
+
+type SectionName = (typeof SECTIONS)[number]['name'];
+
+export type JobFormMode = 'create' | 'edit' | 'repost';
+
 export interface JobFormOptions {
+  mode: JobFormMode;
   category: Category;
   /** Read once, when the form mounts. */
   initialValues: InitialJobValues;
   /** The workers to invite with the job. All are selected at first. */
   invitees?: Invitee[];
   mutation: JobMutation<JobSubmission>;
-  onSaved: () => void;
+  onSaved: (job: Job, submission: JobSubmission) => void;
 }
 
 interface JobFormState extends JobFormControlProps {
-  scrolling: SectionScrolling;
+  scrolling: SectionScrolling<SectionName>;
   discardDialogProps: ReturnType<typeof useDiscardGuard>['dialogProps'];
+  focusAddress: () => void;
+  handleAddressChange: () => void;
   /** Saves valid values, or scrolls to the first error. */
   handleSubmit: () => void;
 }
 
 export function useJobForm({
+  mode,
   category,
   initialValues,
   invitees = [],
@@ -63,15 +80,31 @@ export function useJobForm({
   });
   const showFieldErrors = useServerFieldErrors(form, API_FIELD_ALIASES);
   const { dialogProps, allowLeaving } = useDiscardGuard(form.formState.isDirty);
-  const scrolling = useSectionScrolling((name) => form.getFieldState(name).invalid);
+  const scrolling = useSectionScrolling<SectionName>();
 
-  function handleSuccess(): void {
+  // Notes that were copied from an earlier job, such as a gate code, belong to that job's address.
+  function handleAddressChange(): void {
+    const hasCopiedNotes =
+      mode !== 'edit' &&
+      initialValues.arrivalNotes !== '' &&
+      form.getValues('arrivalNotes') === initialValues.arrivalNotes;
+    if (hasCopiedNotes) form.setValue('arrivalNotes', '');
+  }
+
+  function scrollToFirstError(): void {
+    const section = SECTIONS.find(({ fields }) =>
+      fields.some((name) => form.getFieldState(name).invalid),
+    );
+    if (section) scrolling.scrollToSection(section.name);
+  }
+
+  function handleSuccess(job: Job, submission: JobSubmission): void {
     allowLeaving();
-    onSaved();
+    onSaved(job, submission);
   }
 
   function handleError(error: Error): void {
-    if (showFieldErrors(error)) scrolling.scrollToFirstError();
+    if (showFieldErrors(error)) scrollToFirstError();
   }
 
   function saveValues(values: ValidJobFormValues): void {
@@ -83,8 +116,15 @@ export function useJobForm({
 
   function handleSubmit(): void {
     Keyboard.dismiss();
-    void form.handleSubmit(saveValues, scrolling.scrollToFirstError)();
+    void form.handleSubmit(saveValues, scrollToFirstError)();
   }
 
-  return { control: form.control, scrolling, discardDialogProps: dialogProps, handleSubmit };
+  return {
+    control: form.control,
+    scrolling,
+    discardDialogProps: dialogProps,
+    focusAddress: () => form.setFocus('address'),
+    handleAddressChange,
+    handleSubmit,
+  };
 }

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { buildEmployerOverview } from '../../../test/builders';
 import { getDialog } from '../../../test/dialogs';
 import { buildEmployerJob } from '../../../test/employerJobs';
 import { createFakeApi } from '../../../test/fakes/api';
@@ -38,6 +39,24 @@ describe('EmployerJobActions', () => {
 
     expect(screen.getAllByRole('button')).toHaveLength(3);
   });
+
+  it.each([
+    ['Applicants (0)', 'are not over', []],
+    ['Mark done', 'are over', [buildEmployerJob()]],
+  ])(
+    "makes %s the main button when the job's hours %s",
+    async (label, _state, jobsAwaitingDone) => {
+      const api = createFakeApi();
+      api.on('GET /me/jobs/overview', buildEmployerOverview({ jobsAwaitingDone }));
+
+      await renderActions(
+        { status: 'filled', allowedActions: ['mark_done', 'view_applicants'] },
+        { api },
+      );
+
+      await waitFor(() => expect(screen.getAllByRole('button').at(-1)).toHaveAccessibleName(label));
+    },
+  );
 
   it('states before a cancellation that hired workers lose the job', async () => {
     await renderActions({ hiredCount: 2 });

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Job, JobAction, JobStatus } from '../../lib/api/models';
+import type { Job, JobAction } from '../../lib/api/models';
+import { useEmployerOverview } from '../../lib/hooks/useEmployerJobs';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
 import { CancelJobDialog } from '../myJobs/CancelJobDialog';
 import { MarkDoneDialog } from '../myJobs/MarkDoneDialog';
@@ -13,12 +14,13 @@ import { Button } from '../ui/Button';
 type EmployerAction = Exclude<JobAction, 'apply'>;
 
 /** The first allowed action becomes the main button, and the others become shortcuts above it. */
-const ACTION_ORDER: Record<JobStatus, EmployerAction[]> = {
-  open: ['view_applicants', 'mark_done', 'invite', 'edit', 'rate', 'cancel'],
-  filled: ['mark_done', 'view_applicants', 'edit', 'rate', 'cancel'],
-  done: ['rate', 'repost', 'view_applicants'],
-  cancelled: ['rate', 'repost', 'view_applicants'],
-};
+function getActionOrder({ status }: Job, isAwaitingDone: boolean): EmployerAction[] {
+  if (status === 'done' || status === 'cancelled') return ['rate', 'repost', 'view_applicants'];
+  // Mark done is allowed all day and is irreversible, so it leads only after the job's hours.
+  return isAwaitingDone
+    ? ['mark_done', 'view_applicants', 'invite', 'edit', 'rate', 'cancel']
+    : ['view_applicants', 'mark_done', 'invite', 'edit', 'rate', 'cancel'];
+}
 
 /** The action bar of Job detail for the job's employer. */
 export function EmployerJobActions({ job }: { job: Job }): ReactElement {
@@ -26,7 +28,9 @@ export function EmployerJobActions({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const [openDialog, setOpenDialog] = useState<'cancel' | 'mark_done' | null>(null);
+  const { data: overview } = useEmployerOverview();
   const jobId = job.id;
+  const isAwaitingDone = overview?.jobsAwaitingDone.some(({ id }) => id === jobId) ?? false;
 
   const controls: Record<EmployerAction, Omit<Shortcut, 'label'>> = {
     rate: { icon: 'star-outline', onPress: () => navigation.navigate('Rate', { jobId }) },
@@ -59,7 +63,7 @@ export function EmployerJobActions({ job }: { job: Job }): ReactElement {
     },
   };
 
-  const [mainControl, ...shortcuts] = ACTION_ORDER[job.status]
+  const [mainControl, ...shortcuts] = getActionOrder(job, isAwaitingDone)
     .filter((action) => job.allowedActions.includes(action))
     .map((action) => ({
       ...controls[action],

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { Job } from '../../lib/api/models';
-import { ConfirmedCountTag } from '../jobs/ConfirmedCountTag';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { ScalePressable } from '../ui/ScalePressable';
@@ -34,7 +33,6 @@ export function ApplicantsLink({ job }: { job: Job }): ReactElement {
         {newApplicantCount > 0 && (
           <Tag tone="warning" label={t('myJobs.newApplicants', { count: newApplicantCount })} />
         )}
-        <ConfirmedCountTag job={job} />
         {isInviteLink && (
           <AppText variant="label" color="primary">
             {t('myJobs.actions.invite')}

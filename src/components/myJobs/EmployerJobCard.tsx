@@ -5,16 +5,16 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { Job } from '../../lib/api/models';
-import { HiringProgress } from '../jobs/HiringProgress';
-import { JobHeading } from '../jobs/JobHeading';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { ScalePressable } from '../ui/ScalePressable';
 import { Tag } from '../ui/Tag';
 import { ApplicantsLink } from './ApplicantsLink';
 import { EndedJobButtons } from './EndedJobButtons';
+import { HiringProgress } from './HiringProgress';
+import { JobHeading } from './JobHeading';
 
-/** It is memoized, so that a change to one job renders only that card. */
+/** Memoized, so that a change to one job renders only that card. */
 export const EmployerJobCard = memo(function EmployerJobCard({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -7,13 +7,16 @@ import { Button } from '../ui/Button';
 import { EqualColumns } from '../ui/EqualColumns';
 
 /** Post again and Rate, as far as a done or cancelled job allows them. */
-export function EndedJobButtons({ job }: { job: Job }): ReactElement {
+export function EndedJobButtons({ job }: { job: Job }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canRepost = job.allowedActions.includes('repost');
+  const canRate = job.allowedActions.includes('rate');
+  if (!canRepost && !canRate) return null;
 
   return (
     <EqualColumns minColumnWidth={120}>
-      {job.allowedActions.includes('repost') && (
+      {canRepost && (
         <Button
           label={t('myJobs.actions.repost')}
           icon="repeat"
@@ -22,7 +25,7 @@ export function EndedJobButtons({ job }: { job: Job }): ReactElement {
           onPress={() => navigation.navigate('JobForm', { mode: 'repost', jobId: job.id })}
         />
       )}
-      {job.allowedActions.includes('rate') && (
+      {canRate && (
         <Button
           label={t('myJobs.actions.rate')}
           icon="star"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { JobStatus } from '../../lib/api/models';
+import type { EmployerOverview, JobStatus } from '../../lib/api/models';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import type { IconName } from '../ui/Icon';
@@ -16,28 +16,53 @@ const STATUS_ICONS: Record<JobStatus, IconName> = {
 
 interface MyJobsEmptyStateProps {
   status: JobStatus;
-  /** Whether the employer has a job in any status. */
-  hasJobs: boolean;
+  overview: EmployerOverview | undefined;
+  onStatusChange: (status: JobStatus) => void;
 }
 
-export function MyJobsEmptyState({ status, hasJobs }: MyJobsEmptyStateProps): ReactElement {
+export function MyJobsEmptyState({
+  status,
+  overview,
+  onStatusChange,
+}: MyJobsEmptyStateProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const variant = hasJobs ? status : 'noJobs';
+  const postButtonProps = {
+    label: t('myJobs.postJob'),
+    icon: 'add',
+    onPress: () => navigation.navigate('Home', { screen: 'PostJob' }),
+  } as const;
+
+  if (overview?.hasJobs === false) {
+    return (
+      <EmptyState title={t('myJobs.empty.noJobs.title')} message={t('myJobs.empty.noJobs.message')}>
+        <Button {...postButtonProps} />
+      </EmptyState>
+    );
+  }
+
+  // The last hire moves a job out of Open, which would otherwise look as if it had disappeared.
+  if (status === 'open' && overview && overview.applicantCounts.filled > 0) {
+    return (
+      <EmptyState
+        icon={STATUS_ICONS.filled}
+        tone="success"
+        title={t('myJobs.empty.allFilled.title')}
+        message={t('myJobs.empty.allFilled.message')}
+      >
+        <Button label={t('myJobs.showFilled')} onPress={() => onStatusChange('filled')} />
+        <Button {...postButtonProps} variant="tinted" />
+      </EmptyState>
+    );
+  }
 
   return (
     <EmptyState
-      icon={hasJobs ? STATUS_ICONS[status] : undefined}
-      title={t(`myJobs.empty.${variant}.title`)}
-      message={t(`myJobs.empty.${variant}.message`)}
+      icon={STATUS_ICONS[status]}
+      title={t(`myJobs.empty.${status}.title`)}
+      message={t(`myJobs.empty.${status}.message`)}
     >
-      {(variant === 'noJobs' || variant === 'open') && (
-        <Button
-          label={t('myJobs.postJob')}
-          icon="add"
-          onPress={() => navigation.navigate('Home', { screen: 'PostJob' })}
-        />
-      )}
+      {status === 'open' && <Button {...postButtonProps} />}
     </EmptyState>
   );
 }

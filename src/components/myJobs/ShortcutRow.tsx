@@ -29,7 +29,7 @@ export function ShortcutRow({ shortcuts }: { shortcuts: Shortcut[] }): ReactElem
           <AppText
             variant="captionStrong"
             align="center"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.3}
             color={getShortcutColor(shortcut)}
           >
             {shortcut.label}

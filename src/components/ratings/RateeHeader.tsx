@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { PendingRating } from '../../lib/api/models';
+import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
 import { useDisplayName } from '../../lib/hooks/useDisplayName';
 import { useJobText } from '../../lib/hooks/useJobText';
 import { AppText } from '../ui/AppText';
@@ -15,12 +16,15 @@ export function RateeHeader({ pendingRating }: { pendingRating: PendingRating })
   const { formatDatedTitle } = useJobText();
   const { job, ratee, raterRole } = pendingRating;
   const name = getDisplayName(ratee);
+  const question = t(`ratings.question.${raterRole}`, { name });
+  // The next ratee appears without a screen change, which a screen reader would not report.
+  useAnnouncement(question);
 
   return (
     <View style={styles.header}>
       <Avatar name={name} photoUrl={ratee.photoUrl} size={80} />
       <AppText role="heading" variant="title" align="center" style={styles.question}>
-        {t(`ratings.question.${raterRole}`, { name })}
+        {question}
       </AppText>
       <AppText variant="small" color="textMuted" align="center">
         {formatDatedTitle(job)}

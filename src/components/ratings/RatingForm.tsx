@@ -1,7 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod/v3';
@@ -11,9 +11,11 @@ import { spacing } from '../../constants/theme';
 import type { PendingRating } from '../../lib/api/models';
 import { useDiscardGuard } from '../../lib/hooks/useDiscardGuard';
 import { useCreateRating } from '../../lib/hooks/usePendingRatings';
+import { useSectionScrolling } from '../../lib/hooks/useSectionScrolling';
 import { useServerFieldErrors } from '../../lib/hooks/useServerFieldErrors';
 import { createTextSchema } from '../../lib/utils/textSchema';
 import { SubmitButton } from '../query/SubmitButton';
+import { AppText } from '../ui/AppText';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { FormScreen } from '../ui/FormScreen';
 import { FormTextField } from '../ui/FormTextField';
@@ -61,6 +63,7 @@ export function RatingForm({
   const hasComment = formState.dirtyFields.comment === true;
   const showFieldErrors = useServerFieldErrors(form);
   const { dialogProps, allowLeaving } = useDiscardGuard(hasComment);
+  const { scrollRef, recordSectionOffset, scrollToSection } = useSectionScrolling<'stars'>();
 
   function sendRating({ wasPaidAsAgreed, ...values }: RatingValues): void {
     const rating = {
@@ -77,13 +80,18 @@ export function RatingForm({
     });
   }
 
+  function handleInvalid(errors: FieldErrors<RatingValues>): void {
+    if (errors.stars) scrollToSection('stars');
+  }
+
   function handleSubmit(): void {
     Keyboard.dismiss();
-    void form.handleSubmit(sendRating)();
+    void form.handleSubmit(sendRating, handleInvalid)();
   }
 
   return (
     <FormScreen
+      scrollRef={scrollRef}
       background="surface"
       header={
         <StackHeader
@@ -97,7 +105,7 @@ export function RatingForm({
       }
     >
       <RateeHeader pendingRating={pendingRating} />
-      <View style={styles.fields}>
+      <View onLayout={(event) => recordSectionOffset('stars', event)} style={styles.fields}>
         <Controller
           control={control}
           name="stars"
@@ -123,11 +131,13 @@ export function RatingForm({
           name="comment"
           label={t('ratings.comment')}
           placeholder={t(`ratings.commentPlaceholder.${pendingRating.raterRole}`)}
-          hint={t('ratings.publicationHint')}
           maxCodePoints={LIMITS.ratingComment.max}
           multiline
         />
       </View>
+      <AppText variant="small" color="textMuted" align="center">
+        {t('ratings.publicationHint')}
+      </AppText>
       <ConfirmDialog {...dialogProps} />
     </FormScreen>
   );

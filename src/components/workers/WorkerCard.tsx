@@ -6,6 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { DirectoryWorker } from '../../lib/api/models';
 import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
+import { getPlaceName } from '../../lib/utils/jobLocation';
 import { CategoryGlyph } from '../categories/CategoryGlyph';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -23,12 +24,14 @@ export function WorkerCard({ worker, action }: WorkerCardProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const navigation = useNavigation();
+  const placeName = getPlaceName({ placeLabel: worker.homeLabel });
   const distance = t('jobs.distance', { distanceKm: Math.max(worker.distanceKm, 1) });
 
   // The outer Pressable only enlarges the touch area. Screen readers use the buttons inside it.
   return (
     <Pressable
       accessible={false}
+      importantForAccessibility="no"
       onPress={() => navigation.navigate('UserProfile', { userId: worker.id })}
     >
       <Card>
@@ -47,19 +50,21 @@ export function WorkerCard({ worker, action }: WorkerCardProps): ReactElement {
         )}
         <Divider />
         <View style={styles.footer}>
-          <View style={styles.area}>
-            <Icon name="location-outline" size={16} color="textMuted" />
-            <AppText variant="small" color="textMuted" style={styles.areaText}>
-              {`${worker.homeLabel} · ${distance}`}
-            </AppText>
+          <View style={styles.details}>
+            <View style={styles.area}>
+              <Icon name="location-outline" size={16} color="textMuted" />
+              <AppText variant="small" color="textMuted" style={styles.areaText}>
+                {`${placeName}\u00a0·\u00a0${distance}`}
+              </AppText>
+            </View>
+            {worker.yearsExperience ? (
+              <AppText variant="small" color="textMuted">
+                {t('workers.experience', { count: worker.yearsExperience })}
+              </AppText>
+            ) : null}
           </View>
-          {worker.yearsExperience ? (
-            <AppText variant="small" color="textMuted">
-              {t('workers.experience', { count: worker.yearsExperience })}
-            </AppText>
-          ) : null}
+          {isNarrow && action}
         </View>
-        {isNarrow && action}
       </Card>
     </Pressable>
   );
@@ -67,7 +72,9 @@ export function WorkerCard({ worker, action }: WorkerCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   skills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + spacing.xxs },
-  footer: {
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  details: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

@@ -14,7 +14,7 @@ import { ScalePressable } from '../ui/ScalePressable';
 interface WorkerHeadingProps {
   worker: UserSummary;
   /** Placed after the name. */
-  nameTag?: ReactNode;
+  nameBadge?: ReactNode;
   /** Replaces the rating and the job count. */
   subtitle?: ReactNode;
   /** Placed at the end of the row. */
@@ -24,7 +24,7 @@ interface WorkerHeadingProps {
 /** A worker's photo, name, rating and job count. Pressing them opens the worker's profile. */
 export function WorkerHeading({
   worker,
-  nameTag,
+  nameBadge,
   subtitle,
   actions,
 }: WorkerHeadingProps): ReactElement {
@@ -43,10 +43,10 @@ export function WorkerHeading({
         <Avatar name={name} photoUrl={worker.photoUrl} />
         <View style={styles.text}>
           <View style={styles.nameRow}>
-            <AppText variant="heading" numberOfLines={2}>
+            <AppText variant="heading" numberOfLines={2} style={styles.name}>
               {name}
             </AppText>
-            {nameTag}
+            {nameBadge}
           </View>
           {subtitle ?? (
             <RatingSummary
@@ -69,6 +69,7 @@ export function WorkerHeading({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flexShrink: 1 },
   text: { flex: 1, gap: spacing.xxs },
 });

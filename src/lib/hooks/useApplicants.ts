@@ -1,21 +1,19 @@
 import {
-  useInfiniteQuery,
   useMutation,
   useQueryClient,
   type InfiniteData,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useApi } from '../../context/ApiContext';
 import { unwrapData } from '../api/client';
-import { cursorPagination } from '../api/cursorPagination';
 import type { Applicant, Application, Page } from '../api/models';
 import { invalidateResources } from '../api/queryClient';
 import { playSuccessHaptic } from '../haptics';
 import { mapPageItems } from '../utils/pagination';
 import { useIsScreenVisible } from './useIsScreenVisible';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 const applicantKeys = {
   list: (jobId: string) => ['applications', 'applicants', jobId] as const,
@@ -34,17 +32,11 @@ export interface ApplicantDecision {
 
 type ApplicantPages = InfiniteData<Page<Applicant>>;
 
-export function useApplicants(jobId: string): UseInfiniteQueryResult<ApplicantPages> {
-  const api = useApi();
-  return useInfiniteQuery({
-    ...cursorPagination,
+export function useApplicants(jobId: string): PagedQuery<Applicant> {
+  return usePagedQuery({
     queryKey: applicantKeys.list(jobId),
-    queryFn: ({ pageParam }) =>
-      unwrapData(
-        api.GET('/jobs/{id}/applications', {
-          params: { path: { id: jobId }, query: { cursor: pageParam ?? undefined } },
-        }),
-      ),
+    fetchPage: (api, cursor) =>
+      api.GET('/jobs/{id}/applications', { params: { path: { id: jobId }, query: { cursor } } }),
     meta: { isPersisted: true },
   });
 }

@@ -1,10 +1,8 @@
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
   type QueryClient,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -14,12 +12,14 @@ import { useRef, useState } from 'react';
 import { useApi } from '../../context/ApiContext';
 import { hasErrorCode } from '../api/apiError';
 import { unwrapData, type ApiClient } from '../api/client';
-import { cursorPagination } from '../api/cursorPagination';
 import { jobKeys, type JobPages } from '../api/jobCache';
 import type { EmployerOverview, Job, JobStatus } from '../api/models';
 import { invalidateResources } from '../api/queryClient';
 import type { JobFields } from '../utils/jobFormValues';
 import { flattenPages } from '../utils/pagination';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+
+export const JOB_STATUSES: JobStatus[] = ['open', 'filled', 'done', 'cancelled'];
 
 const employerJobKeys = {
   overview: ['jobs', 'employer', 'overview'] as const,
@@ -42,15 +42,10 @@ export function useEmployerOverview(): UseQueryResult<EmployerOverview> {
   });
 }
 
-export function useEmployerJobs(status: JobStatus): UseInfiniteQueryResult<JobPages> {
-  const api = useApi();
-  return useInfiniteQuery({
-    ...cursorPagination,
+export function useEmployerJobs(status: JobStatus): PagedQuery<Job> {
+  return usePagedQuery({
     queryKey: employerJobKeys.list(status),
-    queryFn: ({ pageParam }) =>
-      unwrapData(
-        api.GET('/me/jobs', { params: { query: { status, cursor: pageParam ?? undefined } } }),
-      ),
+    fetchPage: (api, cursor) => api.GET('/me/jobs', { params: { query: { status, cursor } } }),
     meta: { isPersisted: true },
   });
 }
@@ -61,24 +56,33 @@ export function useRefreshEmployerJobs(): () => Promise<void> {
   return () => invalidateResources(queryClient, ['jobs', 'ratings']);
 }
 
-/** Shows a saved job at once: in its detail, and in its status's list if it is new there. */
-function setCachedJob(queryClient: QueryClient, job: Job): void {
-  queryClient.setQueryData(jobKeys.detail(job.id), job);
-  queryClient.setQueryData<JobPages>(employerJobKeys.list(job.status), (list) => {
-    if (!list || flattenPages(list).some(({ id }) => id === job.id)) return undefined;
-    const pages = list.pages.map((page, index) =>
-      index === 0 ? { ...page, items: [job, ...page.items] } : page,
-    );
-    return { ...list, pages };
+/** Adds, replaces or removes `job` in the list of `status`. A refetch restores the order. */
+function updateJobList(list: JobPages, status: JobStatus, job: Job): JobPages {
+  const isListed = flattenPages(list).some(({ id }) => id === job.id);
+  const pages = list.pages.map((page, pageIndex) => {
+    const items = page.items.map((item) => (item.id === job.id ? job : item));
+    if (pageIndex === 0 && !isListed) items.unshift(job);
+    return { ...page, items: items.filter((item) => item.status === status) };
   });
+  return { ...list, pages };
+}
+
+function setCachedJob(queryClient: QueryClient, job: Job): void {
+  for (const status of JOB_STATUSES) {
+    queryClient.setQueryData<JobPages>(
+      employerJobKeys.list(status),
+      (list) => list && updateJobList(list, status, job),
+    );
+  }
+  queryClient.setQueryData(jobKeys.detail(job.id), job);
 }
 
 function useJobMutation<Variables>(
-  sendRequest: (variables: Variables) => Promise<{ data?: Job }>,
+  mutationFn: (variables: Variables) => Promise<Job>,
 ): JobMutation<Variables> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (variables) => unwrapData(sendRequest(variables)),
+    mutationFn,
     onSuccess: (job) => setCachedJob(queryClient, job),
     // A refusal means that the job has changed, so it causes a refetch too.
     onSettled: () =>
@@ -104,11 +108,11 @@ export function usePublishJob(): JobMutation<JobSubmission> {
     const job = await unwrapData(
       api.POST('/jobs', { body: { ...fields, clientId, invitedWorkerIds } }),
     );
-    if (attemptedSubmissions.current.size === 1) return { data: job };
+    if (attemptedSubmissions.current.size === 1) return job;
 
     // The job may come from an earlier attempt whose response was lost, without the later edits.
     await Promise.all(invitedWorkerIds.map((workerId) => inviteIfAvailable(api, job.id, workerId)));
-    return api.PATCH('/jobs/{id}', { params: { path: { id: job.id } }, body: fields });
+    return updateJob(api, job.id, fields);
   });
 }
 
@@ -121,19 +125,25 @@ async function inviteIfAvailable(api: ApiClient, id: string, workerId: string): 
   }
 }
 
+function updateJob(api: ApiClient, id: string, fields: JobFields): Promise<Job> {
+  return unwrapData(api.PATCH('/jobs/{id}', { params: { path: { id } }, body: fields }));
+}
+
 export function useUpdateJob(id: string): JobMutation<JobSubmission> {
   const api = useApi();
-  return useJobMutation(({ fields }) =>
-    api.PATCH('/jobs/{id}', { params: { path: { id } }, body: fields }),
-  );
+  return useJobMutation(({ fields }) => updateJob(api, id, fields));
 }
 
 export function useCancelJob(id: string): JobMutation<void> {
   const api = useApi();
-  return useJobMutation(() => api.POST('/jobs/{id}/cancel', { params: { path: { id } } }));
+  return useJobMutation(() =>
+    unwrapData(api.POST('/jobs/{id}/cancel', { params: { path: { id } } })),
+  );
 }
 
 export function useMarkJobDone(id: string): JobMutation<void> {
   const api = useApi();
-  return useJobMutation(() => api.POST('/jobs/{id}/done', { params: { path: { id } } }));
+  return useJobMutation(() =>
+    unwrapData(api.POST('/jobs/{id}/done', { params: { path: { id } } })),
+  );
 }

@@ -17,17 +17,29 @@ import { useMe } from './useAccount';
 const MAX_DISMISSED_JOB_COUNT = 100;
 
 const pendingRatingKeys = {
-  list: (jobId: string | undefined) => ['ratings', 'pending', jobId ?? 'all'] as const,
+  list: ['ratings', 'pending', 'all'] as const,
+  jobList: (jobId: string) => ['ratings', 'pending', jobId] as const,
   dismissedJobIds: ['ratings', 'dismissedJobIds'] as const,
 };
 
-/** Lists the ratings that the viewer can still give: for one job, or without `jobId` for all. */
-export function usePendingRatings(jobId?: string): UseQueryResult<PendingRating[]> {
+/** Lists the ratings that the viewer can still give. */
+export function usePendingRatings(): UseQueryResult<PendingRating[]> {
   const api = useApi();
   return useQuery({
-    queryKey: pendingRatingKeys.list(jobId),
+    queryKey: pendingRatingKeys.list,
+    queryFn: () => unwrapData(api.GET('/me/pending-ratings')),
+    select: (page) => page.items,
+  });
+}
+
+export function useJobPendingRatings(jobId: string): UseQueryResult<PendingRating[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: pendingRatingKeys.jobList(jobId),
     queryFn: () => unwrapData(api.GET('/me/pending-ratings', { params: { query: { jobId } } })),
     select: (page) => page.items,
+    // The refetch of a cached list could replace the ratee after the user has begun to rate.
+    gcTime: 0,
   });
 }
 

@@ -1,14 +1,6 @@
-import {
-  useInfiniteQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
-
-import { useApi } from '../../context/ApiContext';
-import { unwrapData } from '../api/client';
-import { cursorPagination } from '../api/cursorPagination';
-import type { Category, DirectoryWorker, Page, RadiusKm } from '../api/models';
+import type { Category, DirectoryWorker, RadiusKm } from '../api/models';
 import type { Coordinates } from '../utils/coordinates';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 interface WorkerSearch extends Coordinates {
   radiusKm: RadiusKm;
@@ -16,17 +8,10 @@ interface WorkerSearch extends Coordinates {
   category: Category[];
 }
 
-export function useWorkers(
-  search: WorkerSearch,
-): UseInfiniteQueryResult<InfiniteData<Page<DirectoryWorker>>> {
-  const api = useApi();
-  return useInfiniteQuery({
-    ...cursorPagination,
+export function useWorkers(search: WorkerSearch): PagedQuery<DirectoryWorker> {
+  return usePagedQuery({
     queryKey: ['users', 'workers', search],
-    queryFn: ({ pageParam }) =>
-      unwrapData(
-        api.GET('/workers', { params: { query: { ...search, cursor: pageParam ?? undefined } } }),
-      ),
+    fetchPage: (api, cursor) => api.GET('/workers', { params: { query: { ...search, cursor } } }),
     meta: { isPersisted: true },
   });
 }

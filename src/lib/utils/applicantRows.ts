@@ -5,7 +5,7 @@ const SECTIONS = ['hired', 'waiting', 'notHired'] as const;
 export type ApplicantSection = (typeof SECTIONS)[number];
 
 export type ApplicantRow =
-  | { type: 'header'; key: string; section: ApplicantSection; count: number }
+  | { type: 'header'; key: string; section: ApplicantSection; applicants: Applicant[] }
   | { type: 'waiting' | 'decided'; key: string; applicant: Applicant };
 
 function getSection({ status, displayStatus }: Applicant): ApplicantSection {
@@ -14,13 +14,15 @@ function getSection({ status, displayStatus }: Applicant): ApplicantSection {
 }
 
 /** Groups applicants under section headers, and omits empty sections. */
-export function buildApplicantRows(applicants: Applicant[]): ApplicantRow[] {
+export function buildApplicantRows(allApplicants: Applicant[]): ApplicantRow[] {
   return SECTIONS.flatMap((section): ApplicantRow[] => {
+    const applicants = allApplicants.filter((applicant) => getSection(applicant) === section);
+    if (applicants.length === 0) return [];
+
     const type = section === 'waiting' ? 'waiting' : 'decided';
-    const rows = applicants
-      .filter((applicant) => getSection(applicant) === section)
-      .map((applicant): ApplicantRow => ({ type, key: applicant.id, applicant }));
-    if (rows.length === 0) return [];
-    return [{ type: 'header', key: section, section, count: rows.length }, ...rows];
+    return [
+      { type: 'header', key: section, section, applicants },
+      ...applicants.map((applicant): ApplicantRow => ({ type, key: applicant.id, applicant })),
+    ];
   });
 }

@@ -11,8 +11,8 @@ export function getExactPoint({ hasExactLocation, lat, lng }: Job): Coordinates 
 }
 
 /** Returns "Logan Square" for the label "Logan Square, IL". */
-export function getPlaceName(job: Job): string {
-  return job.placeLabel.split(',')[0] ?? job.placeLabel;
+export function getPlaceName({ placeLabel }: Pick<Job, 'placeLabel'>): string {
+  return placeLabel.split(',')[0] ?? placeLabel;
 }
 
 /** Returns the street address and its place, or only the place if the viewer may not see more. */

@@ -7,7 +7,7 @@ export const invitations = {
   inviteWorker: 'Invite {{name}}',
   inviteTo: 'Invite to {{title}}',
   inviteToJob: 'Invite to a job',
-  chooseJob: "Choose a job. They're notified and can apply in one tap.",
+  chooseJob: 'Choose a job. They can apply in one tap.',
   postNewJob: 'Or invite them to a new job:',
   moreJobs: 'Show more jobs',
   noOpenJobs:

@@ -13,6 +13,7 @@ export const myJobs = {
   expired: 'Expired with no hire',
   removed: 'Removed by Sunup',
   postJob: 'Post a job',
+  showFilled: 'See filled jobs',
   offlineNote: "You're offline. Connect to change this job.",
   actions: {
     view_applicants: 'Applicants ({{applicantCount}})',
@@ -46,7 +47,8 @@ export const myJobs = {
       title: 'Post your first job.',
       message: 'Start from a template. Workers near you can apply right away.',
     },
-    open: { title: 'No open jobs', message: 'Need a hand? Posting takes under a minute.' },
+    allFilled: { title: 'Your hiring is done', message: 'Your jobs and workers are under Filled.' },
+    open: { title: 'No open jobs', message: 'Need a hand? Posting takes a minute.' },
     filled: {
       title: 'No filled jobs',
       message: "A job moves here once you've hired everyone you need.",

@@ -13,7 +13,9 @@ export const applicants: typeof english = {
     cancelled: 'Trabajo cancelado',
     ended_early: 'Interrumpido',
   },
-  new: 'Reciente',
+  filledNotice: 'Trabajo cubierto. Las demás solicitudes vuelven si se libera un puesto.',
+  confirmationHint: 'Les pedimos que confirmen que irán.',
+  new: 'Solicitud nueva',
   scheduleConflict: 'Tiene otro trabajo a esa hora',
   viewProfile: 'Ver perfil',
   message: 'Enviar mensaje a {{name}}',
@@ -27,22 +29,25 @@ export const applicants: typeof english = {
       'Verá la dirección exacta, tus indicaciones para llegar y tu teléfono, si lo agregaste.',
     conflictMessage:
       'Ya tiene otro trabajo a esa hora, así que pregúntale primero. Al contratar, verá la dirección exacta y tu teléfono, si lo agregaste.',
+    dismiss: 'Todavía no',
   },
   decline: {
     action: 'Rechazar',
     namedAction: 'Rechazar a {{name}}',
     title: '¿Rechazar a {{name}}?',
     message: 'Le avisaremos. No podrá volver a solicitar este trabajo.',
+    dismiss: 'No rechazar',
   },
   undo_hire: {
     action: 'Deshacer contratación',
     title: '¿Deshacer la contratación de {{name}}?',
     message:
       'Pierde el trabajo y le avisaremos. Si el trabajo ya empezó, todavía podrán calificarse.',
+    dismiss: 'No deshacer',
   },
   empty: {
     title: 'Aún no hay solicitudes',
-    message: 'Te avisamos cuando alguien lo solicite. También puedes invitar gente.',
+    message: 'Te avisamos cuando alguien lo solicite. También puedes invitar personas.',
     closedTitle: 'Este trabajo no tiene solicitudes.',
   },
 };

@@ -1,7 +1,7 @@
 import type { invitations as english } from '../en/invitations';
 
 export const invitations: typeof english = {
-  title: 'Invitar gente',
+  title: 'Invitar personas',
   hiredBefore: 'Ya trabajaron contigo',
   nearby: 'Cerca de este trabajo',
   invite: 'Invitar',
@@ -9,8 +9,8 @@ export const invitations: typeof english = {
   inviteWorker: 'Invitar a {{name}}',
   inviteTo: 'Invitar a {{title}}',
   inviteToJob: 'Invitar a un trabajo',
-  chooseJob: 'Elige un trabajo. Le avisamos y puede solicitarlo con un toque.',
-  postNewJob: 'O publica un trabajo nuevo con su invitación:',
+  chooseJob: 'Elige un trabajo. Podrá solicitarlo con un toque.',
+  postNewJob: 'O elige un trabajo nuevo:',
   moreJobs: 'Ver más trabajos',
   noOpenJobs:
     'No tienes trabajos abiertos. Elige el tipo de trabajo y enviaremos la invitación cuando lo publiques.',

@@ -15,19 +15,20 @@ export const myJobs: typeof english = {
   expired: 'Venció sin contratar',
   removed: 'Retirado por Sunup',
   postJob: 'Publicar un trabajo',
+  showFilled: 'Ver trabajos cubiertos',
   offlineNote: 'Sin conexión. Conéctate para cambiar este trabajo.',
   actions: {
     view_applicants: 'Solicitudes ({{applicantCount}})',
-    invite: 'Invitar gente',
+    invite: 'Invitar personas',
     edit: 'Editar',
     cancel: 'Cancelar trabajo',
-    mark_done: 'Marcar terminado',
+    mark_done: 'Terminar trabajo',
     rate: 'Calificar',
     repost: 'Repetir',
   },
   markDone: {
-    prompt: '¿Ya terminó este trabajo?',
-    title: '¿Marcar como terminado?',
+    prompt: '¿Ya se hizo este trabajo?',
+    title: '¿Terminar este trabajo?',
     message_one:
       'Tú y la persona que contrataste podrán calificarse. No podrás reabrir el trabajo.',
     message_other:
@@ -49,6 +50,7 @@ export const myJobs: typeof english = {
       title: 'Publica tu primer trabajo.',
       message: 'Empieza con una plantilla. La gente de tu zona puede solicitarlo enseguida.',
     },
+    allFilled: { title: 'Ya tienes a tu equipo', message: 'Tus trabajos están en Cubiertos.' },
     open: {
       title: 'No hay trabajos abiertos',
       message: '¿Necesitas ayuda? Publicar toma menos de un minuto.',

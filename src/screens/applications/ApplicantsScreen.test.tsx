@@ -6,7 +6,7 @@ import { getDialog } from '../../../test/dialogs';
 import { buildEmployerJob } from '../../../test/employerJobs';
 import { createFakeApi, type FakeApi } from '../../../test/fakes/api';
 import { renderScreen } from '../../../test/renderScreen';
-import type { Applicant } from '../../lib/api/models';
+import type { Applicant, Job } from '../../lib/api/models';
 import { ApplicantsScreen } from './ApplicantsScreen';
 
 const HIRED_APPLICANT = buildApplicant({
@@ -15,13 +15,13 @@ const HIRED_APPLICANT = buildApplicant({
   allowedActions: ['message', 'undo_hire'],
 });
 
-async function renderApplicants(applicants: Applicant[]) {
+async function renderApplicants(applicants: Applicant[], jobOverrides: Partial<Job> = {}) {
   const api = createFakeApi();
-  api.on('GET /jobs/{id}', buildEmployerJob());
+  api.on('GET /jobs/{id}', buildEmployerJob(jobOverrides));
   api.on('GET /jobs/{id}/applications', buildPage(applicants));
   api.on('POST /jobs/{id}/applications/seen');
   const controls = await renderScreen(ApplicantsScreen, { api, params: { jobId: 'job-1' } });
-  await screen.findByText('0 of 2 hired');
+  await screen.findByText('Help move a 2-bedroom');
   return { ...controls, api };
 }
 
@@ -38,14 +38,13 @@ function stubDecision(
 }
 
 describe('ApplicantsScreen', () => {
-  it.each(['Marco R.', '4.9 (23) · 31 jobs', 'I have my own straps.'])(
-    'shows "%s" on the card',
-    async (expectedText) => {
-      await renderApplicants([buildApplicant({ note: 'I have my own straps.' })]);
+  it("shows an applicant's name, rating, job count and note", async () => {
+    await renderApplicants([buildApplicant({ note: 'I have my own straps.' })]);
 
-      expect(screen.getByText(expectedText)).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByText('Marco R.')).toBeOnTheScreen();
+    expect(screen.getByText('4.9 (23) · 31 jobs')).toBeOnTheScreen();
+    expect(screen.getByText('I have my own straps.')).toBeOnTheScreen();
+  });
 
   it('states before a hire that the worker will see the address', async () => {
     await renderApplicants([buildApplicant()]);
@@ -156,6 +155,16 @@ describe('ApplicantsScreen', () => {
     await waitFor(() =>
       expect(api.getRequests('POST /jobs/{id}/applications/seen')).toHaveLength(1),
     );
+  });
+
+  it('explains that a filled job hides its other applicants', async () => {
+    await renderApplicants([HIRED_APPLICANT], {
+      status: 'filled',
+      workersNeeded: 1,
+      hiredCount: 1,
+    });
+
+    expect(screen.getByText(/Other applicants come back/)).toBeOnTheScreen();
   });
 
   it('shows the empty state without applicants', async () => {

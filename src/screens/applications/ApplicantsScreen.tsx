@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApplicantSectionHeader } from '../../components/applicants/ApplicantSectionHeader';
-import { ApplicantsSummary } from '../../components/applicants/ApplicantsSummary';
 import { DecidedApplicantCard } from '../../components/applicants/DecidedApplicantCard';
 import { DecisionDialog } from '../../components/applicants/DecisionDialog';
 import { WaitingApplicantCard } from '../../components/applicants/WaitingApplicantCard';
+import { HiringSummary } from '../../components/myJobs/HiringSummary';
 import { QueryList } from '../../components/query/QueryList';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -20,7 +20,6 @@ import {
 import { useJob } from '../../lib/hooks/useJobs';
 import { useMarkJobSeen } from '../../lib/hooks/useMarkJobSeen';
 import { buildApplicantRows, type ApplicantRow } from '../../lib/utils/applicantRows';
-import { flattenPages } from '../../lib/utils/pagination';
 import type { RootScreenProps } from '../../navigation/types';
 
 export function ApplicantsScreen({
@@ -31,7 +30,7 @@ export function ApplicantsScreen({
   const { jobId } = route.params;
   const { data: job } = useJob(jobId);
   const applicantsQuery = useApplicants(jobId);
-  const applicants = flattenPages(applicantsQuery.data);
+  const applicants = applicantsQuery.data ?? [];
   const [decision, setDecision] = useState<ApplicantDecision | null>(null);
   useMarkApplicantsSeen(jobId, applicants);
   useMarkJobSeen(jobId);
@@ -46,7 +45,7 @@ export function ApplicantsScreen({
   function renderRow({ item: row }: { item: ApplicantRow }): ReactElement {
     switch (row.type) {
       case 'header':
-        return <ApplicantSectionHeader section={row.section} count={row.count} job={job} />;
+        return <ApplicantSectionHeader section={row.section} applicants={row.applicants} />;
       case 'waiting':
         return <WaitingApplicantCard applicant={row.applicant} onDecide={setDecision} />;
       case 'decided':
@@ -66,7 +65,7 @@ export function ApplicantsScreen({
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={renderRow}
-        ListHeaderComponent={job && <ApplicantsSummary job={job} />}
+        ListHeaderComponent={job && <HiringSummary job={job} />}
         empty={
           canInvite ? (
             <EmptyState

@@ -4,19 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CandidateCard } from '../../components/invitations/CandidateCard';
-import { JobHeading } from '../../components/jobs/JobHeading';
+import { HiringSummary } from '../../components/myJobs/HiringSummary';
 import { QueryList } from '../../components/query/QueryList';
 import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { spacing } from '../../constants/theme';
 import type { InvitationCandidate } from '../../lib/api/models';
-import { useInvitationCandidates } from '../../lib/hooks/useInvitationCandidates';
 import { useJob } from '../../lib/hooks/useJobs';
-import { flattenPages } from '../../lib/utils/pagination';
+import { useInvitationCandidates } from '../../lib/hooks/useSentInvitations';
 import type { RootScreenProps } from '../../navigation/types';
 
 export function InviteWorkersScreen({
@@ -27,7 +25,7 @@ export function InviteWorkersScreen({
   const { jobId } = route.params;
   const { data: job } = useJob(jobId);
   const candidatesQuery = useInvitationCandidates(jobId);
-  const candidates = flattenPages(candidatesQuery.data);
+  const candidates = candidatesQuery.data ?? [];
 
   function renderCandidate({ item, index }: ListRenderItemInfo<InvitationCandidate>): ReactElement {
     // The server lists earlier hires before the directory.
@@ -52,13 +50,7 @@ export function InviteWorkersScreen({
         items={candidates}
         keyExtractor={(candidate) => candidate.id}
         renderItem={renderCandidate}
-        ListHeaderComponent={
-          job && (
-            <Card style={styles.job}>
-              <JobHeading job={job} />
-            </Card>
-          )
-        }
+        ListHeaderComponent={job && <HiringSummary job={job} />}
         empty={
           <EmptyState
             icon="people-outline"
@@ -74,6 +66,5 @@ export function InviteWorkersScreen({
 }
 
 const styles = StyleSheet.create({
-  job: { marginBottom: spacing.md },
   row: { gap: spacing.md },
 });

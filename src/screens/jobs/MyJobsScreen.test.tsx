@@ -32,13 +32,27 @@ describe('MyJobsScreen', () => {
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 
-  it.each([
-    'Fri, Jan 15 · 8:00 AM · $25/hr',
-    '4 of 5 hired',
-    '6 applicants',
-    '2 new',
-    '3 of 4 confirmed',
-  ])('shows "%s" on the card', async (expectedText) => {
+  it('leads from an empty Open tab to the filled jobs', async () => {
+    const applicantCounts = { open: 0, filled: 2, done: 0, cancelled: 0 };
+    const api = createApi([buildEmployerJob({ status: 'filled' })], { applicantCounts });
+    await renderScreen(MyJobsScreen, { api });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'See filled jobs' }));
+
+    expect(await screen.findByText('Help move a 2-bedroom')).toBeOnTheScreen();
+  });
+
+  it("shows the day in the job's time zone, the start time and the pay on the card", async () => {
+    // 19:00 on January 14 in Chicago, and already January 15 in UTC.
+    jest.useFakeTimers({ now: new Date('2027-01-15T01:00:00Z') });
+
+    await renderScreen(MyJobsScreen, { api: createApi([buildEmployerJob()]) });
+
+    expect(await screen.findByText('Tomorrow, Jan 15 · 8:00 AM')).toBeOnTheScreen();
+    expect(screen.getByText('$25/hr')).toBeOnTheScreen();
+  });
+
+  it('shows the hiring counts on the card', async () => {
     const job = buildEmployerJob({
       workersNeeded: 5,
       hiredCount: 4,
@@ -49,7 +63,10 @@ describe('MyJobsScreen', () => {
 
     await renderScreen(MyJobsScreen, { api: createApi([job]) });
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(await screen.findByText('4 of 5 hired')).toBeOnTheScreen();
+    expect(screen.getByText('3 of 4 confirmed')).toBeOnTheScreen();
+    expect(screen.getByText('6 applicants')).toBeOnTheScreen();
+    expect(screen.getByText('2 new')).toBeOnTheScreen();
   });
 
   it('badges a tab with its applicant count', async () => {

@@ -1,27 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { EmployerJobCard } from '../../components/myJobs/EmployerJobCard';
-import { MarkDonePrompt } from '../../components/myJobs/MarkDonePrompt';
 import { MyJobsEmptyState } from '../../components/myJobs/MyJobsEmptyState';
+import { MyJobsPrompt } from '../../components/myJobs/MyJobsPrompt';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { QueryList } from '../../components/query/QueryList';
-import { RatePrompt } from '../../components/ratings/RatePrompt';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
 import { TabHeader } from '../../components/ui/TabHeader';
-import { spacing } from '../../constants/theme';
 import type { JobStatus } from '../../lib/api/models';
 import {
+  JOB_STATUSES,
   useEmployerJobs,
   useEmployerOverview,
   useRefreshEmployerJobs,
 } from '../../lib/hooks/useEmployerJobs';
-import { flattenPages } from '../../lib/utils/pagination';
 import type { TabScreenProps } from '../../navigation/types';
-
-const STATUSES: JobStatus[] = ['open', 'filled', 'done', 'cancelled'];
 
 export function MyJobsScreen({ route, navigation }: TabScreenProps<'MyJobs'>): ReactElement {
   const { t } = useTranslation();
@@ -29,41 +24,34 @@ export function MyJobsScreen({ route, navigation }: TabScreenProps<'MyJobs'>): R
   const jobsQuery = useEmployerJobs(status);
   const { data: overview } = useEmployerOverview();
   const refreshScreen = useRefreshEmployerJobs();
-  const jobAwaitingDone = overview?.jobsAwaitingDone[0];
-  const tabs = STATUSES.map((value) => {
+  const tabs = JOB_STATUSES.map((value) => {
     const applicantCount = overview?.applicantCounts[value];
     // A badge of 0 would read as "no jobs".
     const count = applicantCount === 0 ? undefined : applicantCount;
     return { value, label: t(`myJobs.statuses.${value}`), count };
   });
 
+  function selectStatus(newStatus: JobStatus): void {
+    navigation.setParams({ status: newStatus });
+  }
+
   return (
     <Screen>
       <TabHeader title={t('myJobs.title')} right={<NotificationBell />} />
-      <SegmentedTabs
-        options={tabs}
-        value={status}
-        onChange={(newStatus) => navigation.setParams({ status: newStatus })}
-      />
+      <SegmentedTabs options={tabs} value={status} onChange={selectStatus} />
       <QueryList
         key={status}
         query={{ ...jobsQuery, refetch: refreshScreen }}
-        items={flattenPages(jobsQuery.data)}
+        items={jobsQuery.data ?? []}
         keyExtractor={(job) => job.id}
         renderItem={({ item }) => <EmployerJobCard job={item} />}
         ListHeaderComponent={
-          jobAwaitingDone ? (
-            <MarkDonePrompt key={jobAwaitingDone.id} job={jobAwaitingDone} style={styles.prompt} />
-          ) : (
-            <RatePrompt style={styles.prompt} />
-          )
+          <MyJobsPrompt status={status} jobAwaitingDone={overview?.jobsAwaitingDone[0]} />
         }
-        empty={<MyJobsEmptyState status={status} hasJobs={overview?.hasJobs ?? true} />}
+        empty={
+          <MyJobsEmptyState status={status} overview={overview} onStatusChange={selectStatus} />
+        }
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  prompt: { marginBottom: spacing.md },
-});

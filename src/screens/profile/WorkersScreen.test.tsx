@@ -22,16 +22,15 @@ describe('WorkersScreen', () => {
     );
   });
 
-  it.each(['4.9 (23) · 31 jobs', 'Pilsen, IL · 4 km', '5 years of work'])(
-    'shows "%s" on the card',
-    async (expectedText) => {
-      await renderWorkers([
-        buildDirectoryWorker({ homeLabel: 'Pilsen, IL', distanceKm: 4, yearsExperience: 5 }),
-      ]);
+  it("shows a worker's rating, area and experience", async () => {
+    await renderWorkers([
+      buildDirectoryWorker({ homeLabel: 'Pilsen, IL', distanceKm: 4, yearsExperience: 5 }),
+    ]);
 
-      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-    },
-  );
+    expect(await screen.findByText('4.9 (23) · 31 jobs')).toBeOnTheScreen();
+    expect(screen.getByText('Pilsen · 4 km')).toBeOnTheScreen();
+    expect(screen.getByText('5 years of work')).toBeOnTheScreen();
+  });
 
   it('filters by the selected skill', async () => {
     const { getLastQuery } = await renderWorkers([]);

@@ -18,7 +18,6 @@ import { useMe } from '../../lib/hooks/useAccount';
 import { useWorkers } from '../../lib/hooks/useWorkers';
 import { getHomePlace } from '../../lib/utils/homePlace';
 import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM } from '../../lib/utils/jobFilters';
-import { flattenPages } from '../../lib/utils/pagination';
 
 export function WorkersScreen(): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +48,7 @@ export function WorkersScreen(): ReactElement {
       </ChipRow>
       <QueryList
         query={query}
-        items={flattenPages(query.data)}
+        items={query.data ?? []}
         keyExtractor={(worker) => worker.id}
         renderItem={renderWorker}
         empty={

@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import {
   buildPage,
@@ -96,6 +97,16 @@ describe('RateScreen', () => {
     expect(await screen.findByText('Choose 1 to 5 stars.')).toBeOnTheScreen();
   });
 
+  it('scrolls to the stars when none is selected', async () => {
+    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+    await renderRate([RATING_OF_EMPLOYER]);
+    fireEvent(screen.getByText('Tap a star'), 'layout', { nativeEvent: { layout: { y: 308 } } });
+
+    await userEvent.press(screen.getByRole('button', { name: 'Send rating' }));
+
+    await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 300, animated: true }));
+  });
+
   it('rejects a comment of 501 code points', async () => {
     await renderRate([RATING_OF_EMPLOYER]);
     await enterComment('👍'.repeat(501));
@@ -123,6 +134,14 @@ describe('RateScreen', () => {
     await sendStars(5);
 
     await waitFor(() => expect(getSentRatings()).toMatchObject([{ rateeId: 'luis' }]));
+  });
+
+  it('hides Skip once a comment is typed', async () => {
+    await renderRate(RATINGS_OF_WORKERS);
+
+    await enterComment('On time.');
+
+    expect(screen.queryByRole('button', { name: 'Skip' })).not.toBeOnTheScreen();
   });
 
   it('opens on the worker in the route params', async () => {

@@ -8,8 +8,8 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
-import { usePendingRatings } from '../../lib/hooks/usePendingRatings';
 import { playSuccessHaptic } from '../../lib/haptics';
+import { useJobPendingRatings } from '../../lib/hooks/usePendingRatings';
 import { showSuccessToast } from '../../lib/toast';
 import type { RootScreenProps } from '../../navigation/types';
 
@@ -17,7 +17,7 @@ import type { RootScreenProps } from '../../navigation/types';
 export function RateScreen({ route, navigation }: RootScreenProps<'Rate'>): ReactElement {
   const { t } = useTranslation();
   const { jobId, rateeId } = route.params;
-  const query = usePendingRatings(jobId);
+  const query = useJobPendingRatings(jobId);
   const [handledRateeIds, setHandledRateeIds] = useState<string[]>([]);
 
   const remainingRatings = (query.data ?? [])

@@ -1,19 +1,17 @@
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
   type InfiniteData,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { useApi } from '../../context/ApiContext';
 import { unwrapData } from '../api/client';
-import { cursorPagination } from '../api/cursorPagination';
 import type { Invitation, InvitationCandidate, InvitationStates, Page } from '../api/models';
 import { mapPageItems } from '../utils/pagination';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 const invitationKeys = {
   states: (workerId: string) => ['invitations', 'states', workerId] as const,
@@ -22,26 +20,23 @@ const invitationKeys = {
 
 type CandidatePages = InfiniteData<Page<InvitationCandidate>>;
 
-export function useInvitationCandidates(jobId: string): UseInfiniteQueryResult<CandidatePages> {
-  const api = useApi();
-  return useInfiniteQuery({
-    ...cursorPagination,
+export function useInvitationCandidates(jobId: string): PagedQuery<InvitationCandidate> {
+  return usePagedQuery({
     queryKey: invitationKeys.candidates(jobId),
-    queryFn: ({ pageParam }) =>
-      unwrapData(
-        api.GET('/jobs/{id}/invitation-candidates', {
-          params: { path: { id: jobId }, query: { cursor: pageParam ?? undefined } },
-        }),
-      ),
+    fetchPage: (api, cursor) =>
+      api.GET('/jobs/{id}/invitation-candidates', {
+        params: { path: { id: jobId }, query: { cursor } },
+      }),
   });
 }
 
 /** Lists the viewer's open jobs to which one worker is invited or has applied. */
-export function useInvitationStates(id: string): UseQueryResult<InvitationStates> {
+export function useInvitationStates(workerId: string): UseQueryResult<InvitationStates> {
   const api = useApi();
   return useQuery({
-    queryKey: invitationKeys.states(id),
-    queryFn: () => unwrapData(api.GET('/me/invitation-states/{id}', { params: { path: { id } } })),
+    queryKey: invitationKeys.states(workerId),
+    queryFn: () =>
+      unwrapData(api.GET('/me/invitation-states/{id}', { params: { path: { id: workerId } } })),
     // Each invitation changes the result, so a closed sheet keeps none.
     gcTime: 0,
   });

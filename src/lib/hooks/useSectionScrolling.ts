@@ -7,31 +7,16 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '../../constants/theme';
-import type { JobFormValues } from '../../lib/utils/jobFormSchema';
 
-type FieldName = keyof JobFormValues;
-
-/** In the order of the form. */
-const SECTIONS = [
-  { name: 'text', fields: ['title', 'description'] },
-  { name: 'schedule', fields: ['date', 'startTime', 'durationHours'] },
-  { name: 'pay', fields: ['payType', 'pay', 'workersNeeded'] },
-  { name: 'location', fields: ['place', 'address', 'point', 'arrivalNotes'] },
-] as const satisfies { name: string; fields: FieldName[] }[];
-
-type SectionName = (typeof SECTIONS)[number]['name'];
-
-export interface SectionScrolling {
+export interface SectionScrolling<SectionName> {
   scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
+  /** Call it from `onLayout` of a direct child of the scroll view. */
   recordSectionOffset: (name: SectionName, event: LayoutChangeEvent) => void;
   scrollToSection: (name: SectionName) => void;
-  scrollToFirstError: () => void;
 }
 
-/** Scrolls by section, because react-hook-form's focus-on-error reaches only text inputs. */
-export function useSectionScrolling(
-  isFieldInvalid: (name: FieldName) => boolean,
-): SectionScrolling {
+/** Scrolls a form by section, because react-hook-form's focus-on-error reaches only text inputs. */
+export function useSectionScrolling<SectionName>(): SectionScrolling<SectionName> {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const sectionOffsets = useRef(new Map<SectionName, number>());
   const isMotionReduced = useReducedMotion();
@@ -48,10 +33,5 @@ export function useSectionScrolling(
     });
   }
 
-  function scrollToFirstError(): void {
-    const section = SECTIONS.find(({ fields }) => fields.some((name) => isFieldInvalid(name)));
-    if (section) scrollToSection(section.name);
-  }
-
-  return { scrollRef, recordSectionOffset, scrollToSection, scrollToFirstError };
+  return { scrollRef, recordSectionOffset, scrollToSection };
 }
