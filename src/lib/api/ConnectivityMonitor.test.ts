@@ -92,6 +92,41 @@ describe('ConnectivityMonitor', () => {
     expect(onlineManager.isOnline()).toBe(true);
   });
 
+  it('ignores the timeout of a probe that was sent before the latest response', async () => {
+    const { api, monitor } = startMonitor();
+    api.on('GET /health', stallRequest);
+    monitor.reportFailure();
+
+    monitor.reportResponse();
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(onlineManager.isOnline()).toBe(true);
+  });
+
+  it('does not wait for a stalled probe when the phone reports a new connection', async () => {
+    const { api } = startMonitor();
+    api.on('GET /health', stallRequest);
+    emitNetworkState(false);
+    await jest.advanceTimersByTimeAsync(0);
+
+    api.on('GET /health', () => new Response());
+    emitNetworkState(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(onlineManager.isOnline()).toBe(true);
+  });
+
+  it('sends one probe for several failed requests', async () => {
+    const { api, monitor } = startMonitor();
+    api.on('GET /health', stallRequest);
+
+    monitor.reportFailure();
+    monitor.reportFailure();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(api.getRequests('GET /health')).toHaveLength(1);
+  });
+
   it('leaves no timer after it is stopped', async () => {
     const { stopMonitor } = await startOfflineMonitor();
 

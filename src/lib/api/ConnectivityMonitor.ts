@@ -12,7 +12,7 @@ const PROBE_INTERVAL_MS = 3_000;
  */
 export class ConnectivityMonitor {
   private isStarted = false;
-  private isProbing = false;
+  private activeProbe: AbortController | undefined;
   private probeTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly server: { apiUrl: string; fetch: Fetch }) {}
@@ -32,7 +32,7 @@ export class ConnectivityMonitor {
 
     return () => {
       this.isStarted = false;
-      clearTimeout(this.probeTimer);
+      this.cancelProbe();
       unsubscribeFromNetwork();
       appStateSubscription.remove();
     };
@@ -40,33 +40,35 @@ export class ConnectivityMonitor {
 
   reportResponse(): void {
     if (!this.isStarted) return;
-    clearTimeout(this.probeTimer);
+    this.cancelProbe();
     onlineManager.setOnline(true);
   }
 
   /** One lost request is not an outage: the state changes only if the probe fails too. */
   reportFailure(): void {
-    void this.probeServer();
+    if (this.isStarted && !this.activeProbe) void this.probeServer();
   }
 
+  /** Replaces the probe in flight, which may be stalled on a connection that has ended. */
   private async probeServer(): Promise<void> {
-    if (!this.isStarted || this.isProbing) return;
-    this.isProbing = true;
-    clearTimeout(this.probeTimer);
+    this.cancelProbe();
+    this.activeProbe = new AbortController();
+    const { signal } = this.activeProbe;
+
     try {
-      const request = new Request(`${this.server.apiUrl}/health`);
-      await sendRequest(this.server.fetch, request);
+      await sendRequest(this.server.fetch, new Request(`${this.server.apiUrl}/health`, { signal }));
       this.reportResponse();
     } catch {
-      this.handleProbeFailure();
-    } finally {
-      this.isProbing = false;
+      if (signal.aborted) return;
+      this.activeProbe = undefined;
+      this.probeTimer = setTimeout(() => void this.probeServer(), PROBE_INTERVAL_MS);
+      onlineManager.setOnline(false);
     }
   }
 
-  private handleProbeFailure(): void {
-    if (!this.isStarted) return;
-    onlineManager.setOnline(false);
-    this.probeTimer = setTimeout(() => void this.probeServer(), PROBE_INTERVAL_MS);
+  private cancelProbe(): void {
+    clearTimeout(this.probeTimer);
+    this.activeProbe?.abort();
+    this.activeProbe = undefined;
   }
 }

@@ -84,6 +84,15 @@ describe('createApiClient', () => {
     expect(connectivity.reportFailure).toHaveBeenCalledTimes(1);
   });
 
+  it('reports an error response as proof of a connection', async () => {
+    const { api, client, connectivity } = createTestClient();
+    api.fail('GET /me', { status: 503, code: 'service_unavailable' });
+
+    await expect(client.GET('/me')).rejects.toThrow();
+
+    expect(connectivity.reportResponse).toHaveBeenCalledTimes(1);
+  });
+
   it('does not report a cancelled request as a network failure', async () => {
     const { api, client, connectivity } = createTestClient();
     const controller = new AbortController();
