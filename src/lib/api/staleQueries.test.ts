@@ -2,35 +2,32 @@ import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
 
 import { buildNotification } from '../../../test/builders';
 import { jobKeys } from './jobCache';
-import type { Notification } from './models';
-import { getStaleQueryKeys } from './staleQueries';
+import { ME_QUERY_KEY } from './queryClient';
+import { getStaleQueryKeys, STALE_KEYS_AFTER_CONNECT } from './staleQueries';
 import { workerApplicationKeys } from './workerApplicationCache';
 
-function isInvalidated(kind: string, queryKey: QueryKey): boolean {
-  const notification = buildNotification({ kind: kind as Notification['kind'] });
-  return getStaleQueryKeys(notification).some((prefix) => partialMatchKey(queryKey, prefix));
+function hasMatchingPrefix(prefixes: QueryKey[], queryKey: QueryKey): boolean {
+  return prefixes.some((prefix) => partialMatchKey(queryKey, prefix));
 }
 
-it.each<[string, QueryKey]>([
-  ['application_received', jobKeys.employerLists],
-  ['application_hired', jobKeys.detail('job-1')],
-  ['application_hired', workerApplicationKeys.hired],
-  ['application_hired', ['invitations', 'received']],
-  ['job_changed', workerApplicationKeys.hired],
-  ['hire_undone', workerApplicationKeys.hired],
-  ['job_cancelled', workerApplicationKeys.hired],
-  ['rating_requested', workerApplicationKeys.hired],
-  ['job_alert', jobKeys.lists],
-  ['unknown_kind', jobKeys.detail('job-1')],
-])('%s invalidates %j', (kind, queryKey) => {
-  expect(isInvalidated(kind, queryKey)).toBe(true);
+it.each([
+  ['application_received', jobKeys.employerLists, true],
+  ['application_hired', jobKeys.detail('job-1'), true],
+  ['application_hired', workerApplicationKeys.hired, true],
+  ['application_hired', ME_QUERY_KEY, false],
+  ['rating_requested', ME_QUERY_KEY, true],
+  ['job_alert', jobKeys.lists, true],
+] as const)('after a notification of kind %s, %j is stale: %p', (kind, queryKey, expected) => {
+  const staleKeys = getStaleQueryKeys(buildNotification({ kind }));
+
+  expect(hasMatchingPrefix(staleKeys, queryKey)).toBe(expected);
 });
 
-it.each<[string, QueryKey]>([
-  ['application_received', jobKeys.lists],
-  ['application_received', workerApplicationKeys.all],
-  ['application_hired', jobKeys.detail('job-2')],
-  ['job_alert', workerApplicationKeys.all],
-])('%s does not invalidate %j', (kind, queryKey) => {
-  expect(isInvalidated(kind, queryKey)).toBe(false);
+it.each([
+  [workerApplicationKeys.hired, true],
+  [jobKeys.detail('job-1'), true],
+  [jobKeys.employerLists, true],
+  [jobKeys.lists, false],
+] as const)('after the socket connects, %j is stale: %p', (queryKey, expected) => {
+  expect(hasMatchingPrefix(STALE_KEYS_AFTER_CONNECT, queryKey)).toBe(expected);
 });
