@@ -1,17 +1,18 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useBottomInset } from '../../lib/hooks/useBottomInset';
+import { Button } from '../ui/Button';
 import { ScrollContent } from '../ui/ScrollContent';
-import { Spinner } from '../ui/Spinner';
 import { QueryView, type QueryState } from './QueryView';
 import { useRefreshControl } from './useRefreshControl';
 
 interface PagingState {
   hasNextPage: boolean;
-  isFetchingNextPage: boolean;
   fetchNextPage: (options: { cancelRefetch: boolean }) => Promise<unknown>;
 }
 
@@ -36,12 +37,30 @@ export function QueryList<Item>({
   ListFooterComponent,
   ...listProps
 }: QueryListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<Item>>(null);
   const refreshControl = useRefreshControl(query);
   const paddingBottom = useBottomInset();
+  useScrollToTop(listRef);
+
+  function fetchNextPage(): void {
+    void query.fetchNextPage?.({ cancelRefetch: false });
+  }
 
   function handleEndReached(): void {
-    if (query.hasNextPage) void query.fetchNextPage?.({ cancelRefetch: false });
+    // FlashList reports the end again for every new `items` array, which would repeat a failing request.
+    if (query.hasNextPage && !query.error) fetchNextPage();
   }
+
+  // For a page that failed to load, or whose turn came during a refetch.
+  const nextPageButton = (
+    <Button
+      variant="text"
+      label={t(query.isFetching ? 'common.loading' : 'common.showMore')}
+      isLoading={query.isFetching}
+      onPress={fetchNextPage}
+    />
+  );
 
   function renderContent(): ReactElement {
     if (items.length === 0) {
@@ -55,6 +74,7 @@ export function QueryList<Item>({
 
     return (
       <FlashList
+        ref={listRef}
         data={items}
         refreshControl={refreshControl}
         onEndReached={handleEndReached}
@@ -63,9 +83,7 @@ export function QueryList<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={isFullBleed ? undefined : RowGap}
-        ListFooterComponent={
-          query.isFetchingNextPage ? <Spinner style={styles.spinner} /> : ListFooterComponent
-        }
+        ListFooterComponent={query.hasNextPage ? nextPageButton : ListFooterComponent}
         contentContainerStyle={[!isFullBleed && styles.content, { paddingBottom }]}
         {...listProps}
       />
@@ -86,5 +104,4 @@ function RowGap(): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   gap: { height: spacing.md },
-  spinner: { padding: spacing.lg },
 });

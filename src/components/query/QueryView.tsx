@@ -27,11 +27,7 @@ export interface QueryViewProps<Data> {
 }
 
 /** Renders a query's data, under a banner if it may be stale, or else its loading or error state. */
-export function QueryView<Data>({
-  query,
-  skeleton = <SkeletonList />,
-  children,
-}: QueryViewProps<Data>): ReactElement {
+export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactElement {
   if (query.data === undefined) {
     return (
       <ScrollContent>
@@ -48,9 +44,10 @@ export function QueryView<Data>({
   );
 }
 
-function QueryFallback({
+/** Renders the loading or error state of a query that has no data. */
+export function QueryFallback({
   query,
-  skeleton,
+  skeleton = <SkeletonList />,
 }: Omit<QueryViewProps<unknown>, 'children'>): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
