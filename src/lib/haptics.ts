@@ -1,7 +1,13 @@
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 
 export function playPressHaptic(): void {
-  Haptics.selectionAsync().catch(ignoreHapticError);
+  // On Android, selectionAsync drives the vibrator directly, whatever the touch feedback setting.
+  const haptic =
+    Platform.OS === 'android'
+      ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key)
+      : Haptics.selectionAsync();
+  haptic.catch(ignoreHapticError);
 }
 
 export function playSuccessHaptic(): void {
