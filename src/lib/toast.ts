@@ -1,7 +1,7 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { playSuccessHaptic } from './haptics';
+import { announceMessage } from './screenReader';
 
 export function showSuccessToast(message: string): void {
   playSuccessHaptic();
@@ -14,5 +14,5 @@ export function showErrorToast(message: string): void {
 
 function showToast(type: 'success' | 'error', message: string): void {
   Toast.show({ type, text1: message });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }

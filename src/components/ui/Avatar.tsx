@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { avatarColors } from '../../constants/theme';
@@ -7,6 +8,7 @@ import { useServices } from '../../context/ServicesContext';
 import { getInitials } from '../../lib/utils/text';
 import { AppText, fixedSizeTextProps } from './AppText';
 import { Circle } from './Circle';
+import { IconCircle } from './IconCircle';
 
 const INITIALS_SIZE_RATIO = 0.36;
 
@@ -19,7 +21,12 @@ interface AvatarProps {
 
 /** A photo over the user's initials, which stay visible while it loads or if it fails to. */
 export function Avatar({ name, photoUrl, size = 48 }: AvatarProps): ReactElement {
+  const { t } = useTranslation();
   const { apiUrl } = useServices();
+
+  // The placeholder name of a deleted account has no meaningful initials.
+  if (name === t('common.formerUser'))
+    return <IconCircle icon="person" tone="neutral" size={size} />;
 
   return (
     <Circle size={size} backgroundColor={getAvatarColor(name)}>

@@ -44,14 +44,15 @@ export function Banner({
       <View style={styles.content}>
         <AppText
           role={isAlert ? 'alert' : undefined}
-
           variant="label"
           color={foreground}
           style={styles.message}
         >
           {message}
         </AppText>
-        {action && <TextLink label={action.label} color="text" onPress={action.onPress} />}
+        {action && (
+          <TextLink label={action.label} color="text" isUnderlined onPress={action.onPress} />
+        )}
       </View>
     </View>
   );

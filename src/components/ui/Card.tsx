@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type Role, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
@@ -9,6 +9,7 @@ interface CardProps {
   variant?: 'raised' | 'outlined' | 'tinted' | 'muted';
   /** Makes the card one button. Screen readers cannot reach a control nested inside it. */
   onPress?: () => void;
+  role?: Role;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, View, useWindowDimensions, type ViewStyle } from 'react-native';
 import { Modal } from 'react-native-paper';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
@@ -10,8 +11,15 @@ import { AppText } from './AppText';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { ModalPortal } from './ModalPortal';
+import { ModalTitle } from './ModalTitle';
 
 const MAX_HEIGHT_RATIO = 0.85;
+
+// Paper fades a Modal in only when `visible` changes, not when it mounts.
+const FADE_IN_ANIMATION: CSSAnimationProperties<ViewStyle> = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: '150ms',
+};
 
 interface ConfirmDialogProps {
   isVisible: boolean;
@@ -50,38 +58,39 @@ export function ConfirmDialog({
 
   return (
     <ModalPortal>
-      <Modal
-        visible
-        dismissable={!isLoading}
-        onDismiss={onCancel}
-        overlayAccessibilityLabel={t('common.close')}
-        style={styles.overlay}
-        contentContainerStyle={styles.dialog}
-      >
-        <View role="dialog" aria-label={title} style={[styles.content, { maxHeight }]}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
-            <AppText role="heading" variant="title">
-              {title}
-            </AppText>
-            <AppText color="textMuted">{message}</AppText>
-          </ScrollView>
-          <View style={styles.actions}>
-            {error ? <Banner tone="danger" message={error} /> : null}
-            <Button
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              isLoading={isLoading}
-              onPress={onConfirm}
-            />
-            <Button
-              variant="outline"
-              label={cancelLabel ?? t('common.cancel')}
-              isDisabled={isLoading}
-              onPress={onCancel}
-            />
+      <Animated.View style={[StyleSheet.absoluteFill, FADE_IN_ANIMATION]}>
+        <Modal
+          visible
+          dismissable={!isLoading}
+          // Paper calls this for VoiceOver's escape gesture even when `dismissable` is false.
+          onDismiss={isLoading ? undefined : onCancel}
+          overlayAccessibilityLabel={t('common.close')}
+          style={styles.overlay}
+          contentContainerStyle={styles.dialog}
+        >
+          <View role="dialog" aria-label={title} style={[styles.content, { maxHeight }]}>
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+              <ModalTitle title={title} />
+              <AppText color="textMuted">{message}</AppText>
+            </ScrollView>
+            <View style={styles.actions}>
+              {error ? <Banner tone="danger" message={error} /> : null}
+              <Button
+                variant={isDestructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                isLoading={isLoading}
+                onPress={onConfirm}
+              />
+              <Button
+                variant="outline"
+                label={cancelLabel ?? t('common.cancel')}
+                isDisabled={isLoading}
+                onPress={onCancel}
+              />
+            </View>
           </View>
-        </View>
-      </Modal>
+        </Modal>
+      </Animated.View>
     </ModalPortal>
   );
 }

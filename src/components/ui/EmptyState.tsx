@@ -1,14 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing, tones, type Tone } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsShortWindow } from '../../lib/hooks/useIsShortWindow';
 import { AppText } from './AppText';
 import { Circle } from './Circle';
 import { Icon, type IconName } from './Icon';
 import { SunupMark } from './SunupMark';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   title: string;
@@ -28,7 +27,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
-  const circleSize = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 88 : 140;
+  const circleSize = useIsShortWindow() ? 88 : 140;
   const { foreground, background } = tones[tone];
 
   return (

@@ -26,9 +26,8 @@ export function Field({ label, error, hint, counter, style, children }: FieldPro
       {hasFooter && (
         <View style={styles.footer}>
           <View style={styles.message}>
-            {error ? (
-              <FieldError message={error} />
-            ) : (
+            <FieldError message={error} />
+            {!error && hint !== undefined && (
               <AppText variant="caption" color="textMuted">
                 {hint}
               </AppText>

@@ -19,13 +19,7 @@ export function FieldError({ message }: FieldErrorProps): ReactElement | null {
       <View style={styles.icon}>
         <Icon name="alert-circle" size={16} color="danger" />
       </View>
-      <AppText
-        role="alert"
-
-        variant="label"
-        color="danger"
-        style={styles.message}
-      >
+      <AppText role="alert" variant="label" color="danger" style={styles.message}>
         {message}
       </AppText>
     </View>

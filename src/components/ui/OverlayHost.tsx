@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -9,6 +10,8 @@ import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
 import { ModalPortalHost } from './ModalPortal';
 
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 const toastConfig: ToastConfig = {
   success: ({ text1, isVisible }) => isVisible && <ToastCard tone="success" message={text1} />,
   error: ({ text1, isVisible }) => isVisible && <ToastCard tone="danger" message={text1} />,
@@ -17,11 +20,16 @@ const toastConfig: ToastConfig = {
 /** Renders sheets, dialogs and toasts. They can read only the contexts above this component. */
 export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
 
   return (
     <>
       <ModalPortalHost>{children}</ModalPortalHost>
-      <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />
+      <Toast
+        config={toastConfig}
+        topOffset={insets.top + spacing.xs}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      />
     </>
   );
 }

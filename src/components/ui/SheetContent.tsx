@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
 import { useBottomOffset } from '../../lib/hooks/useBottomInset';
-import { AppText } from './AppText';
+import { ModalTitle } from './ModalTitle';
 
 /** Space below the status bar for the drag handle and a strip of the backdrop. */
 const TOP_CLEARANCE = 44;
@@ -40,9 +40,7 @@ export function SheetContent({
     <BottomSheetView>
       <View style={[isFullHeight ? { height: maxHeight } : { maxHeight }, { paddingBottom }]}>
         <View style={styles.header}>
-          <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
-            {title}
-          </AppText>
+          <ModalTitle title={title} numberOfLines={2} style={styles.title} />
           {headerAction}
         </View>
         <ScrollView

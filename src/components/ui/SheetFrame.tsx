@@ -7,7 +7,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 
-export const SHEET_ANIMATION_MS = 250;
+const ANIMATION_DURATION_MS = 250;
 
 const CLOSED_INDEX = -1;
 
@@ -15,9 +15,11 @@ const CLOSED_INDEX = -1;
 const DRAG_THRESHOLD = 12;
 
 interface SheetFrameProps {
+  title: string;
   isVisible: boolean;
   /** Where the panel last came to rest. It follows `isVisible` after the animation. */
   isPanelOpen: boolean;
+  isContentDraggable: boolean;
   onPanelOpenChange: (isPanelOpen: boolean) => void;
   onClose: () => void;
   children: ReactNode;
@@ -25,8 +27,10 @@ interface SheetFrameProps {
 
 /** The backdrop and the draggable panel of a Sheet. */
 export function SheetFrame({
+  title,
   isVisible,
   isPanelOpen,
+  isContentDraggable,
   onPanelOpenChange,
   onClose,
   children,
@@ -34,15 +38,23 @@ export function SheetFrame({
   const { t } = useTranslation();
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
-  const animationConfigs = useBottomSheetTimingConfigs({ duration: SHEET_ANIMATION_MS });
+  const animationConfigs = useBottomSheetTimingConfigs({ duration: ANIMATION_DURATION_MS });
   const animatedIndex = useSharedValue(CLOSED_INDEX);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
   // `isPanelOpen` reopens a panel that was dragged away while the parent kept `isVisible` true.
   useEffect(() => {
     if (isVisible) sheetRef.current?.expand();
-    else sheetRef.current?.close();
   }, [isVisible, isPanelOpen]);
+
+  useEffect(() => {
+    if (isVisible) return undefined;
+
+    sheetRef.current?.close();
+    // `onChange` is not called if a layout change interrupts the closing animation.
+    const timer = setTimeout(() => onPanelOpenChange(false), ANIMATION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isVisible, onPanelOpenChange]);
 
   function handleIndexChange(index: number): void {
     onPanelOpenChange(index !== CLOSED_INDEX);
@@ -50,7 +62,14 @@ export function SheetFrame({
   }
 
   return (
-    <>
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-hidden={!isVisible}
+      collapsable={false}
+      onAccessibilityEscape={() => onClose()}
+      style={[StyleSheet.absoluteFill, !isVisible && styles.closing]}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable
           role="button"
@@ -66,6 +85,7 @@ export function SheetFrame({
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
+        enableContentPanningGesture={isContentDraggable}
         enableOverDrag={false}
         overDragResistanceFactor={0}
         activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
@@ -77,7 +97,7 @@ export function SheetFrame({
       >
         {children}
       </BottomSheet>
-    </>
+    </View>
   );
 }
 
@@ -92,6 +112,7 @@ export function SheetHandle(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  closing: { pointerEvents: 'none' },
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   background: {
     borderTopLeftRadius: radii.sheet,

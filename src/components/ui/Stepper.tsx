@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { announceMessage } from '../../lib/screenReader';
 import { AppText } from './AppText';
 import { Field } from './Field';
 import { IconButton } from './IconButton';
@@ -29,6 +30,11 @@ export function Stepper({
   const { t } = useTranslation();
   const boxStyle = useFieldBoxStyle({ isInvalid: Boolean(error) });
 
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    announceMessage(String(nextValue));
+  }
+
   return (
     <Field label={label} error={error} style={style}>
       <View role="group" aria-label={label} style={[boxStyle, styles.box]}>
@@ -36,14 +42,9 @@ export function Stepper({
           icon="remove"
           label={t('common.decrease', { label })}
           isDisabled={value <= min}
-          onPress={() => onChange(Math.max(min, value - 1))}
+          onPress={() => changeValue(Math.max(min, value - 1))}
         />
-        <AppText
-          accessibilityLiveRegion="polite"
-          variant="heading"
-          align="center"
-          style={styles.value}
-        >
+        <AppText variant="heading" align="center" style={styles.value}>
           {value}
         </AppText>
         <IconButton
@@ -51,7 +52,7 @@ export function Stepper({
           variant="tinted"
           label={t('common.increase', { label })}
           isDisabled={value >= max}
-          onPress={() => onChange(Math.min(max, value + 1))}
+          onPress={() => changeValue(Math.min(max, value + 1))}
         />
       </View>
     </Field>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { spacing } from '../../constants/theme';
@@ -14,15 +15,29 @@ export function SwitchRow({ value, onChange, icon, ...rowProps }: SwitchRowProps
   const isNarrowLayout = useIsNarrowLayout();
 
   return (
-    <RowContent {...rowProps} icon={isNarrowLayout ? undefined : icon}>
+    <View style={styles.row}>
+      {/* A larger touch target for the switch. Screen readers and keyboards use the switch itself. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={rowProps.isDisabled}
+        onPress={() => onChange(!value)}
+        style={styles.label}
+      >
+        <RowContent {...rowProps} icon={isNarrowLayout ? undefined : icon} />
+      </Pressable>
       <Switch
         // The native Switch ignores `aria-label`.
         accessibilityLabel={rowProps.label}
         disabled={rowProps.isDisabled}
-        hitSlop={spacing.md}
         value={value}
         onValueChange={onChange}
       />
-    </RowContent>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1, paddingRight: spacing.md },
+});

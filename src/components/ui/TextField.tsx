@@ -1,5 +1,12 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Pressable,
+  TextInput,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { spacing, typography } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
@@ -37,18 +44,23 @@ export function TextField({
   maxCodePoints,
   containerStyle,
   style,
+  ref,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({ isInvalid, isFocused });
   const counter =
     maxCodePoints === undefined
       ? undefined
       : { count: countCodePoints(inputProps.value ?? ''), max: maxCodePoints };
+  const returnKey = inputProps.enterKeyHint ?? inputProps.returnKeyType;
 
   return (
     <Field
@@ -58,15 +70,25 @@ export function TextField({
       counter={counter}
       style={containerStyle}
     >
-      <View style={boxStyle}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => inputRef.current?.focus()}
+        style={boxStyle}
+      >
         {icon && <Icon name={icon} color="primary" />}
         {prefix !== undefined && <AppText color="textMuted">{prefix}</AppText>}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
+          // iOS number pads have no return key. The button that replaces it defaults to English.
+          inputAccessoryViewButtonLabel={
+            returnKey && t(returnKey === 'next' ? 'common.next' : 'common.done')
+          }
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -79,7 +101,7 @@ export function TextField({
           {...inputProps}
         />
         {suffix !== undefined && <AppText color="textMuted">{suffix}</AppText>}
-      </View>
+      </Pressable>
     </Field>
   );
 }

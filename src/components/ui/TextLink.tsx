@@ -14,6 +14,8 @@ interface TextLinkProps {
   icon?: IconName;
   color?: ColorName;
   role?: 'button' | 'link';
+  /** For a `color` that does not set the link apart from the text beside it. */
+  isUnderlined?: boolean;
   isDisabled?: boolean;
   'aria-label'?: string;
 }
@@ -25,6 +27,7 @@ export function TextLink({
   icon,
   color = 'primary',
   role,
+  isUnderlined = false,
   isDisabled = false,
   'aria-label': accessibleName = label,
 }: TextLinkProps): ReactElement {
@@ -39,7 +42,11 @@ export function TextLink({
       style={styles.link}
     >
       {icon && <Icon name={icon} size={16} color={foreground} />}
-      <AppText variant="label" color={foreground} style={styles.label}>
+      <AppText
+        variant="label"
+        color={foreground}
+        style={[styles.label, isUnderlined && styles.underlined]}
+      >
         {label}
       </AppText>
     </ScalePressable>
@@ -57,4 +64,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.sm,
   },
   label: { flexShrink: 1 },
+  underlined: { textDecorationLine: 'underline' },
 });
