@@ -1,7 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import type { Logger } from 'pino';
-import { loadGazetteer } from '../modules/places/gazetteer.ts';
+import { GAZETTEER_URL, loadGazetteer } from '../modules/places/gazetteer.ts';
 import { migrateTaskQueue } from '../tasks/queue.ts';
 import { createDatabase, createPool } from './database.ts';
 
@@ -25,7 +26,10 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
       log: (message) => logger.debug(message),
     });
     await migrateTaskQueue(pool, logger);
-    await loadGazetteer(createDatabase(pool));
+    const gazetteerFile = await readFile(GAZETTEER_URL);
+    await createDatabase(pool)
+      .transaction()
+      .execute((transaction) => loadGazetteer(transaction, gazetteerFile));
   } finally {
     client.release();
     await pool.end();

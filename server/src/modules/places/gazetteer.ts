@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
@@ -7,25 +6,21 @@ import type { Database } from '../../db/database.ts';
 export const GAZETTEER_URL = new URL('../../../data/gazetteer.tsv.gz', import.meta.url);
 
 /**
- * Loads the bundled gazetteer unless this version is already loaded. A place that a newer version
+ * Loads `compressedFile` unless this version is already loaded. A place that a newer version
  * omits is kept, because jobs and users may reference it.
  */
-export async function loadGazetteer(db: Database): Promise<void> {
-  const compressedFile = await readFile(GAZETTEER_URL);
+export async function loadGazetteer(transaction: Database, compressedFile: Buffer): Promise<void> {
   const checksum = createHash('sha256').update(compressedFile).digest('hex');
+  const loadedVersion = await transaction
+    .selectFrom('gazetteerVersion')
+    .select('checksum')
+    .executeTakeFirst();
+  if (loadedVersion?.checksum === checksum) return;
 
-  await db.transaction().execute(async (transaction) => {
-    const loadedVersion = await transaction
-      .selectFrom('gazetteerVersion')
-      .select('checksum')
-      .executeTakeFirst();
-    if (loadedVersion?.checksum === checksum) return;
-
-    await upsertPlaces(transaction, gunzipSync(compressedFile).toString('utf8'));
-    await transaction.deleteFrom('gazetteerVersion').execute();
-    await transaction.insertInto('gazetteerVersion').values({ checksum }).execute();
-    await sql`ANALYZE places`.execute(transaction);
-  });
+  await upsertPlaces(transaction, gunzipSync(compressedFile).toString('utf8'));
+  await transaction.deleteFrom('gazetteerVersion').execute();
+  await transaction.insertInto('gazetteerVersion').values({ checksum }).execute();
+  await sql`ANALYZE places`.execute(transaction);
 }
 
 /** PostgreSQL splits `tsv` itself, so the load is one statement with one parameter. */

@@ -13,6 +13,8 @@ const COUNTRY_BONUS = 1.5;
 
 /** One or two letters match thousands of places, of which only large ones can rank first. */
 const MIN_POPULATION_BY_PREFIX_LENGTH: Record<number, number> = { 1: 100_000, 2: 10_000 };
+/** Many small towns are named by a common word, such as the last one of "Noe Valley". */
+const MIN_FALLBACK_POPULATION = 25_000;
 
 export interface PlaceRow extends Place {
   countryCode: string;
@@ -36,25 +38,28 @@ function buildPrefixMatch(prefix: string): RawBuilder<SqlBool> {
   return sql`(starts_with(name_key, ${prefix}) AND population >= ${minPopulation})`;
 }
 
-function buildSearchFilter({ namePrefix, qualifiedNames }: SearchTerms): RawBuilder<SqlBool> {
-  const qualifiedMatches = qualifiedNames.map(
+function buildSearchFilter(terms: SearchTerms, countryCode: string): RawBuilder<SqlBool> {
+  const nameMatch = buildNameMatch(terms.nameKey);
+  const unqualifiedMatch = terms.isFallback
+    ? sql`(${nameMatch} AND country_code = ${countryCode} AND population >= ${MIN_FALLBACK_POPULATION})`
+    : sql`(${nameMatch} OR ${buildPrefixMatch(terms.nameKey)})`;
+  const qualifiedMatches = terms.qualifiedNames.map(
     ({ nameKey, regionPrefix }) => sql`(
       ${buildNameMatch(nameKey)}
       AND EXISTS (SELECT FROM unnest(region_keys) AS key WHERE starts_with(key, ${regionPrefix}))
     )`,
   );
-  const matches = [buildNameMatch(namePrefix), buildPrefixMatch(namePrefix), ...qualifiedMatches];
-  return sql`(${sql.join(matches, sql` OR `)})`;
+  return sql`(${sql.join([unqualifiedMatch, ...qualifiedMatches], sql` OR `)})`;
 }
 
 function buildScore(
-  { namePrefix, qualifiedNames }: SearchTerms,
+  { nameKey, qualifiedNames }: SearchTerms,
   countryCode: string,
 ): RawBuilder<number> {
   const regionKeys = qualifiedNames.map(({ regionPrefix }) => regionPrefix);
   return sql`(
     log(population + 1)
-    + (name_key = ${namePrefix})::integer * ${EXACT_NAME_BONUS}::float8
+    + (name_key = ${nameKey})::integer * ${EXACT_NAME_BONUS}::float8
     + (region_keys && ${regionKeys})::integer * ${EXACT_REGION_BONUS}::float8
     + (country_code = ${countryCode})::integer * ${COUNTRY_BONUS}::float8
   )`;
@@ -68,7 +73,7 @@ export function findMatchingPlaces(
   return db
     .selectFrom('places')
     .select(PLACE_COLUMNS)
-    .where(buildSearchFilter(terms))
+    .where(buildSearchFilter(terms, countryCode))
     .orderBy(buildScore(terms, countryCode), 'desc')
     .orderBy('nameKey')
     .orderBy('id')

@@ -6,9 +6,11 @@ import type { Place, PlaceSearch } from './schemas.ts';
 import { parseSearchTerms } from './searchTerms.ts';
 
 export async function searchPlaces(db: Database, search: PlaceSearch): Promise<Page<Place>> {
-  const terms = parseSearchTerms(search.query);
-  const items = terms ? await findMatchingPlaces(db, terms, search.countryCode) : [];
-  return { items, nextCursor: null };
+  for (const terms of parseSearchTerms(search.query)) {
+    const items = await findMatchingPlaces(db, terms, search.countryCode);
+    if (items.length > 0) return { items, nextCursor: null };
+  }
+  return { items: [], nextCursor: null };
 }
 
 /** Throws a 400 that names the request's `field` if the gazetteer has no such place. */
