@@ -31,6 +31,8 @@ CREATE TABLE identities (
   provider identity_provider NOT NULL,
   subject text NOT NULL,
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  -- An Apple refresh token and its client id, as a JWE. It is kept only to be revoked on deletion.
+  encrypted_grant text CHECK (encrypted_grant IS NULL OR provider = 'apple'),
   PRIMARY KEY (provider, subject)
 );
 CREATE INDEX identities_account_index ON identities (account_id);
@@ -51,12 +53,17 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_account_index ON sessions (account_id);
 
+CREATE TABLE photos (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  jpeg bytea NOT NULL
+);
+
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   auth_id uuid REFERENCES accounts,
   display_name text CHECK (char_length(display_name) BETWEEN 1 AND 60),
   phone text CHECK (phone ~ '^\+[1-9][0-9]{4,14}$'),
-  photo_id uuid,
+  photo_id uuid REFERENCES photos ON DELETE SET NULL,
   bio text CHECK (char_length(bio) <= 500),
   skills text[] NOT NULL DEFAULT '{}' CHECK (skills <@ enum_range(NULL::category)::text[]),
   years_experience integer CHECK (years_experience BETWEEN 0 AND 70),
@@ -84,10 +91,14 @@ CREATE TABLE users (
   terms_accepted_at timestamptz(3) NOT NULL,
   created_at timestamptz(3) NOT NULL,
   suspended_at timestamptz(3),
+  -- Set when a suspended user is deleted, so that the email cannot open a new account.
+  suspended_email_hash text,
   deleted_at timestamptz(3),
   CONSTRAINT active_role_is_held CHECK (active_role::text = ANY (roles)),
   CONSTRAINT rating_sum_in_range CHECK (rating_sum BETWEEN rating_count AND 5 * rating_count),
   CONSTRAINT pay_tally_in_range CHECK (paid_as_agreed_count BETWEEN 0 AND pay_answer_count),
+  CONSTRAINT email_hash_needs_suspension
+    CHECK (suspended_email_hash IS NULL OR suspended_at IS NOT NULL),
   CONSTRAINT active_user_has_profile CHECK (
     deleted_at IS NOT NULL OR num_nulls(auth_id, display_name, home_place_id, home_lat, home_lng) = 0
   ),
@@ -99,6 +110,10 @@ CREATE TABLE users (
 -- Partial, because changing a column of a full unique index takes a FOR UPDATE lock, which would
 -- let account deletion deadlock with the foreign key checks of other transactions.
 CREATE UNIQUE INDEX users_account_index ON users (auth_id) WHERE auth_id IS NOT NULL;
+CREATE UNIQUE INDEX users_photo_index ON users (photo_id) WHERE photo_id IS NOT NULL;
+CREATE INDEX users_suspended_email_index ON users (suspended_email_hash)
+  WHERE suspended_email_hash IS NOT NULL;
+CREATE INDEX users_job_alert_index ON users (home_lat, home_lng) WHERE alert_radius_km IS NOT NULL;
 CREATE INDEX users_directory_index ON users (home_place_id, id)
   WHERE is_listed_in_directory AND 'worker' = ANY (roles) AND suspended_at IS NULL;
 -- One more for each skill, so that a search for a rare skill does not read every worker in range.
@@ -113,13 +128,6 @@ BEGIN
     $index$, skill);
   END LOOP;
 END $$;
-
-CREATE TABLE photos (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  jpeg bytea NOT NULL
-);
-ALTER TABLE users ADD FOREIGN KEY (photo_id) REFERENCES photos ON DELETE SET NULL;
-CREATE UNIQUE INDEX users_photo_index ON users (photo_id) WHERE photo_id IS NOT NULL;
 
 CREATE TABLE blocks (
   blocker_id uuid NOT NULL REFERENCES users,

@@ -55,5 +55,3 @@ CREATE INDEX notifications_user_index ON notifications (user_id, created_at, id)
 CREATE INDEX notifications_unread_index ON notifications (user_id) WHERE read_at IS NULL;
 CREATE INDEX notifications_job_index ON notifications (job_id, user_id);
 CREATE INDEX notifications_age_index ON notifications (created_at);
-
-CREATE INDEX users_job_alert_index ON users (home_lat, home_lng) WHERE alert_radius_km IS NOT NULL;

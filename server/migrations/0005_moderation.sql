@@ -7,14 +7,6 @@ CREATE TYPE moderation_action_kind AS ENUM (
   'restore_user'
 );
 
--- Set when a suspended user is deleted, so that the email cannot open a new account.
-ALTER TABLE users
-  ADD suspended_email_hash text,
-  ADD CONSTRAINT email_hash_needs_suspension
-    CHECK (suspended_email_hash IS NULL OR suspended_at IS NOT NULL);
-CREATE INDEX users_suspended_email_index ON users (suspended_email_hash)
-  WHERE suspended_email_hash IS NOT NULL;
-
 CREATE TABLE reports (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   reporter_id uuid NOT NULL REFERENCES users,
