@@ -1,13 +1,14 @@
 import type { Category, Locale } from '../../http/schemas.ts';
 import type { QuickReplyKey } from '../chat/schemas.ts';
 import type { JobSummary } from '../jobs/schemas.ts';
+// The text that emails share with the app's screens. A test in the app keeps the two equal.
+import appText from './appText.json' with { type: 'json' };
 import type { EmailedKind } from './deliveryRules.ts';
 
 interface EmailText {
   languageTag: string;
   headings: Record<EmailedKind | 'message_received', (name: string) => string>;
   bodies: Record<EmailedKind, string>;
-  /** These two repeat the app's text, so that an email and the screen that it opens agree. */
   templateTitles: Record<Category, string>;
   quickReplies: Record<QuickReplyKey, string>;
   payTypes: Record<JobSummary['payType'], string>;
@@ -18,6 +19,7 @@ interface EmailText {
 }
 
 const english: EmailText = {
+  ...appText.en,
   languageTag: 'en-US',
   headings: {
     message_received: (name) => `${name} sent you a message`,
@@ -37,28 +39,7 @@ const english: EmailText = {
     job_changed: 'Check that the day, time, pay and place still work for you.',
     invitation_received: "If you'd like this job, you can apply with one tap.",
   },
-  templateTitles: {
-    landscaping: 'Yard cleanup',
-    moving: 'Help with a move',
-    cleaning: 'Deep cleaning',
-    construction: 'Construction helper',
-    painting: 'Help with painting',
-    hauling: 'Haul away junk',
-    loading: 'Load or unload a truck',
-    general_labor: 'An extra pair of hands',
-  },
-  quickReplies: {
-    on_my_way: 'On my way',
-    arrived: "I'm here",
-    running_late: 'Running late',
-    thank_you: 'Thank you',
-    are_you_available: 'Are you still available?',
-    see_you_there: 'See you there',
-    where_are_you: 'Where are you?',
-    message_on_arrival: 'Message me when you arrive',
-  },
   payTypes: { hourly: 'an hour', fixed: 'for the job' },
-  formerUser: 'Former user',
   openJob: 'See the job',
   openChat: 'Reply in Sunup',
   footer:
@@ -66,6 +47,7 @@ const english: EmailText = {
 };
 
 const spanish: EmailText = {
+  ...appText.es,
   languageTag: 'es-US',
   headings: {
     message_received: (name) => `${name} te envió un mensaje`,
@@ -85,28 +67,7 @@ const spanish: EmailText = {
     job_changed: 'Revisa si el día, la hora, el pago y el lugar todavía te convienen.',
     invitation_received: 'Si te interesa, puedes solicitarlo con un toque.',
   },
-  templateTitles: {
-    landscaping: 'Limpieza de jardín',
-    moving: 'Ayuda con una mudanza',
-    cleaning: 'Limpieza profunda',
-    construction: 'Ayudante de construcción',
-    painting: 'Ayuda para pintar',
-    hauling: 'Retiro de escombros',
-    loading: 'Cargar o descargar un camión',
-    general_labor: 'Una mano extra',
-  },
-  quickReplies: {
-    on_my_way: 'Voy en camino',
-    arrived: 'Ya llegué',
-    running_late: 'Voy con retraso',
-    thank_you: 'Gracias',
-    are_you_available: '¿Sigues disponible?',
-    see_you_there: 'Nos vemos allá',
-    where_are_you: '¿Dónde estás?',
-    message_on_arrival: 'Escríbeme cuando llegues',
-  },
   payTypes: { hourly: 'por hora', fixed: 'por el trabajo' },
-  formerUser: 'Exusuario',
   openJob: 'Ver el trabajo',
   openChat: 'Responder en Sunup',
   footer:
