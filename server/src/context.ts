@@ -12,7 +12,10 @@ import type { PushService } from './modules/notifications/push.ts';
 export interface AppContext {
   config: Config;
   db: Database;
-  /** The same pool, for frequent lookups by key, whose best plan does not depend on the values. */
+  /**
+   * The same pool, with prepared statements. It is for SQL that has a few fixed forms, which
+   * excludes an IN list, and whose best plan does not depend on the values.
+   */
   preparedDb: Database;
   clock: Clock;
   logger: Logger;

@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { differenceInHours, subHours } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { subHours } from 'date-fns/subHours';
 import type { AppContext } from '../context.ts';
 import type { Database } from '../db/database.ts';
 import { ApiError } from './errors.ts';

@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { sql } from 'kysely';
 import type { AppContext } from '../context.ts';
 

@@ -1,6 +1,6 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { UnsecuredJWT, jwtVerify } from 'jose';
-import { describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createAppleClient } from '../../src/modules/auth/appleClient.ts';
 import { startAppleServer } from '../support/appleServer.ts';
 import { dumpDatabase } from '../support/databaseDump.ts';
@@ -13,6 +13,11 @@ const APPLE_SETTINGS = {
   APPLE_KEY_ID: 'KEY1234567',
   APPLE_PRIVATE_KEY: privateKey,
 };
+
+afterEach(() => {
+  context.appleClient = null;
+  vi.restoreAllMocks();
+});
 
 async function connectAppleServer() {
   const appleServer = await startAppleServer();

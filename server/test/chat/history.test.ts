@@ -13,6 +13,24 @@ import { clock, db } from '../support/testServer.ts';
 import { createWorker, type TestUser } from '../support/users.ts';
 
 describe('GET /conversations/{id}/messages', () => {
+  function insertMessages(
+    sender: TestUser,
+    recipient: TestUser,
+    conversationId: string,
+    count: number,
+  ) {
+    const rows = buildRange(1, count).map((sequenceNumber) => ({
+      conversationId,
+      sequenceNumber,
+      senderId: sender.id,
+      recipientId: recipient.id,
+      clientId: String(sequenceNumber),
+      body: 'Hello',
+      createdAt: clock.now(),
+    }));
+    return db.insertInto('messages').values(rows).execute();
+  }
+
   it.each([
     { query: {}, first: 35, last: 64, nextCursor: 35 },
     { query: { beforeSequenceNumber: 35 }, first: 5, last: 34, nextCursor: 5 },
@@ -21,8 +39,8 @@ describe('GET /conversations/{id}/messages', () => {
     { query: { afterSequenceNumber: 3 }, first: 4, last: 33, nextCursor: 33 },
     { query: { afterSequenceNumber: 63 }, first: 64, last: 64, nextCursor: null },
   ])('returns $first to $last of 64 for $query', async ({ query, first, last, nextCursor }) => {
-    const { worker, conversationId } = await createConversation();
-    await createMessages(worker, conversationId, 64);
+    const { worker, employer, conversationId } = await createConversation();
+    await insertMessages(worker, employer, conversationId, 64);
 
     const response = await worker.get(`/conversations/${conversationId}/messages`, query);
 

@@ -1,11 +1,11 @@
 import type { Response } from 'supertest';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { computeKeyedHash } from '../../src/modules/auth/keyedHash.ts';
 import { buildJobInput, createJob } from '../support/jobs.ts';
 import { postReport } from '../support/moderation.ts';
 import { buildImage, uploadPhoto } from '../support/photos.ts';
 import { context, startServer } from '../support/testServer.ts';
 import { createClient, createWorker, type TestUser } from '../support/users.ts';
-import { computeKeyedHash } from '../../src/modules/auth/keyedHash.ts';
 
 function expectRateLimited(response: Response, expectedDetail: string) {
   expect(response).toMatchObject({

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createDoneJob, createHire } from '../support/jobs.ts';
 import { buildValidInput, operations, sendRequest, type Operation } from '../support/operations.ts';
 import { context } from '../support/testServer.ts';
@@ -65,9 +65,6 @@ async function createRequestSender(operation: Operation) {
   };
 }
 
-// A 429 would keep a value from reaching its handler.
-vi.spyOn(context.rateLimiter, 'consumePoints').mockResolvedValue();
-
 describe('authentication', () => {
   it('has only the intended public operations', () => {
     const publicIds = operations.filter(({ isPublic }) => isPublic).map(({ id }) => id);
@@ -92,6 +89,12 @@ describe('authentication', () => {
 });
 
 describe.each(operations.filter(({ fields }) => fields.length > 0))('$id', (operation) => {
+  // A 429 would keep a value from reaching its handler.
+  beforeEach(() => {
+    const consumePoints = vi.spyOn(context.rateLimiter, 'consumePoints').mockResolvedValue();
+    return () => consumePoints.mockRestore();
+  });
+
   it('returns a 400 that names only the field with an invalid value', async () => {
     const sendWithField = await createRequestSender(operation);
 

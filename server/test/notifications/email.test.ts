@@ -1,20 +1,9 @@
-import type { Duration } from 'date-fns';
 import { describe, expect, it } from 'vitest';
-import { createConversation, createMessage, readMessages } from '../support/chat.ts';
+import { createMessage } from '../support/chat.ts';
+import { deliverEmails, deliverSubjects } from '../support/emails.ts';
 import { createApplication, createHire, createJob } from '../support/jobs.ts';
-import { clock, db, inbox, runDueTasks } from '../support/testServer.ts';
-import { createEmployer, createWorker, type TestUser } from '../support/users.ts';
-
-/** Advances the clock by `delay`, and returns every email that `user` has received by then. */
-async function deliverEmails(user: TestUser, delay: Duration = { minutes: 5 }) {
-  clock.advanceTime(delay);
-  await runDueTasks();
-  return inbox.emails.filter(({ to }) => to === user.email);
-}
-
-async function deliverSubjects(user: TestUser, delay?: Duration) {
-  return (await deliverEmails(user, delay)).map(({ subject }) => subject);
-}
+import { clock } from '../support/testServer.ts';
+import { createWorker } from '../support/users.ts';
 
 async function createInvitation() {
   const { employer, job } = await createJob();
@@ -146,71 +135,6 @@ describe('unread notifications', () => {
   });
 });
 
-describe('unread messages', () => {
-  it('emails only the first', async () => {
-    const { employer, worker, conversationId } = await createConversation();
-    await createMessage(employer, conversationId, { body: 'First' });
-    await createMessage(employer, conversationId, { body: 'Second' });
-    await deliverEmails(worker);
-
-    await createMessage(employer, conversationId, { body: 'Third' });
-
-    expect(await deliverEmails(worker)).toMatchObject([
-      {
-        subject: 'Dana S. sent you a message: Help with a move',
-        text: expect.stringContaining('“First”'),
-      },
-    ]);
-  });
-
-  it('emails again after the conversation has been read', async () => {
-    const { employer, worker, conversationId } = await createConversation();
-    await createMessage(employer, conversationId);
-    await deliverEmails(worker);
-    await readMessages(worker, conversationId, 1);
-
-    await createMessage(employer, conversationId);
-
-    expect(await deliverEmails(worker)).toHaveLength(2);
-  });
-
-  it('emails a recipient who has since sent a message without reading', async () => {
-    const { employer, worker, conversationId } = await createConversation();
-    await createMessage(employer, conversationId);
-
-    await createMessage(worker, conversationId);
-
-    expect(await deliverEmails(worker)).toHaveLength(1);
-  });
-
-  it('counts the 5 minutes from the message that is unread', async () => {
-    const { employer, worker, conversationId } = await createConversation();
-    await createMessage(employer, conversationId);
-    await readMessages(worker, conversationId, 1);
-    clock.advanceTime({ minutes: 4 });
-
-    await createMessage(employer, conversationId);
-
-    expect(await deliverEmails(worker, { minutes: 4 })).toEqual([]);
-  });
-
-  type TestConversation = Awaited<ReturnType<typeof createConversation>>;
-
-  it.each<[string, (conversation: TestConversation) => Promise<unknown>]>([
-    ['it is read', ({ worker, conversationId }) => readMessages(worker, conversationId, 1)],
-    ['it is removed', () => db.updateTable('messages').set({ isRemoved: true }).execute()],
-    ['its sender is blocked', ({ worker, employer }) => worker.put(`/me/blocks/${employer.id}`)],
-    ['its recipient deletes the account', ({ worker }) => worker.delete('/me')],
-  ])('does not email a message after %s', async (_description, applyChange) => {
-    const conversation = await createConversation();
-    await createMessage(conversation.employer, conversation.conversationId);
-
-    await applyChange(conversation);
-
-    expect(await deliverEmails(conversation.worker)).toEqual([]);
-  });
-});
-
 describe('switches', () => {
   it.each([
     [{ isEmailEnabled: false }, []],
@@ -226,61 +150,5 @@ describe('switches', () => {
     await worker.patch('/me', settings).expect(200);
 
     expect(await deliverSubjects(worker)).toEqual(expectedSubjects);
-  });
-});
-
-describe('content', () => {
-  it('has the terms of the job and a link to it', async () => {
-    const { worker, job } = await createHire();
-
-    const [email] = await deliverEmails(worker);
-
-    expect(email?.text).toMatch(/Friday, January 15.+8:00\sAM\n\$25 an hour · 4 hours/);
-    expect(email?.text).toContain(`See the job: http://localhost:4000/open/jobs/${job.id}?lang=en`);
-  });
-
-  it('has no address', async () => {
-    const { worker } = await createHire({ address: '2418 N Spaulding Ave' });
-
-    const [email] = await deliverEmails(worker);
-
-    expect(JSON.stringify(email)).not.toContain('Spaulding');
-  });
-
-  it("translates a template title and a quick reply into the recipient's language", async () => {
-    const worker = await createWorker({ locale: 'es' });
-    const { employer, conversationId } = await createConversation({
-      worker,
-      isTemplateTitle: true,
-    });
-    await createMessage(employer, conversationId, {
-      body: 'See you there',
-      quickReplyKey: 'see_you_there',
-    });
-
-    expect(await deliverEmails(worker)).toMatchObject([
-      {
-        subject: 'Dana S. te envió un mensaje: Ayuda con una mudanza',
-        text: expect.stringContaining('“Nos vemos allá”'),
-      },
-    ]);
-  });
-
-  it('keeps a title that the employer wrote', async () => {
-    const worker = await createWorker({ locale: 'es' });
-    await createHire({ worker, title: 'Move a piano' });
-
-    expect(await deliverSubjects(worker)).toEqual(['Dana S. te contrató: Move a piano']);
-  });
-
-  it('shows a name that contains markup as it was typed', async () => {
-    const employer = await createEmployer({ displayName: "<b>O'Neil</b> & Sons" });
-    const { worker } = await createHire({ employer });
-
-    const [email] = await deliverEmails(worker);
-
-    expect(email?.text).toContain("<b>O'Neil</b> & Sons hired you");
-    expect(email?.html).toContain('&lt;b&gt;O&#39;Neil&lt;/b&gt; &amp; Sons hired you');
-    expect(email?.html).not.toContain('<b>');
   });
 });

@@ -47,6 +47,10 @@ describe('public pages', () => {
     expect(response.text).toContain('<html lang="es">');
   });
 
+  it('redirects the root to the support page', async () => {
+    await createClient().get('/').expect(302).expect('Location', '/support');
+  });
+
   it('links to SUPPORT_EMAIL', async () => {
     const response = await createClient().get('/support');
 

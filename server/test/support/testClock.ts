@@ -1,4 +1,5 @@
-import { milliseconds, type Duration } from 'date-fns';
+import type { Duration } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import type { Clock } from '../../src/clock.ts';
 
 /** Thursday 2027-01-14, 09:00 in Chicago. */

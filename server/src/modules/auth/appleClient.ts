@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 import type { Clock } from '../../clock.ts';

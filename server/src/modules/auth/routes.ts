@@ -1,11 +1,11 @@
 import { defineRoute, type Route } from '../../http/route.ts';
+import { sendCode } from './codeService.ts';
 import {
   codeRequestSchema,
   codeVerificationSchema,
   signInResultSchema,
   socialSignInSchema,
 } from './schemas.ts';
-import { sendCode } from './codeService.ts';
 import { signInWithCode, signInWithProvider, signOut } from './service.ts';
 
 export const authRoutes: Route[] = [

@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { acquireTransactionLock } from '../../db/locks.ts';

@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { PAGE_SIZE } from '../../http/pagination.ts';
 import { selectDisplayStatus } from '../applications/statusQueries.ts';
-import { selectJobSummary } from '../jobs/summaryQueries.ts';
+import { selectJobSummary } from '../jobs/queries/summaryQueries.ts';
 import { buildCanInteract } from '../moderation/interactionQueries.ts';
 import { selectUserSummary } from '../users/summaryQueries.ts';
 import { messagePreview, visibleQuickReplyKey } from './messageQueries.ts';

@@ -34,37 +34,37 @@ function createNotFoundError(conversationId: string): ApiError {
 }
 
 export async function listConversations(
-  { db, clock }: AppContext,
+  { preparedDb, clock }: AppContext,
   userId: string,
   query: ConversationQuery,
 ): Promise<Page<Conversation>> {
   return buildPage(
-    await findConversations(db, userId, query, clock.now()),
+    await findConversations(preparedDb, userId, query, clock.now()),
     (conversation) => [conversation.lastMessageAt, conversation.id],
     (conversation) => conversation,
   );
 }
 
 export async function getConversation(
-  { db, clock }: AppContext,
+  { preparedDb, clock }: AppContext,
   userId: string,
   conversationId: string,
 ): Promise<Conversation> {
-  const conversation = await findConversation(db, userId, conversationId, clock.now());
+  const conversation = await findConversation(preparedDb, userId, conversationId, clock.now());
   if (!conversation) throw createNotFoundError(conversationId);
   return conversation;
 }
 
 export async function listMessages(
-  { db }: AppContext,
+  { preparedDb }: AppContext,
   userId: string,
   conversationId: string,
   query: MessageQuery,
 ): Promise<MessagePage> {
-  if (!(await isConversationMember(db, conversationId, userId))) {
+  if (!(await isConversationMember(preparedDb, conversationId, userId))) {
     throw createNotFoundError(conversationId);
   }
-  const rows = await findMessages(db, conversationId, query, MESSAGE_PAGE_SIZE + 1);
+  const rows = await findMessages(preparedDb, conversationId, query, MESSAGE_PAGE_SIZE + 1);
   const messages = rows.slice(0, MESSAGE_PAGE_SIZE);
   const cursorMessage = rows.length > MESSAGE_PAGE_SIZE ? messages.at(-1) : undefined;
   return {

@@ -7,7 +7,7 @@ import type { ModerationActionKind } from '../../db/schema.ts';
 import { idSchema } from '../../http/schemas.ts';
 import { findLatestActions } from './actionQueries.ts';
 import { performAction } from './actionService.ts';
-import { findReports } from './reportQueries.ts';
+import { findOpenReports, findReport } from './reportQueries.ts';
 import { describeReport } from './reportService.ts';
 
 const LOG_ROW_COUNT = 100;
@@ -44,7 +44,7 @@ function parseId(argument = ''): string {
 }
 
 async function listOpenReports(db: Database): Promise<string> {
-  const reports = await findReports(db);
+  const reports = await findOpenReports(db);
   if (reports.length === 0) return 'No open reports.';
   const text = reports.map((report) => describeReport(report).join('\n')).join('\n\n');
   // Users wrote this text, and a terminal would execute its control characters.
@@ -52,7 +52,7 @@ async function listOpenReports(db: Database): Promise<string> {
 }
 
 async function saveReportedPhoto(db: Database, reportId: string): Promise<string> {
-  const [report] = await findReports(db, reportId);
+  const report = await findReport(db, reportId);
   if (!report?.photoJpeg) throw new Error(`no report with a photo has id ${reportId}`);
   const path = join(await mkdtemp(join(tmpdir(), 'sunup-report-')), `${reportId}.jpg`);
   await writeFile(path, report.photoJpeg);

@@ -1,11 +1,11 @@
-import type { Insertable, Selectable } from 'kysely';
+import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { Reports } from '../../db/schema.ts';
 
 type NewReport = Omit<Insertable<Reports>, 'photoJpeg'>;
 
 export interface ReportRow extends Selectable<Reports> {
-  authorReportCount: number | null;
+  authorReportCount: number;
 }
 
 /** Returns undefined if an identical report is open. */
@@ -37,23 +37,29 @@ export function getIdenticalReport(
     .executeTakeFirstOrThrow();
 }
 
-/** Selects the report `reportId`, or without it every open report, oldest first. */
-export function findReports(db: Database, reportId?: string): Promise<ReportRow[]> {
+const authorReportCount = sql<number>`(
+  SELECT count(*) FROM reports AS author_reports WHERE author_reports.author_id = reports.author_id
+)`.as('authorReportCount');
+
+export function findReport(db: Database, reportId: string): Promise<ReportRow | undefined> {
   return db
     .selectFrom('reports')
     .selectAll()
-    .select((eb) =>
-      eb
-        .selectFrom('reports as authorReports')
-        .select(eb.fn.countAll<number>().as('count'))
-        .whereRef('authorReports.authorId', '=', 'reports.authorId')
-        .as('authorReportCount'),
-    )
-    .where((eb) => (reportId ? eb('id', '=', reportId) : eb('resolvedAt', 'is', null)))
+    .select(authorReportCount)
+    .where('id', '=', reportId)
+    .executeTakeFirst();
+}
+
+export function findOpenReports(db: Database): Promise<ReportRow[]> {
+  return db
+    .selectFrom('reports')
+    .selectAll()
+    .select(authorReportCount)
+    .where('resolvedAt', 'is', null)
     .orderBy('createdAt')
     .execute();
 }
 
-export async function deleteReportsResolvedBefore(db: Database, cutoff: Date): Promise<void> {
-  await db.deleteFrom('reports').where('resolvedAt', '<', cutoff).execute();
+export async function deleteReportsResolvedBefore(db: Database, cutoffTime: Date): Promise<void> {
+  await db.deleteFrom('reports').where('resolvedAt', '<', cutoffTime).execute();
 }

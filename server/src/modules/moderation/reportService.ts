@@ -1,11 +1,11 @@
-import { subYears } from 'date-fns';
+import { subYears } from 'date-fns/subYears';
 import type { AppContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
 import { buildEmail } from '../../mail/layout.ts';
 import { enqueueTask } from '../../tasks/queue.ts';
 import {
   deleteReportsResolvedBefore,
-  findReports,
+  findReport,
   getIdenticalReport,
   insertReport,
   type ReportRow,
@@ -73,7 +73,7 @@ export async function emailReport(
   { config, db, mailer }: AppContext,
   { reportId }: { reportId: string },
 ): Promise<void> {
-  const [report] = await findReports(db, reportId);
+  const report = await findReport(db, reportId);
   if (!report) return;
 
   const subject = `Report of a ${report.targetType}: ${report.reason}`;

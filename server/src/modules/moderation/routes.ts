@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { createPageSchema, timestampCursorSchema } from '../../http/pagination.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { userSummarySchema } from '../users/schemas.ts';
-import { blockParamsSchema, reportInputSchema, reportReceiptSchema } from './schemas.ts';
 import { deleteBlock } from './blockQueries.ts';
 import { blockUser, listBlockedUsers } from './blockService.ts';
 import { createReport } from './reportService.ts';
+import { blockParamsSchema, reportInputSchema, reportReceiptSchema } from './schemas.ts';
 
 export const moderationRoutes: Route[] = [
   defineRoute(

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { buildDistanceKm, buildRadiusFilter, type Point } from '../../db/geo.ts';
 import { radiusKmSchema, type Category } from '../../http/schemas.ts';
-import { buildCurrentStatus } from '../jobs/statusQueries.ts';
+import { buildCurrentStatus } from '../jobs/queries/statusQueries.ts';
 import { buildCanInteract } from '../moderation/interactionQueries.ts';
 
 const HOME_COLUMNS = { lat: 'users.homeLat', lng: 'users.homeLng' };

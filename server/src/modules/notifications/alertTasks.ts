@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { splitIntoBatches } from '../../batches.ts';
 import type { AppContext } from '../../context.ts';
 import { acquireTransactionLock } from '../../db/locks.ts';

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { splitIntoBatches } from '../../batches.ts';
 import type { Database } from '../../db/database.ts';
 import { enqueueTasks, type Task } from '../../tasks/queue.ts';

@@ -1,5 +1,7 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays, setHours, startOfHour } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { setHours } from 'date-fns/setHours';
+import { startOfHour } from 'date-fns/startOfHour';
 import type { DisplayStatus } from '../applications/schemas.ts';
 import type { NotificationTopic } from '../users/schemas.ts';
 import type { Recipient, UnreadNotification } from './deliveryQueries.ts';

@@ -1,4 +1,4 @@
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 import type { AppContext } from '../../context.ts';
 import { enqueueTasks, type Task, type TaskPayloads } from '../../tasks/queue.ts';
 import { findUnreadMessage, findUnreadNotifications } from './deliveryQueries.ts';

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { PAGE_SIZE, type TimestampCursor } from '../../http/pagination.ts';
-import { selectJobSummary } from '../jobs/summaryQueries.ts';
+import { selectJobSummary } from '../jobs/queries/summaryQueries.ts';
 import type { UserSummary } from '../users/schemas.ts';
 import { selectUserSummary } from '../users/summaryQueries.ts';
 import type { Notification, NotificationInput, ReadFilter, UnreadCounts } from './schemas.ts';

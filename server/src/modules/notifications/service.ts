@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { buildPage, type Page, type TimestampCursor } from '../../http/pagination.ts';
@@ -35,12 +35,12 @@ export async function createNotifications(
 }
 
 export async function listNotifications(
-  { db }: AppContext,
+  { preparedDb }: AppContext,
   userId: string,
   cursor: TimestampCursor,
 ): Promise<Page<Notification>> {
   return buildPage(
-    await findNotifications(db, userId, cursor),
+    await findNotifications(preparedDb, userId, cursor),
     (notification) => [notification.createdAt, notification.id],
     (notification) => notification,
   );

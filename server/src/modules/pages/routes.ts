@@ -55,6 +55,7 @@ export function createPageRouter(context: AppContext): Router {
   const supportEmail = context.config.SUPPORT_EMAIL;
   const router = Router();
   router.use('/assets', express.static(ASSETS_DIRECTORY, { maxAge: '1h' }));
+  router.get('/', (_request, response) => response.redirect('/support'));
 
   for (const name of DOCUMENT_NAMES) {
     router.get(`/${name}`, (request, response) => {

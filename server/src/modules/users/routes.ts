@@ -1,6 +1,8 @@
 import { createPageSchema } from '../../http/pagination.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
+import { deleteAccount } from './deletionService.ts';
+import { getPhoto, replacePhoto } from './photoService.ts';
 import {
   directoryWorkerSchema,
   imageBytesSchema,
@@ -10,9 +12,7 @@ import {
   userProfileSchema,
   workerSearchSchema,
 } from './schemas.ts';
-import { getPhoto, replacePhoto } from './photoService.ts';
 import { completeOnboarding, getMe, getUserProfile, searchWorkers, updateMe } from './service.ts';
-import { deleteAccount } from './deletionService.ts';
 
 export const userRoutes: Route[] = [
   defineRoute(
@@ -36,7 +36,7 @@ export const userRoutes: Route[] = [
       access: 'user',
       response: meSchema,
     },
-    ({ context, session }) => getMe(context.db, session.accountId),
+    ({ context, session }) => getMe(context.preparedDb, session.accountId),
   ),
   defineRoute(
     {
@@ -120,6 +120,6 @@ export const userRoutes: Route[] = [
       query: workerSearchSchema,
       response: createPageSchema(directoryWorkerSchema),
     },
-    ({ context, session, query }) => searchWorkers(context.db, session, query),
+    ({ context, session, query }) => searchWorkers(context, session, query),
   ),
 ];

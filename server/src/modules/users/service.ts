@@ -1,9 +1,9 @@
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
+import type { Point } from '../../db/geo.ts';
 import type { UserSession } from '../../http/authentication.ts';
 import { ApiError, createFieldError } from '../../http/errors.ts';
 import { buildPage, type Page } from '../../http/pagination.ts';
-import type { Point } from '../../db/geo.ts';
 import { lockAccount } from '../auth/accountQueries.ts';
 import { getPlace } from '../places/service.ts';
 import { findDirectoryWorkers } from './directoryQueries.ts';
@@ -91,11 +91,11 @@ function getProfileActions(viewerId: string, profile: ProfileRow): UserProfile['
 }
 
 export async function getUserProfile(
-  { db, clock }: AppContext,
+  { preparedDb, clock }: AppContext,
   viewerId: string,
   userId: string,
 ): Promise<UserProfile> {
-  const profile = await findProfile(db, viewerId, userId, clock.now());
+  const profile = await findProfile(preparedDb, viewerId, userId, clock.now());
   if (!profile) throw new ApiError('not_found', `user ${userId} has no profile`);
   return { ...profile, allowedActions: getProfileActions(viewerId, profile) };
 }
@@ -113,13 +113,13 @@ async function getSearchCentre(
 }
 
 export async function searchWorkers(
-  db: Database,
+  { db, preparedDb }: AppContext,
   session: UserSession,
   search: WorkerSearch,
 ): Promise<Page<DirectoryWorker>> {
   const rows = await findDirectoryWorkers(db, {
     viewerId: session.userId,
-    centre: await getSearchCentre(db, session.accountId, search),
+    centre: await getSearchCentre(preparedDb, session.accountId, search),
     radiusKm: search.radiusKm,
     skills: search.category,
     cursor: search.cursor,

@@ -155,7 +155,7 @@ export const en = {
         items: [
           'Your name, email, phone number, photo, bio, home area and application notes.',
           'The addresses, exact points and arrival notes of your jobs.',
-          'Your open and upcoming jobs are canceled, and your upcoming applications are withdrawn. We tell the people affected.',
+          'Your open and upcoming jobs are cancelled, and your upcoming applications are withdrawn. We tell the people affected.',
         ],
       },
       {
