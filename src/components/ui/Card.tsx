@@ -12,7 +12,6 @@ interface CardProps {
   role?: Role;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
   children: ReactNode;
 }
 

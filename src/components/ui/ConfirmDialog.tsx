@@ -12,8 +12,9 @@ import { Banner } from './Banner';
 import { Button } from './Button';
 import { ModalPortal } from './ModalPortal';
 import { ModalTitle } from './ModalTitle';
+import { useOverflowDivider } from './useOverflowDivider';
 
-const MAX_HEIGHT_RATIO = 0.85;
+const MAX_HEIGHT_RATIO = 0.88;
 
 // Paper fades a Modal in only when `visible` changes, not when it mounts.
 const FADE_IN_ANIMATION: CSSAnimationProperties<ViewStyle> = {
@@ -50,6 +51,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  const overflowDividerProps = useOverflowDivider();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   useBlurHandler(isVisible && !isLoading, onCancel);
 
@@ -68,8 +70,12 @@ export function ConfirmDialog({
           style={styles.overlay}
           contentContainerStyle={styles.dialog}
         >
-          <View role="dialog" aria-label={title} style={[styles.content, { maxHeight }]}>
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+          <View role="dialog" aria-label={title} style={{ maxHeight }}>
+            <ScrollView
+              {...overflowDividerProps}
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.text}
+            >
               <ModalTitle title={title} />
               <AppText color="textMuted">{message}</AppText>
             </ScrollView>
@@ -96,9 +102,8 @@ export function ConfirmDialog({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  overlay: { paddingHorizontal: spacing.xxl },
+  overlay: { paddingHorizontal: '5%' },
   dialog: { borderRadius: radii.sheet, backgroundColor: colors.surface },
-  content: { gap: spacing.lg, padding: spacing.xl },
-  text: { gap: spacing.sm },
-  actions: { gap: spacing.sm },
+  text: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.xs },
+  actions: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.md },
 }));

@@ -27,7 +27,8 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
-  const circleSize = useIsShortWindow() ? 88 : 140;
+  const isShortWindow = useIsShortWindow();
+  const circleSize = isShortWindow ? 88 : 140;
   const { foreground, background } = tones[tone];
 
   return (
@@ -40,11 +41,11 @@ export function EmptyState({
         )}
       </Circle>
       <View style={styles.text}>
-        <AppText role="heading" variant="title" align="center">
+        <AppText role="heading" variant={isShortWindow ? 'heading' : 'title'} align="center">
           {title}
         </AppText>
         {message !== undefined && (
-          <AppText color="textMuted" align="center">
+          <AppText color="textMuted" align="center" style={styles.message}>
             {message}
           </AppText>
         )}
@@ -63,5 +64,6 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   text: { gap: spacing.sm, width: '100%', maxWidth: 320 },
+  message: { alignSelf: 'center', maxWidth: 280 },
   actions: { gap: spacing.md, width: '100%', maxWidth: 310 },
 });

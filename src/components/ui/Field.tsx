@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { AppText } from './AppText';
@@ -11,16 +11,15 @@ interface FieldProps {
   error?: string;
   hint?: string;
   counter?: { count: number; max: number };
-  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Lays out a label above a control, and its error, hint and counter below. */
-export function Field({ label, error, hint, counter, style, children }: FieldProps): ReactElement {
+export function Field({ label, error, hint, counter, children }: FieldProps): ReactElement {
   const hasFooter = Boolean(error) || Boolean(hint) || counter !== undefined;
 
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       {label !== undefined && <AppText variant="label">{label}</AppText>}
       {children}
       {hasFooter && (

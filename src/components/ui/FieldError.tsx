@@ -16,9 +16,7 @@ export function FieldError({ message }: FieldErrorProps): ReactElement | null {
 
   return (
     <View style={styles.row}>
-      <View style={styles.icon}>
-        <Icon name="alert-circle" size={16} color="danger" />
-      </View>
+      <Icon name="alert-circle" size={16} color="danger" />
       <AppText role="alert" variant="label" color="danger" style={styles.message}>
         {message}
       </AppText>
@@ -27,7 +25,6 @@ export function FieldError({ message }: FieldErrorProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
-  icon: { paddingTop: spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   message: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { Field } from './Field';
@@ -15,7 +15,6 @@ interface SelectFieldProps {
   error?: string;
   hint?: string;
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A button that looks like a field and opens a picker. */
@@ -27,12 +26,11 @@ export function SelectField({
   error,
   hint,
   onPress,
-  style,
 }: SelectFieldProps): ReactElement {
   const boxStyle = useFieldBoxStyle({ isInvalid: Boolean(error) });
 
   return (
-    <Field label={label} error={error} hint={hint} style={style}>
+    <Field label={label} error={error} hint={hint}>
       <ScalePressable
         aria-label={label}
         aria-valuetext={value}

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
 import { useBottomOffset } from '../../lib/hooks/useBottomInset';
 import { ModalTitle } from './ModalTitle';
+import { useOverflowDivider } from './useOverflowDivider';
 
 /** Space below the status bar for the drag handle and a strip of the backdrop. */
 const TOP_CLEARANCE = 44;
@@ -30,6 +31,7 @@ export function SheetContent({
   isFullHeight = false,
   children,
 }: SheetContentProps): ReactElement {
+  const overflowDividerProps = useOverflowDivider();
   const bottomOffset = useBottomOffset();
   const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - TOP_CLEARANCE;
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
@@ -44,6 +46,7 @@ export function SheetContent({
           {headerAction}
         </View>
         <ScrollView
+          {...overflowDividerProps}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
@@ -26,14 +26,16 @@ export function SkeletonList({ variant = 'card', count = 4 }: SkeletonListProps)
 function SkeletonCard(): ReactElement {
   return (
     <Card>
-      <SkeletonRow />
+      <SkeletonRow>
+        <Skeleton width={60} height={26} />
+      </SkeletonRow>
       <Divider />
       <Skeleton width="45%" height={14} />
     </Card>
   );
 }
 
-function SkeletonRow(): ReactElement {
+function SkeletonRow({ children }: PropsWithChildren): ReactElement {
   return (
     <View style={styles.item}>
       <Skeleton width={48} height={48} radius={radii.pill} />
@@ -41,7 +43,7 @@ function SkeletonRow(): ReactElement {
         <Skeleton width="85%" height={16} />
         <Skeleton width="55%" height={12} />
       </View>
-      <Skeleton width={60} height={26} />
+      {children}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { announceMessage } from '../../lib/screenReader';
 import { AppText } from './AppText';
@@ -15,18 +15,9 @@ interface StepperProps {
   max: number;
   onChange: (value: number) => void;
   error?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Stepper({
-  label,
-  value,
-  min,
-  max,
-  onChange,
-  error,
-  style,
-}: StepperProps): ReactElement {
+export function Stepper({ label, value, min, max, onChange, error }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const boxStyle = useFieldBoxStyle({ isInvalid: Boolean(error) });
 
@@ -36,7 +27,7 @@ export function Stepper({
   }
 
   return (
-    <Field label={label} error={error} style={style}>
+    <Field label={label} error={error}>
       <View role="group" aria-label={label} style={[boxStyle, styles.box]}>
         <IconButton
           icon="remove"

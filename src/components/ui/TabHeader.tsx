@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { AppText } from './AppText';
 
 interface TabHeaderProps {
@@ -11,10 +12,12 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, subtitle, right }: TabHeaderProps): ReactElement {
+  const titleVariant = useIsNarrowLayout() ? 'title' : 'display';
+
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+        <AppText role="heading" variant={titleVariant} maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
         {typeof subtitle === 'string' ? (

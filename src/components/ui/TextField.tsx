@@ -1,12 +1,6 @@
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Pressable,
-  TextInput,
-  type StyleProp,
-  type TextInputProps,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, TextInput, type TextInputProps } from 'react-native';
 
 import { spacing, typography } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
@@ -28,7 +22,6 @@ export interface TextFieldProps extends TextInputProps {
   suffix?: string;
   /** Shows a counter. Longer text is kept, so that a paste is never truncated. */
   maxCodePoints?: number;
-  containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
 
@@ -42,7 +35,6 @@ export function TextField({
   prefix,
   suffix,
   maxCodePoints,
-  containerStyle,
   style,
   ref,
   onFocus,
@@ -63,13 +55,7 @@ export function TextField({
   const returnKey = inputProps.enterKeyHint ?? inputProps.returnKeyType;
 
   return (
-    <Field
-      label={isLabelHidden ? undefined : label}
-      error={error}
-      hint={hint}
-      counter={counter}
-      style={containerStyle}
-    >
+    <Field label={isLabelHidden ? undefined : label} error={error} hint={hint} counter={counter}>
       <Pressable
         accessible={false}
         tabIndex={-1}
