@@ -40,7 +40,6 @@ export const jobSummarySchema = z
     payCents: z.int(),
     payType: payTypeSchema,
     currency: z.string(),
-    status: jobStatusSchema,
   })
   .meta({ id: 'JobSummary' });
 export type JobSummary = z.input<typeof jobSummarySchema>;
@@ -60,6 +59,7 @@ export const jobSchema = jobSummarySchema
     approxLat: z.number(),
     approxLng: z.number(),
     hasExactLocation: z.boolean(),
+    status: jobStatusSchema,
     cancelReason: z.enum(['employer', 'expired', 'account_deleted', 'removed']).nullable(),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,

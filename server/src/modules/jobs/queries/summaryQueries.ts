@@ -15,8 +15,7 @@ export function selectJobSummary(jobIdRef: string): RawBuilder<JobSummary> {
       'durationHours', summary_job.duration_hours,
       'payCents', summary_job.pay_cents,
       'payType', summary_job.pay_type,
-      'currency', summary_job.currency,
-      'status', summary_job.status
+      'currency', summary_job.currency
     )
     FROM jobs AS summary_job
     WHERE summary_job.id = ${sql.ref(jobIdRef)}
