@@ -53,8 +53,13 @@ CREATE TABLE jobs (
   )
 );
 CREATE INDEX jobs_search_index ON jobs (date, approx_lat, approx_lng)
-  INCLUDE (id, employer_id, category, expires_at, pay_cents, pay_type, currency)
+  INCLUDE (id, employer_id, category, expires_at)
   WHERE status = 'open';
+-- Every open job has a free slot. That condition only keeps the job list, which omits it, off this
+-- index: PostgreSQL takes latitude and longitude as independent, and so underestimates a city's jobs.
+CREATE INDEX jobs_pin_index ON jobs (approx_lat, approx_lng)
+  INCLUDE (date, employer_id, category, expires_at, pay_cents, pay_type, currency)
+  WHERE status = 'open' AND hired_count < workers_needed;
 CREATE INDEX jobs_employer_index ON jobs (employer_id, status, starts_at, id);
 CREATE INDEX jobs_posted_index ON jobs (employer_id, created_at, id);
 CREATE INDEX jobs_expiry_index ON jobs (status, expires_at) WHERE status IN ('open', 'filled');

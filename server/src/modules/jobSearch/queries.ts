@@ -27,7 +27,7 @@ function selectHiddenEmployerIds(viewerId: string): RawBuilder<string> {
   )`;
 }
 
-/** Applies every filter but the exact radius, and reads only the columns of jobs_search_index. */
+/** Applies every filter but the exact radius. Both jobs_search_index and jobs_pin_index cover it. */
 function selectMatchingJobs(
   db: Database,
   viewerId: string,
@@ -94,15 +94,16 @@ export function findJobPins(
       db.fn.countAll<number>().as('jobCount'),
       ONLY_JOB_OF_PIN.as('job'),
     ])
-    .groupBy(['approxLat', 'approxLng']);
+    // True of every open job, and required by jobs_pin_index.
+    .whereRef('hiredCount', '<', 'workersNeeded')
+    .groupBy(['approxLat', 'approxLng'])
+    .orderBy('approxLat')
+    .orderBy('approxLng')
+    // Without OFFSET, PostgreSQL tests the radius for each job instead of each pin.
+    .offset(0);
 
-  // Materialized, so that PostgreSQL measures and sorts the pins and not each of their jobs.
   return db
-    .with(
-      (cte) => cte('pins').materialized(),
-      () => pins,
-    )
-    .selectFrom('pins')
+    .selectFrom(pins.as('pins'))
     .selectAll()
     .where(buildDistanceKm({ lat: 'lat', lng: 'lng' }, filters), '<=', filters.radiusKm)
     .orderBy('lat')
