@@ -20,8 +20,9 @@ export interface BuildSettings {
 
 const APP_ID = 'app.sunup.mobile';
 
-// The brand and background colours of src/constants/theme.ts, which Expo cannot import here.
+// Colours of src/constants/theme.ts, which Expo cannot import here.
 const BRAND_COLOR = '#086EAE';
+const DARK_PRIMARY_COLOR = '#6CC3F2';
 const LIGHT_BACKGROUND_COLOR = '#F4F7FA';
 const DARK_BACKGROUND_COLOR = '#0D151C';
 
@@ -145,7 +146,11 @@ export default function createAppConfig(): ExpoConfig {
           dark: { image: './assets/splash-dark.png', backgroundColor: DARK_BACKGROUND_COLOR },
         },
       ],
-      ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+      // Android would otherwise mirror the English screens on a phone that is set to Arabic.
+      [
+        'expo-localization',
+        { supportedLocales: Object.keys(PERMISSION_TEXTS), supportsRTL: false },
+      ],
       [
         'expo-location',
         {
@@ -159,6 +164,7 @@ export default function createAppConfig(): ExpoConfig {
       ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
       ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
       'expo-apple-authentication',
+      ['./plugins/withAndroidAccentColor', { light: BRAND_COLOR, dark: DARK_PRIMARY_COLOR }],
       ...getGoogleSignInPlugins(settings.socialSignIn),
       ...getFirebasePlugins(settings),
     ],
