@@ -120,7 +120,6 @@ export const buildJobSummary = createBuilder<JobSummary>({
   payCents: 2500,
   payType: 'hourly',
   currency: 'USD',
-  status: 'open',
 });
 
 export const buildJob = createBuilder<Job>({
@@ -135,6 +134,7 @@ export const buildJob = createBuilder<Job>({
   approxLat: 41.92,
   approxLng: -87.7,
   hasExactLocation: true,
+  status: 'open',
   cancelReason: null,
   createdAt: CREATED_AT,
   updatedAt: CREATED_AT,
@@ -260,7 +260,7 @@ export const buildReview = createBuilder<Review>({
 });
 
 export const buildPendingRating = createBuilder<PendingRating>({
-  job: buildJobSummary({ status: 'done' }),
+  job: buildJobSummary(),
   ratee: EMPLOYER,
   raterRole: 'worker',
   deadline: '2027-01-29T18:00:00.000Z',
@@ -268,7 +268,7 @@ export const buildPendingRating = createBuilder<PendingRating>({
 
 export const buildWorkRecordEntry = createBuilder<WorkRecordEntry>({
   applicationId: 'application-1',
-  job: buildJobSummary({ status: 'done' }),
+  job: buildJobSummary(),
   placeLabel: 'Logan Square, IL',
   employer: EMPLOYER,
   agreedPayCents: 10_000,
