@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
@@ -7,6 +7,7 @@ import {
   buildJob,
   buildMe,
   buildPage,
+  buildReceivedInvitation,
   buildUserSummary,
 } from '../test/builders';
 import { createFakeApi, stallRequest, type FakeApi } from '../test/fakes/api';
@@ -85,6 +86,16 @@ describe('session', () => {
 
     expect(await screen.findByText('Paint a fence')).toBeOnTheScreen();
   });
+
+  it("sends the app's language as the account's locale", async () => {
+    const api = createWorkerApi();
+    api.on('GET /me', buildMe({ locale: 'es' }));
+    api.on('PATCH /me', buildMe({ locale: 'en' }));
+
+    await renderSignedInApp(api);
+
+    await waitFor(() => expect(api.getRequests('PATCH /me')[0]?.body).toEqual({ locale: 'en' }));
+  });
 });
 
 describe('navigation', () => {
@@ -107,6 +118,15 @@ describe('navigation', () => {
     await renderSignedInApp(api);
 
     expect(await screen.findByRole('tab', { name: 'Messages, 2 unread' })).toBeOnTheScreen();
+  });
+
+  it('shows the unanswered invitations on the My work tab', async () => {
+    const api = createWorkerApi();
+    api.on('GET /me/invitations', buildPage([buildReceivedInvitation()]));
+
+    await renderSignedInApp(api);
+
+    expect(await screen.findByRole('tab', { name: 'My work, 1 unread' })).toBeOnTheScreen();
   });
 
   it('opens a job from a deep link', async () => {
@@ -193,13 +213,13 @@ describe('saved data', () => {
 describe('error boundary', () => {
   const error = new Error('native module is missing');
 
-  function renderCrashingApp() {
+  function renderCrashingApp(api = createWorkerApi()) {
     jest.spyOn(console, 'error').mockImplementation();
     const socket = createFakeSocketService();
     jest.spyOn(socket, 'openConnection').mockImplementationOnce(() => {
       throw error;
     });
-    return renderSignedInApp(createWorkerApi(), { socket });
+    return renderSignedInApp(api, { socket });
   }
 
   it('reports the error', async () => {
@@ -213,6 +233,33 @@ describe('error boundary', () => {
     await renderCrashingApp();
 
     await userEvent.press(await screen.findByRole('button', { name: 'Back to Sunup' }));
+
+    expect(await screen.findByText('Paint a fence')).toBeOnTheScreen();
+  });
+
+  it('discards a cached response that caused the crash', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    const api = createWorkerApi();
+    api.on('GET /jobs', buildPage([{ ...buildFutureJob('Paint a fence'), currency: 'invalid' }]));
+    await renderSignedInApp(api);
+    const restartButton = await screen.findByRole('button', { name: 'Back to Sunup' });
+    api.on('GET /jobs', buildPage([buildFutureJob('Unload a truck')]));
+
+    await userEvent.press(restartButton);
+
+    expect(await screen.findByText('Unload a truck')).toBeOnTheScreen();
+  });
+
+  it('keeps the saved data when it recovers offline', async () => {
+    const api = createWorkerApi();
+    await renderAppWithSavedList(api);
+    await screen.unmountAsync();
+    api.disconnect();
+    await renderCrashingApp(api);
+    const restartButton = await screen.findByRole('button', { name: 'Back to Sunup' });
+    onlineManager.setOnline(false);
+
+    await userEvent.press(restartButton);
 
     expect(await screen.findByText('Paint a fence')).toBeOnTheScreen();
   });

@@ -10,6 +10,7 @@ import { Icon } from '../components/ui/Icon';
 import { useMe } from '../lib/hooks/useAccount';
 import { useAccountSync } from '../lib/hooks/useAccountSync';
 import { useLocaleSync } from '../lib/hooks/useLocaleSync';
+import { useUnansweredWorkCount } from '../lib/hooks/useUnansweredWorkCount';
 import { useUnreadCounts } from '../lib/hooks/useUnreadCounts';
 import { MyApplicationsScreen } from '../screens/applications/MyApplicationsScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
@@ -38,6 +39,7 @@ export function HomeTabs(): ReactElement {
   const { t } = useTranslation();
   const { activeRole } = useMe();
   const { unreadMessageCount } = useUnreadCounts();
+  const unansweredWorkCount = useUnansweredWorkCount();
   useAccountSync();
   useLocaleSync();
 
@@ -65,7 +67,11 @@ export function HomeTabs(): ReactElement {
         <>
           <Tabs.Screen name="Jobs" component={JobsScreen} />
           <Tabs.Screen name="Map" component={MapScreen} />
-          <Tabs.Screen name="MyApplications" component={MyApplicationsScreen} />
+          <Tabs.Screen
+            name="MyApplications"
+            component={MyApplicationsScreen}
+            options={{ tabBarBadge: unansweredWorkCount }}
+          />
         </>
       ) : (
         <>

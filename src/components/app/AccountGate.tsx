@@ -8,7 +8,7 @@ import { useMeQuery } from '../../lib/hooks/useAccount';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Screen } from '../ui/Screen';
+import { ScrollScreen } from '../ui/ScrollScreen';
 import { Spinner } from '../ui/Spinner';
 import { SunupMark } from '../ui/SunupMark';
 
@@ -24,11 +24,11 @@ export function AccountGate({ children }: PropsWithChildren): ReactNode {
 
   if (error) {
     return (
-      <Screen>
+      <ScrollScreen header={null}>
         <EmptyState title={t('errors.accountLoadFailed')} message={getErrorMessage(error)}>
           <Button icon="refresh" label={t('common.retry')} onPress={() => void refetch()} />
         </EmptyState>
-      </Screen>
+      </ScrollScreen>
     );
   }
 

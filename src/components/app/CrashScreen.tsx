@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Screen } from '../ui/Screen';
+import { ScrollScreen } from '../ui/ScrollScreen';
 
 export function CrashScreen({ onRestart }: { onRestart: () => void }): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Screen>
+    <ScrollScreen header={null}>
       <EmptyState
         icon="construct-outline"
         tone="warning"
@@ -18,6 +18,6 @@ export function CrashScreen({ onRestart }: { onRestart: () => void }): ReactElem
       >
         <Button label={t('errors.crash.restart')} onPress={onRestart} />
       </EmptyState>
-    </Screen>
+    </ScrollScreen>
   );
 }

@@ -7,6 +7,7 @@ import { ConnectivityMonitor } from '../api/ConnectivityMonitor';
 import { initializeI18n, restoreLanguagePreference } from '../i18n';
 import type { Services } from '../services/services';
 import { SessionStore } from '../session/SessionStore';
+import { useDeviceLanguageSync } from './useDeviceLanguageSync';
 
 // Called at import, as its documentation advises: inside an effect it could be too late.
 void SplashScreen.preventAutoHideAsync();
@@ -32,6 +33,8 @@ export function useAppStartup(services: Services): AppStartup {
       setIsRestored(true),
     );
   }, [sessionStore]);
+
+  useDeviceLanguageSync();
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

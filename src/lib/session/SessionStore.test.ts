@@ -86,6 +86,15 @@ describe('SessionStore.signIn', () => {
     expect(store.getScope().session.status).toBe('signedIn');
   });
 
+  it('ends the code request, so that signing out does not reopen the code screen', async () => {
+    await savePendingSignIn({ email: 'ana@example.com', sentAtMs: Date.now() });
+    const { services, store, scope } = await createSignedInStore();
+
+    await store.signOut(scope);
+
+    expect(await restoreSession(services)).toEqual({ status: 'signedOut' });
+  });
+
   it("does not expose the previous account's query cache", async () => {
     const { store, scope } = await createSignedInStore();
     scope.queryClient.setQueryData(['jobs'], ['12 Elm St']);

@@ -70,6 +70,13 @@ export class SessionStore extends Emitter {
     }
   }
 
+  /** Continues the session with an empty query cache, both in memory and on the device. */
+  async discardCache(): Promise<void> {
+    const { persistence } = this.scope;
+    if (persistence) await this.accessStorage(() => persistence.discard());
+    this.setSession(this.scope.session);
+  }
+
   /** Keeps the account's unsent messages and drafts, which are there when it signs in again. */
   private async endSession({ hasExpired }: { hasExpired: boolean }): Promise<void> {
     const { persistence, queryClient } = this.scope;
