@@ -27,7 +27,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
       <ModalPortalHost>{children}</ModalPortalHost>
       <Toast
         config={toastConfig}
-        topOffset={insets.top + spacing.xs}
+        topOffset={insets.top + spacing.xxs}
         animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       />
     </>
@@ -44,7 +44,7 @@ function ToastCard({ tone, message }: ToastCardProps): ReactElement {
 
   return (
     <View role="status" style={styles.toast}>
-      <IconCircle icon={tone === 'success' ? 'checkmark' : 'alert'} tone={tone} size={32} />
+      <IconCircle icon={tone === 'success' ? 'checkmark' : 'alert'} tone={tone} size={36} />
       <AppText variant="label" style={styles.message}>
         {message}
       </AppText>
@@ -53,16 +53,17 @@ function ToastCard({ tone, message }: ToastCardProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  // Large enough to cover a screen's header whole: a half-covered title looks like a collision.
   toast: {
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    marginHorizontal: spacing.lg,
-    padding: spacing.sm,
-    paddingRight: spacing.lg,
+    gap: spacing.md,
+    marginHorizontal: spacing.sm,
+    padding: spacing.md,
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: radii.tabBar,
+    borderRadius: radii.card,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
     // The header's buttons stay usable under a toast.
