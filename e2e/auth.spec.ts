@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { createJob } from './support/jobs';
 import type { TestServer } from './support/testServer';
-import { createWorker } from './support/users';
+import { createEmployer, createWorker } from './support/users';
 
 async function readSignInCode(server: TestServer, address: string) {
   await expect.poll(() => server.getEmails(address)).not.toHaveLength(0);
@@ -14,11 +15,24 @@ function getStorageKeys(page: Page) {
   return page.evaluate(() => Object.keys(localStorage));
 }
 
-test('a new user signs in with an email code and completes onboarding', async ({
+/** Answers the browser's location prompt with "Block", and calls `onPrompt` each time it appears. */
+async function denyLocationPrompts(page: Page, onPrompt: () => void) {
+  await page.exposeFunction('reportLocationPrompt', onPrompt);
+  await page.addInitScript(`
+    navigator.geolocation.getCurrentPosition = (onPosition, onError) =>
+      reportLocationPrompt().then(() => onError({ code: 1, PERMISSION_DENIED: 1 }));
+  `);
+}
+
+test('a new user signs in by email, denies location in onboarding, and sees jobs near home', async ({
   server,
   openApp,
 }) => {
-  const page = await openApp(null);
+  await createJob(await createEmployer(server), { title: 'Unload a truck' });
+  let locationPromptCount = 0;
+  const page = await openApp(null, {
+    preparePage: (newPage) => denyLocationPrompts(newPage, () => (locationPromptCount += 1)),
+  });
 
   await page.getByRole('textbox', { name: 'Email' }).fill('maria@example.com');
   await page.getByRole('button', { name: 'Email me a code' }).click();
@@ -34,6 +48,8 @@ test('a new user signs in with an email code and completes onboarding', async ({
   await page.getByRole('button', { name: 'Get started' }).click();
 
   await expect(page.getByRole('button', { name: 'search area: Logan Square, IL' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Unload a truck' })).toBeVisible();
+  expect(locationPromptCount).toBe(1);
 });
 
 test('the seeded worker login starts in Chicago on a device in Madrid', async ({

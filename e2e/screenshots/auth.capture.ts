@@ -38,42 +38,62 @@ test('sign-in', async ({ openApp }) => {
 
 test('onboarding', async ({ openApp }) => {
   const t = getTranslator();
-  const page = await openApp(null, { permissions: ['geolocation'] });
-  const continueButton = page.getByRole('button', { name: t('common.continue'), exact: true });
-  await page.getByRole('button', { name: t('auth.signIn.google') }).click();
+  const page = await openApp(null);
+  const clickButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  await clickButton(t('auth.signIn.google'));
   await page.getByRole('button', { name: 'New user' }).click();
-  await continueButton.waitFor();
+  await page.getByRole('radiogroup').waitFor();
   await captureScreen(page, 'onboarding-role');
+  await clickButton(t('common.back'));
+  await captureScreen(page, 'onboarding-leave');
+  await clickButton(t('common.cancel'));
 
-  await continueButton.click();
+  await clickButton(t('common.continue'));
   await captureScreen(page, 'onboarding-details');
-  await continueButton.click();
+  await clickButton(t('common.continue'));
   await captureScreen(page, 'onboarding-details-invalid');
-
   await page
-    .getByLabel(t('auth.details.nameLabel'))
+    .getByLabel(t('profile.fields.name'))
     .fill(getVariantContent().user.displayName ?? 'Marco R.');
-  await continueButton.click();
+  await clickButton(t('common.continue'));
   await captureScreen(page, 'onboarding-terms-invalid');
+
   await page.getByRole('checkbox').click();
-  await continueButton.click();
+  await clickButton(t('common.continue'));
   await captureScreen(page, 'onboarding-area');
 
-  await page.getByRole('button', { name: t('auth.area.homeLabel') }).click();
+  await clickButton(t('common.back'));
+  await clickButton(t('common.back'));
+  await page.getByRole('radio', { name: t('auth.role.employer.title') }).click();
+  await clickButton(t('common.continue'));
+  await clickButton(t('common.continue'));
+  await clickButton(t('auth.area.finish'));
+  await captureScreen(page, 'onboarding-area-employer-invalid');
+
+  await clickButton(t('profile.fields.homeArea'));
+  await captureScreen(page, 'place-search-idle');
   const searchInput = page.getByLabel(t('places.searchLabel'));
   await searchInput.fill('qqqq');
   await page.getByText(t('places.noResults')).waitFor();
   await captureScreen(page, 'place-search-empty');
   await searchInput.fill('springfield');
-  const result = page.getByRole('button', { name: 'Springfield, IL' });
-  await result.waitFor();
+  await page.getByRole('button', { name: 'Springfield, IL' }).waitFor();
   await captureScreen(page, 'place-search');
+  await clickButton('Springfield, IL');
 
-  await result.click();
-  await page.getByRole('button', { name: t('auth.area.useLocation') }).click();
-  await page.getByText(t('auth.area.locationGranted')).waitFor();
+  await stallRequests(page, '/places');
+  await clickButton(t('profile.fields.homeArea'));
+  await searchInput.fill('chicago');
+  await captureScreen(page, 'place-search-loading');
+  await failRequests(page, '/places');
+  await searchInput.fill('cicero');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'place-search-error');
+  await clickButton(t('common.cancel'));
+
   await page.setOffline(true);
-  await page.getByRole('button', { name: t('auth.area.finish') }).click();
+  await clickButton(t('auth.area.finish'));
+  await page.getByRole('alert').waitFor();
   await captureScreen(page, 'onboarding-area-error');
 });
 
@@ -89,4 +109,28 @@ test('account loading', async ({ server, openApp }) => {
   await page.reload();
   await page.getByText(t('errors.accountLoadFailed')).waitFor();
   await captureScreen(page, 'account-error');
+});
+
+test('crash and expired session', async ({ server, openApp }) => {
+  const t = getTranslator();
+  const worker = await createWorker(server);
+  const page = await openApp(worker, {
+    expectedProblem: /TypeError/,
+    // An account without `skills` makes the Profile screen throw while it renders.
+    preparePage: (newPage) =>
+      newPage.route('**/me', async (route) => {
+        const { data: me } = await worker.api.GET('/me');
+        await route.fulfill({ json: { ...me, skills: null } });
+      }),
+  });
+  await page.getByRole('tab').last().click();
+  const restartButton = page.getByRole('button', { name: t('errors.crash.restart') });
+  await restartButton.waitFor();
+  await captureScreen(page, 'crash');
+
+  await page.unroute('**/me');
+  await worker.api.DELETE('/auth/session');
+  await restartButton.click();
+  await page.getByText(t('errors.codes.unauthenticated')).waitFor();
+  await captureScreen(page, 'sign-in-expired');
 });

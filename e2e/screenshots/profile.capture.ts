@@ -9,7 +9,7 @@ import {
 } from '../support/capture';
 import { test } from '../support/fixtures';
 import { createJob } from '../support/jobs';
-import { createWorker, signInSeededUser } from '../support/users';
+import { createEmployer, createWorker, signInSeededUser } from '../support/users';
 
 function clickButton(page: Page, name: string) {
   return page.getByRole('button', { name }).click();
@@ -17,6 +17,11 @@ function clickButton(page: Page, name: string) {
 
 function openProfileTab(page: Page) {
   return page.getByRole('tab').last().click();
+}
+
+async function scrollDown(page: Page) {
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, 600);
 }
 
 test('profile and settings', async ({ server, openApp }) => {
@@ -27,6 +32,8 @@ test('profile and settings', async ({ server, openApp }) => {
   const page = await openApp(worker);
   await openProfileTab(page);
   await captureScreen(page, 'profile');
+  await scrollDown(page);
+  await captureScreen(page, 'profile-end');
 
   for (const [label, name] of [
     [t('settings.publicProfile'), 'profile-public'],
@@ -59,6 +66,7 @@ test('edit profile', async ({ server, openApp }) => {
   const t = getTranslator();
   const page = await openApp(await createWorker(server, getVariantContent().user));
   await openProfileTab(page);
+  await captureScreen(page, 'profile-new');
   await clickButton(page, t('settings.publicProfile'));
   await captureScreen(page, 'profile-public-new');
 
@@ -74,9 +82,16 @@ test('edit profile', async ({ server, openApp }) => {
   await clickButton(page, t('common.discard.cancel'));
   await clickButton(page, t('profile.photo.add'));
   await captureScreen(page, 'profile-edit-photo-menu');
+
+  await failRequests(page, '/me/photo');
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickButton(page, t('profile.photo.library'));
+  await (await fileChooser).setFiles('assets/icon.png');
+  await page.getByText(t('errors.codes.internal_error')).waitFor();
+  await captureScreen(page, 'profile-edit-photo-error');
 });
 
-test('public profile', async ({ server, openApp }) => {
+test("an employer's profile", async ({ server, openApp }) => {
   const t = getTranslator();
   await server.seedDatabase();
   const job = await createJob(await signInSeededUser(server, 'employer'));
@@ -84,18 +99,41 @@ test('public profile', async ({ server, openApp }) => {
 
   await clickButton(page, job.employer.displayName);
   await captureScreen(page, 'profile-employer');
-  await page.mouse.move(160, 400);
-  await page.mouse.wheel(0, 600);
+  await scrollDown(page);
   await captureScreen(page, 'profile-employer-reviews');
-  await clickButton(page, t('common.back'));
+});
+
+test("a worker's profile", async ({ server, openApp }) => {
+  const t = getTranslator();
+  const worker = await createWorker(server, { displayName: 'Ana C.' });
+  const page = await openApp(await createEmployer(server));
+  await page.getByRole('tab', { name: t('tabs.Workers') }).click();
+  const workerName = page.getByText('Ana C.').first();
+  await workerName.click();
+  await captureScreen(page, 'profile-worker');
+
+  await clickButton(page, t('common.moreOptions'));
+  await clickButton(page, t('safety.block.action', { name: 'Ana C.' }));
+  await page.getByRole('button', { name: t('safety.block.confirm'), exact: true }).click();
+  await page.getByText(t('safety.block.notice')).waitFor();
+  await captureScreen(page, 'profile-worker-blocked');
+  await clickButton(page, t('safety.unblock.action'));
+  await page.getByText(t('safety.block.notice')).waitFor({ state: 'hidden' });
   await clickButton(page, t('common.back'));
 
+  await workerName.waitFor();
+  await worker.api.DELETE('/me');
+  await workerName.click();
+  await page.getByText(t('errors.codes.user_unavailable')).waitFor();
+  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'profile-unavailable');
+  await clickButton(page, t('profile.unavailable.action'));
+
   await openProfileTab(page);
-  await stallRequests(page, /^\/users\//);
-  await clickButton(page, t('settings.publicProfile'));
-  await captureScreen(page, 'profile-public-loading');
-  await clickButton(page, t('common.back'));
   await failRequests(page, /^\/users\//);
   await clickButton(page, t('settings.publicProfile'));
   await captureScreen(page, 'profile-public-error');
+  await stallRequests(page, /^\/users\//);
+  await clickButton(page, t('common.retry'));
+  await captureScreen(page, 'profile-public-loading');
 });

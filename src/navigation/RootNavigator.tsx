@@ -8,9 +8,10 @@ import { createNavigationTheme } from '../constants/libraryThemes';
 import { useSession } from '../context/SessionContext';
 import { useTheme } from '../context/ThemeContext';
 import type { Session } from '../lib/session/session';
-import { AuthStack } from './AuthStack';
 import { linking } from './linking';
 import { MainStack } from './MainStack';
+import { OnboardingStack } from './OnboardingStack';
+import { SignInStack } from './SignInStack';
 
 export function RootNavigator(): ReactElement {
   const { session } = useSession();
@@ -21,7 +22,7 @@ export function RootNavigator(): ReactElement {
     return (
       <NavigationContainer theme={navigationTheme} initialState={getInitialAuthState(session)}>
         <OverlayHost>
-          <AuthStack isOnboarding={session.status === 'onboarding'} />
+          {session.status === 'onboarding' ? <OnboardingStack /> : <SignInStack />}
         </OverlayHost>
       </NavigationContainer>
     );

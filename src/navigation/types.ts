@@ -18,7 +18,9 @@ export type TabParamList = {
 export type RootStackParamList = {
   SignIn: undefined;
   EnterCode: { email: string; sentAtMs: number };
-  Onboarding: undefined;
+  OnboardingRole: undefined;
+  OnboardingDetails: undefined;
+  OnboardingArea: undefined;
   Home: NavigatorScreenParams<TabParamList> | undefined;
   JobDetail: { jobId: string };
   JobAlerts: undefined;

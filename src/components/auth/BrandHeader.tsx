@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useIsShortWindow } from '../../lib/hooks/useIsShortWindow';
 import { AppText } from '../ui/AppText';
 import { SunupMark } from '../ui/SunupMark';
 
 export function BrandHeader(): ReactElement {
   const { t } = useTranslation();
+  const markWidth = useIsShortWindow() ? 72 : 112;
 
   return (
     <View style={styles.header}>
-      <SunupMark width={112} />
+      <SunupMark width={markWidth} />
       <AppText role="heading" variant="hero">
         {t('auth.appName')}
       </AppText>
@@ -30,5 +32,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingBottom: spacing.lg,
   },
-  tagline: { maxWidth: 250, fontSize: 18, lineHeight: 24 },
+  tagline: { fontSize: 18, lineHeight: 24 },
 });

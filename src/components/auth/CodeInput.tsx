@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+import { CODE_LENGTH, parseCodeInput } from '../../lib/utils/signInCode';
 import { AppText } from '../ui/AppText';
-
-export const CODE_LENGTH = 6;
 
 interface CodeInputProps {
   value: string;
-  /** The server rejected `value`. Typing or pasting then starts a new code. */
   isInvalid: boolean;
   onChange: (code: string) => void;
 }
@@ -21,13 +19,6 @@ export function CodeInput({ value, isInvalid, onChange }: CodeInputProps): React
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-
-  // The input has no maxLength, which would truncate a pasted "012 345" before this runs.
-  function handleChangeText(text: string): void {
-    const digits = text.replace(/\D/g, '');
-    const startIndex = isInvalid && digits.length > CODE_LENGTH ? CODE_LENGTH : 0;
-    onChange(digits.slice(startIndex, startIndex + CODE_LENGTH));
-  }
 
   return (
     <View>
@@ -50,10 +41,12 @@ export function CodeInput({ value, isInvalid, onChange }: CodeInputProps): React
         caretHidden
         aria-label={t('auth.code.label')}
         inputMode="numeric"
-        autoComplete="one-time-code"
+        // On Android, 'one-time-code' means a code from an SMS.
+        autoComplete={Platform.OS === 'android' ? 'email-otp' : 'one-time-code'}
         selectionColor={colors.transparent}
         value={value}
-        onChangeText={handleChangeText}
+        // There is no maxLength, which would truncate a pasted "012 345" before it is parsed.
+        onChangeText={(text) => onChange(parseCodeInput(text, value))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[StyleSheet.absoluteFill, styles.input]}
@@ -68,7 +61,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    maxWidth: 50,
+    maxWidth: 60,
     minHeight: 60,
     borderWidth: 1,
     borderColor: colors.inputBorder,
@@ -77,5 +70,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   activeCell: { borderWidth: 2, borderColor: colors.primary },
   invalidCell: { borderWidth: 2, borderColor: colors.danger },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { color: colors.transparent, opacity: 0.02 },
+  input: { color: colors.transparent, opacity: 0.02, outlineStyle: 'solid', outlineWidth: 0 },
 }));

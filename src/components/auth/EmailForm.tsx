@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
@@ -9,7 +9,9 @@ import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import type { PendingSignIn } from '../../lib/session/pendingSignIn';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { FormTextField } from '../ui/FormTextField';
+import { TextField } from '../ui/TextField';
+
+const emailFormSchema = z.object({ email: z.string().trim().email() });
 
 interface EmailFormProps {
   defaultEmail: string;
@@ -20,13 +22,11 @@ export function EmailForm({ defaultEmail, onCodeSent }: EmailFormProps): ReactEl
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { mutate: requestCode, isPending, error } = useRequestCode();
-  const schema = z.object({
-    email: z.string().trim().email(t('errors.fields.email_invalid')),
-  });
   const form = useForm({
-    resolver: standardSchemaResolver(schema),
+    resolver: standardSchemaResolver(emailFormSchema),
     defaultValues: { email: defaultEmail },
   });
+  const { field, fieldState } = useController({ control: form.control, name: 'email' });
 
   function submitEmail(): void {
     if (isPending) return;
@@ -35,9 +35,7 @@ export function EmailForm({ defaultEmail, onCodeSent }: EmailFormProps): ReactEl
 
   return (
     <>
-      <FormTextField
-        control={form.control}
-        name="email"
+      <TextField
         label={t('auth.signIn.emailLabel')}
         placeholder={t('auth.signIn.emailPlaceholder')}
         icon="mail-outline"
@@ -46,6 +44,10 @@ export function EmailForm({ defaultEmail, onCodeSent }: EmailFormProps): ReactEl
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
+        // Translated here, not in the schema, because the language can change on this screen.
+        error={fieldState.invalid ? t('errors.fields.email_invalid') : undefined}
+        value={field.value}
+        onChangeText={field.onChange}
         onSubmitEditing={submitEmail}
       />
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}

@@ -46,6 +46,9 @@ export function ResendCode({ email, sentAtMs, onCodeSent }: ResendCodeProps): Re
         isLoading={isPending}
         onPress={() => requestCode(email, { onSuccess: handleCodeSent })}
       />
+      <AppText variant="small" color="textMuted" align="center">
+        {t('auth.code.spamHint')}
+      </AppText>
     </>
   );
 }

@@ -18,13 +18,14 @@ interface PlaceResultsProps {
 export function PlaceResults({ text, onSelect }: PlaceResultsProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const { data: places, error, refetch } = usePlaceSearch(text);
+  const { data: places, error, isPlaceholderData, refetch } = usePlaceSearch(text);
 
   if (error) {
     const action = { label: t('common.retry'), onPress: () => void refetch() };
     return <Banner tone="danger" message={getErrorMessage(error)} action={action} />;
   }
-  if (!places) {
+  // The previous query's results stay while the next one loads, but its "no results" would mislead.
+  if (!places || (isPlaceholderData && places.length === 0)) {
     return (
       <View accessible role="progressbar" aria-label={t('common.loading')}>
         <SkeletonList variant="row" count={3} />

@@ -10,18 +10,10 @@ import { LinkRow } from '../ui/LinkRow';
 
 export function DeleteAccountRow(): ReactElement {
   const { t } = useTranslation();
-  const deleteAccount = useDeleteAccount();
+  const deleteAccount = useDeleteAccount(() => showSuccessToast(t('settings.deleteAccount.done')));
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-
-  function handleConfirm(): void {
-    // Signing out unmounts this row, so a callback passed to `mutate` would never run.
-    deleteAccount.mutateAsync().then(
-      () => showSuccessToast(t('settings.deleteAccount.done')),
-      () => undefined, // The dialog shows `deleteAccount.error`.
-    );
-  }
 
   function handleCancel(): void {
     setIsDialogVisible(false);
@@ -45,7 +37,7 @@ export function DeleteAccountRow(): ReactElement {
         confirmLabel={t('settings.deleteAccount.confirm')}
         isLoading={deleteAccount.isPending}
         error={deleteAccount.error ? getErrorMessage(deleteAccount.error) : undefined}
-        onConfirm={handleConfirm}
+        onConfirm={() => deleteAccount.mutate()}
         onCancel={handleCancel}
       />
     </>

@@ -41,6 +41,21 @@ it('keeps the old photo when the server rejects the new one', async () => {
   expect(screen.getByRole('button', { name: 'Change photo' })).toBeOnTheScreen();
 });
 
+it('uploads the same photo on Retry, without opening the camera again', async () => {
+  const api = createFakeApi();
+  api.fail('PUT /me/photo', { status: 503, code: 'service_unavailable' });
+  const pickPhoto = jest.fn(photoPicker.pickPhoto);
+  await renderScreen(PhotoEditor, { api, services: { photoPicker: { pickPhoto } } });
+  await chooseMenuAction('Take a photo');
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  api.on('PUT /me/photo', buildMe({ photoUrl: '/photos/1' }));
+
+  await userEvent.press(retryButton);
+
+  await screen.findByText('Photo saved.');
+  expect(pickPhoto).toHaveBeenCalledTimes(1);
+});
+
 it('shows an error when the device cannot decode the file', async () => {
   const failingPicker = { pickPhoto: () => Promise.reject(new Error('decode failed')) };
   await renderScreen(PhotoEditor, { services: { photoPicker: failingPicker } });

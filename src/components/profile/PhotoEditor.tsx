@@ -3,63 +3,45 @@ import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { ApiError } from '../../lib/api/apiError';
+import { hasErrorCode } from '../../lib/api/apiError';
 import { useMe } from '../../lib/hooks/useAccount';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
-import { useDeletePhoto, useReplacePhoto } from '../../lib/hooks/usePhoto';
-import type { PhotoSource } from '../../lib/services/photoPicker';
-import { showErrorToast, showSuccessToast } from '../../lib/toast';
-import { ActionMenu, type MenuAction } from '../ui/ActionMenu';
+import { usePickPhoto, useSavePhoto } from '../../lib/hooks/usePhoto';
+import type { PhotoPickResult, PhotoSource } from '../../lib/services/photoPicker';
+import { showSuccessToast } from '../../lib/toast';
 import { Avatar } from '../ui/Avatar';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { PhotoMenu } from './PhotoMenu';
 
 /** Saves a new photo at once, independently of the form around it. */
 export function PhotoEditor(): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
-  const replacePhoto = useReplacePhoto();
-  const deletePhoto = useDeletePhoto();
+  const pickPhoto = usePickPhoto();
+  const savePhoto = useSavePhoto();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
-  function handleReplace(source: PhotoSource): void {
-    replacePhoto.mutate(source, {
-      onSuccess(status) {
-        if (status === 'picked') showSuccessToast(t('profile.photo.saved'));
-      },
-    });
+  function submitPhoto(jpegBase64: string | null): void {
+    const message = jpegBase64 === null ? t('profile.photo.removed') : t('profile.photo.saved');
+    savePhoto.mutate(jpegBase64, { onSuccess: () => showSuccessToast(message) });
   }
 
-  function handleDelete(): void {
-    replacePhoto.reset();
-    deletePhoto.mutate(undefined, {
-      onSuccess: () => showSuccessToast(t('profile.photo.removed')),
-      onError: (error) => showErrorToast(getErrorMessage(error)),
-    });
+  function handlePickResult(result: PhotoPickResult): void {
+    if (result.status === 'picked') submitPhoto(result.jpegBase64);
   }
 
-  const actions: MenuAction[] = [
-    {
-      icon: 'camera-outline',
-      label: t('profile.photo.camera'),
-      onPress: () => handleReplace('camera'),
-    },
-    {
-      icon: 'images-outline',
-      label: t('profile.photo.library'),
-      onPress: () => handleReplace('library'),
-    },
-  ];
-  if (me.photoUrl) {
-    actions.push({
-      icon: 'trash-outline',
-      label: t('profile.photo.remove'),
-      isDestructive: true,
-      onPress: handleDelete,
-    });
+  function handlePick(source: PhotoSource): void {
+    savePhoto.reset();
+    pickPhoto.mutate(source, { onSuccess: handlePickResult });
+  }
+
+  function handleRemove(): void {
+    pickPhoto.reset();
+    submitPhoto(null);
   }
 
   return (
@@ -71,32 +53,35 @@ export function PhotoEditor(): ReactElement {
           variant="tinted"
           icon="camera-outline"
           label={me.photoUrl ? t('profile.photo.change') : t('profile.photo.add')}
-          isLoading={replacePhoto.isPending || deletePhoto.isPending}
+          isLoading={pickPhoto.isPending || savePhoto.isPending}
           isDisabled={isOffline}
           onPress={() => setIsMenuVisible(true)}
         />
       </View>
-      {replacePhoto.data === 'permissionDenied' && (
+      {pickPhoto.data?.status === 'permissionDenied' && (
         <Banner
           message={t('profile.photo.cameraDenied')}
           action={{ label: t('common.openSettings'), onPress: () => void Linking.openSettings() }}
         />
       )}
-      {replacePhoto.error && (
+      {pickPhoto.isError && <Banner tone="danger" message={t('profile.photo.unreadable')} />}
+      {savePhoto.isError && (
         <Banner
           tone="danger"
-          message={
-            replacePhoto.error instanceof ApiError
-              ? getErrorMessage(replacePhoto.error)
-              : t('profile.photo.unreadable')
+          message={getErrorMessage(savePhoto.error)}
+          action={
+            hasErrorCode(savePhoto.error, 'photo_invalid')
+              ? undefined
+              : { label: t('common.retry'), onPress: () => submitPhoto(savePhoto.variables) }
           }
         />
       )}
-      <ActionMenu
+      <PhotoMenu
         isVisible={isMenuVisible}
+        hasPhoto={me.photoUrl !== null}
+        onPick={handlePick}
+        onRemove={handleRemove}
         onClose={() => setIsMenuVisible(false)}
-        title={t('profile.photo.title')}
-        actions={actions}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '../../constants/limits';
@@ -12,12 +12,9 @@ import { Field } from '../ui/Field';
 import { FormTextField } from '../ui/FormTextField';
 import { SectionCard } from '../ui/SectionCard';
 
-interface ProfileAboutSectionProps {
-  control: Control<ProfileFormValues>;
-}
-
-export function ProfileAboutSection({ control }: ProfileAboutSectionProps): ReactElement {
+export function ProfileAboutSection(): ReactElement {
   const { t } = useTranslation();
+  const { control } = useFormContext<ProfileFormValues>();
   const { field: languages } = useController({ control, name: 'languages' });
 
   return (

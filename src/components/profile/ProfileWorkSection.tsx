@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ProfileFormValues } from '../../lib/utils/profileForm';
@@ -8,12 +8,9 @@ import { Field } from '../ui/Field';
 import { FormTextField } from '../ui/FormTextField';
 import { SectionCard } from '../ui/SectionCard';
 
-interface ProfileWorkSectionProps {
-  control: Control<ProfileFormValues>;
-}
-
-export function ProfileWorkSection({ control }: ProfileWorkSectionProps): ReactElement {
+export function ProfileWorkSection(): ReactElement {
   const { t } = useTranslation();
+  const { control } = useFormContext<ProfileFormValues>();
   const { field: skills } = useController({ control, name: 'skills' });
 
   return (

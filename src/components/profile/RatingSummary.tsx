@@ -20,19 +20,19 @@ export function RatingSummary({
 }: RatingSummaryProps): ReactElement {
   const { t } = useTranslation();
   const isRated = ratingCount > 0;
-  // On a job card, "New" alone would seem to describe the job.
-  const unratedText = detail === undefined ? t('profile.newOnSunup') : t('profile.new');
 
   return (
     <View style={styles.row}>
-      {isRated && (
-        <View accessible role="img" aria-label={t('profile.rating')} style={styles.star}>
-          <Icon name="star" size={14} color="accent" />
-        </View>
-      )}
+      <View accessible role="img" aria-label={t('profile.rating')} style={styles.star}>
+        <Icon
+          name={isRated ? 'star' : 'star-outline'}
+          size={14}
+          color={isRated ? 'accent' : 'textMuted'}
+        />
+      </View>
       <AppText variant="small" color="textMuted" style={styles.text}>
         {isRated && <AppText variant="label">{ratingAvg.toFixed(1)}</AppText>}
-        {isRated ? ` (${ratingCount})` : unratedText}
+        {isRated ? ` (${ratingCount})` : t('profile.new')}
         {detail !== undefined && ' · '}
         {detail}
       </AppText>
@@ -41,7 +41,8 @@ export function RatingSummary({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
-  star: { paddingTop: spacing.xxs },
+  // The baseline keeps the star on the first line at any text size.
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  star: { top: 1 },
   text: { flexShrink: 1 },
 });

@@ -8,6 +8,7 @@ import type { Review } from '../../lib/api/models';
 import { useDisplayName } from '../../lib/hooks/useDisplayName';
 import { useFormat } from '../../lib/hooks/useFormat';
 import { AppText } from '../ui/AppText';
+import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Stars } from '../ui/Stars';
@@ -28,13 +29,13 @@ export function ReviewCard({ review }: ReviewCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
+        <Avatar name={raterName} size={40} />
         <View style={styles.rater}>
           <AppText variant="bodyStrong">{raterName}</AppText>
           <AppText variant="caption" color="textMuted">
             {t(`categories.${review.category}`)} · {month}
           </AppText>
         </View>
-        <Stars value={review.stars} />
         {!review.isOwn && (
           <IconButton
             icon="flag-outline"
@@ -47,20 +48,24 @@ export function ReviewCard({ review }: ReviewCardProps): ReactElement {
           />
         )}
       </View>
+      <View style={styles.rating}>
+        <Stars value={review.stars} size={16} />
+        {review.wasPaidAsAgreed === true && (
+          <Tag tone="success" icon="checkmark" label={t('profile.reviews.paid')} />
+        )}
+        {review.wasPaidAsAgreed === false && (
+          <Tag tone="danger" icon="close" label={t('profile.reviews.notPaid')} />
+        )}
+      </View>
       {review.comment !== null && <AppText>{review.comment}</AppText>}
-      {review.wasPaidAsAgreed === true && (
-        <Tag tone="success" icon="checkmark" label={t('profile.reviews.paid')} />
-      )}
-      {review.wasPaidAsAgreed === false && (
-        <Tag tone="danger" icon="close" label={t('profile.reviews.notPaid')} />
-      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  rater: { flex: 1, paddingRight: spacing.sm },
-  reportButton: { marginVertical: -spacing.xs, marginRight: -spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  rater: { flex: 1 },
+  reportButton: { marginVertical: -spacing.xs, marginHorizontal: -spacing.md },
+  rating: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,7 +1,8 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { z } from 'zod/v3';
 
 import { LIMITS } from '../../constants/limits';
@@ -14,7 +15,6 @@ import { SubmitButton } from '../query/SubmitButton';
 import { Banner } from '../ui/Banner';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { FieldError } from '../ui/FieldError';
 import { FormScreen } from '../ui/FormScreen';
 import { FormTextField } from '../ui/FormTextField';
 import { SettingsGroup } from '../ui/SettingsGroup';
@@ -41,29 +41,38 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
   const reason = useController({ control: form.control, name: 'reason' });
   const showFieldErrors = useServerFieldErrors(form);
   const discardGuard = useDiscardGuard(form.formState.dirtyFields.details === true);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
-  const submitReport = form.handleSubmit((values) => {
+  function sendReport(values: z.output<typeof schema>): void {
     createReport.mutate({ ...target, ...values }, { onSuccess: onSent, onError: showFieldErrors });
-  });
+  }
+
+  function submitForm(): void {
+    void form.handleSubmit(sendReport, (errors) => {
+      if (errors.reason) scrollRef.current?.scrollTo({ y: 0 });
+    })();
+  }
 
   return (
     <FormScreen
+      scrollRef={scrollRef}
       header={
         <StackHeader backIcon="close" title={t(`safety.report.titles.${target.targetType}`)} />
       }
       footer={
-        <>
-          <FieldError message={reason.fieldState.error?.message} />
-          <SubmitButton
-            label={t('safety.report.send')}
-            mutation={createReport}
-            onPress={() => void submitReport()}
-          />
-        </>
+        <SubmitButton
+          label={t('safety.report.send')}
+          mutation={createReport}
+          onPress={submitForm}
+        />
       }
     >
       <Banner icon="call-outline" message={t('safety.emergency')} />
-      <SettingsGroup title={t('safety.report.question')}>
+      <SettingsGroup
+        role="radiogroup"
+        title={t('safety.report.question')}
+        error={reason.fieldState.error?.message}
+      >
         {REASONS.map((value) => (
           <ChoiceRow
             key={value}

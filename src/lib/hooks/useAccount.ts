@@ -2,6 +2,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -13,11 +14,21 @@ import { unwrapData } from '../api/client';
 import type { Me, MeUpdate } from '../api/models';
 import { ME_QUERY_KEY } from '../api/queryClient';
 
+/**
+ * The server's `activeRole` chooses only the first tabs after signing in. A later response may
+ * predate a switch that was made offline, and must not replace the tabs under the user.
+ */
+function keepActiveRole(queryClient: QueryClient, me: Me): Me {
+  const { activeRole } = queryClient.getQueryData<Me>(ME_QUERY_KEY) ?? me;
+  return { ...me, activeRole };
+}
+
 export function useMeQuery({ refetchOnMount = true } = {}): UseQueryResult<Me> {
   const api = useApi();
   return useQuery({
     queryKey: ME_QUERY_KEY,
-    queryFn: ({ signal }) => unwrapData(api.GET('/me', { signal })),
+    queryFn: async ({ client, signal }) =>
+      keepActiveRole(client, await unwrapData(api.GET('/me', { signal }))),
     refetchOnMount,
     meta: { isPersisted: true, isPinned: true },
   });
@@ -38,7 +49,7 @@ export function useSetMe(): (me: Me) => void {
     (me) => {
       // A refetch that began before the mutation would overwrite its result.
       void queryClient.cancelQueries({ queryKey: ME_QUERY_KEY, exact: true });
-      queryClient.setQueryData(ME_QUERY_KEY, me);
+      queryClient.setQueryData(ME_QUERY_KEY, keepActiveRole(queryClient, me));
       void queryClient.invalidateQueries({ queryKey: ['users'] });
     },
     [queryClient],
@@ -56,7 +67,8 @@ export function useUpdateMe(): UseMutationResult<Me, Error, MeUpdate> {
   });
 }
 
-export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+/** `onDeleted` runs although signing out unmounts the caller, unlike a callback of `mutate`. */
+export function useDeleteAccount(onDeleted: () => void): UseMutationResult<void, Error, void> {
   const api = useApi();
   const { signOut } = useSession();
   return useMutation({
@@ -64,5 +76,6 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
       await api.DELETE('/me');
       await signOut();
     },
+    onSuccess: onDeleted,
   });
 }

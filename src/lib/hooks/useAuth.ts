@@ -4,10 +4,10 @@ import { useApi } from '../../context/ApiContext';
 import { useServices } from '../../context/ServicesContext';
 import { useOnboardingSession, useSession } from '../../context/SessionContext';
 import { unwrapData } from '../api/client';
-import type { OnboardingInput } from '../api/models';
 import { playSuccessHaptic } from '../haptics';
 import type { SocialProvider } from '../services/socialSignIn';
 import { savePendingSignIn, type PendingSignIn } from '../session/pendingSignIn';
+import { toOnboardingInput, type ValidOnboardingValues } from '../utils/onboarding';
 import { useLanguage } from './useLanguage';
 
 export function useRequestCode(): UseMutationResult<PendingSignIn, Error, string> {
@@ -46,13 +46,19 @@ export function useSocialSignIn(): UseMutationResult<void, Error, SocialProvider
   });
 }
 
-export function useCompleteOnboarding(): UseMutationResult<void, Error, OnboardingInput> {
+/** Asks for the location permission, then creates the account whatever the answer is. */
+export function useCompleteOnboarding(): UseMutationResult<void, Error, ValidOnboardingValues> {
   const api = useApi();
+  const { location } = useServices();
+  const { language } = useLanguage();
   const { signIn } = useSession();
   const { token } = useOnboardingSession();
   return useMutation({
-    async mutationFn(body: OnboardingInput) {
-      const user = await unwrapData(api.PUT('/me', { body }));
+    async mutationFn(values: ValidOnboardingValues) {
+      // Android would show a declined prompt again when a failed request is retried.
+      if ((await location.getPermission()) === 'undetermined') await location.requestPermission();
+
+      const user = await unwrapData(api.PUT('/me', { body: toOnboardingInput(values, language) }));
       await signIn({ token, user, suggestedDisplayName: null });
     },
     onSuccess: playSuccessHaptic,

@@ -1,19 +1,9 @@
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQueryClient,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { useApi } from '../../context/ApiContext';
-import { unwrapData } from '../api/client';
-import { cursorPagination } from '../api/cursorPagination';
 import type { UserSummary } from '../api/models';
 import { invalidateResources, type Resource } from '../api/queryClient';
-import { flattenPages } from '../utils/pagination';
-
-const blockKeys = { list: ['blocks'] as const };
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 /** A block hides jobs and workers, ends applications, and makes conversations read-only. */
 const AFFECTED_RESOURCES: Resource[] = [
@@ -25,15 +15,10 @@ const AFFECTED_RESOURCES: Resource[] = [
   'conversations',
 ];
 
-export function useBlockedUsers(): UseInfiniteQueryResult<UserSummary[]> {
-  const api = useApi();
-
-  return useInfiniteQuery({
-    queryKey: blockKeys.list,
-    queryFn: ({ pageParam, signal }) =>
-      unwrapData(api.GET('/me/blocks', { params: { query: { cursor: pageParam } }, signal })),
-    ...cursorPagination,
-    select: (data) => flattenPages(data),
+export function useBlockedUsers(): PagedQuery<UserSummary> {
+  return usePagedQuery({
+    queryKey: ['blocks'],
+    fetchPage: (api, cursor) => api.GET('/me/blocks', { params: { query: { cursor } } }),
   });
 }
 

@@ -3,43 +3,32 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useApi } from '../../context/ApiContext';
 import { useServices } from '../../context/ServicesContext';
 import { unwrapData } from '../api/client';
+import type { Me } from '../api/models';
 import type { PhotoPickResult, PhotoSource } from '../services/photoPicker';
 import { useSetMe } from './useAccount';
 
-/** Opens the camera or the library, and uploads the photo if the user picks one. */
-export function useReplacePhoto(): UseMutationResult<
-  PhotoPickResult['status'],
-  Error,
-  PhotoSource
-> {
-  const api = useApi();
+export function usePickPhoto(): UseMutationResult<PhotoPickResult, Error, PhotoSource> {
   const { photoPicker } = useServices();
-  const setMe = useSetMe();
-
-  async function uploadPhoto(jpegBase64: string): Promise<void> {
-    const upload = api.PUT('/me/photo', {
-      body: jpegBase64,
-      bodySerializer: decodeBase64,
-      headers: { 'Content-Type': 'image/jpeg' },
-    });
-    setMe(await unwrapData(upload));
-  }
-
-  return useMutation({
-    async mutationFn(source: PhotoSource) {
-      const result = await photoPicker.pickPhoto(source);
-      if (result.status === 'picked') await uploadPhoto(result.jpegBase64);
-      return result.status;
-    },
-  });
+  return useMutation({ mutationFn: photoPicker.pickPhoto });
 }
 
-export function useDeletePhoto(): UseMutationResult<unknown, Error, void> {
+/** Uploads a base64 JPEG as the profile photo. Null removes the photo. */
+export function useSavePhoto(): UseMutationResult<Me, Error, string | null> {
   const api = useApi();
   const setMe = useSetMe();
 
   return useMutation({
-    mutationFn: async () => setMe(await unwrapData(api.DELETE('/me/photo'))),
+    mutationFn(jpegBase64: string | null) {
+      if (jpegBase64 === null) return unwrapData(api.DELETE('/me/photo'));
+      return unwrapData(
+        api.PUT('/me/photo', {
+          body: jpegBase64,
+          bodySerializer: decodeBase64,
+          headers: { 'Content-Type': 'image/jpeg' },
+        }),
+      );
+    },
+    onSuccess: setMe,
   });
 }
 

@@ -1,24 +1,15 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod/v3';
 
-import { LIMITS } from '../../constants/limits';
-import type { Locale, OnboardingInput, Place, Role } from '../api/models';
-import { createTextSchema } from './textSchema';
+import type { Locale, OnboardingInput, Place } from '../api/models';
+import { createNameAndPhoneShape, type NameAndPhone } from './profileForm';
 
-export const ONBOARDING_STEPS = [
-  { name: 'role', fields: ['roleChoice'] },
-  { name: 'details', fields: ['displayName', 'phone', 'hasAcceptedTerms'] },
-  { name: 'area', fields: ['homePlace', 'isListedInDirectory'] },
-] as const;
+export const ROLE_CHOICES = ['worker', 'employer', 'both'] as const;
 
-export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
+export type RoleChoice = (typeof ROLE_CHOICES)[number];
 
-export type RoleChoice = Role | 'both';
-
-export interface OnboardingFormValues {
+export interface OnboardingFormValues extends NameAndPhone {
   roleChoice: RoleChoice;
-  displayName: string;
-  phone: string;
   hasAcceptedTerms: boolean;
   homePlace: Place | null;
   isListedInDirectory: boolean;
@@ -30,13 +21,8 @@ export function createOnboardingSchema(
   t: TFunction,
 ): z.ZodType<ValidOnboardingValues, z.ZodTypeDef, OnboardingFormValues> {
   return z.object({
-    roleChoice: z.enum(['worker', 'employer', 'both']),
-    displayName: createTextSchema(t, LIMITS.displayName.max).refine(
-      Boolean,
-      t('auth.details.nameRequired'),
-    ),
-    // The server validates the number, by the rules of the home area's country.
-    phone: z.string().trim(),
+    ...createNameAndPhoneShape(t),
+    roleChoice: z.enum(ROLE_CHOICES),
     hasAcceptedTerms: z.boolean().refine(Boolean, t('auth.details.termsRequired')),
     homePlace: z.custom<Place | null>().pipe(z.custom<Place>(Boolean, t('auth.area.homeRequired'))),
     isListedInDirectory: z.boolean(),

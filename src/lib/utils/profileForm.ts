@@ -6,9 +6,15 @@ import { LIMITS } from '../../constants/limits';
 import type { Category, Me, MeUpdate, Place, SpokenLanguage } from '../api/models';
 import { createTextSchema } from './textSchema';
 
-export interface ProfileFormValues {
+/** Rejects a number without its area code. The server applies the rules of the home area's country. */
+const MIN_PHONE_DIGIT_COUNT = 8;
+
+export interface NameAndPhone {
   displayName: string;
   phone: string;
+}
+
+export interface ProfileFormValues extends NameAndPhone {
   homePlace: Pick<Place, 'id' | 'label'>;
   bio: string;
   skills: Category[];
@@ -16,14 +22,27 @@ export interface ProfileFormValues {
   languages: SpokenLanguage[];
 }
 
-export function createProfileSchema(t: TFunction): z.ZodType<ProfileFormValues> {
-  return z.object({
+export function createNameAndPhoneShape(
+  t: TFunction,
+): Record<keyof NameAndPhone, z.ZodType<string>> {
+  return {
     displayName: createTextSchema(t, LIMITS.displayName.max).refine(
       Boolean,
-      t('auth.details.nameRequired'),
+      t('profile.fields.nameRequired'),
     ),
-    // The server validates the number against the home area's country.
-    phone: z.string().trim(),
+    phone: z
+      .string()
+      .trim()
+      .refine(
+        (text) => text === '' || text.replace(/\D/g, '').length >= MIN_PHONE_DIGIT_COUNT,
+        t('errors.fields.phone_invalid'),
+      ),
+  };
+}
+
+export function createProfileSchema(t: TFunction): z.ZodType<ProfileFormValues> {
+  return z.object({
+    ...createNameAndPhoneShape(t),
     homePlace: z.object({ id: z.string(), label: z.string() }),
     bio: createTextSchema(t, LIMITS.bio.max),
     skills: z.array(z.enum(CATEGORIES)),

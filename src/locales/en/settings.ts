@@ -1,5 +1,5 @@
 export const settings = {
-  offline: "You're offline. Connect to change these settings.",
+  offline: "You're offline. Connect to make changes.",
   role: {
     label: 'Use Sunup to',
     worker: 'Find work',
@@ -17,7 +17,7 @@ export const settings = {
   notifications: {
     title: 'Notifications',
     channels: 'How we reach you',
-    push: 'On this phone',
+    push: 'On your phone',
     pushDescription: 'Alerts while Sunup is running',
     email: 'By email',
     emailDescription: "Important news you haven't seen after 5 minutes",
@@ -27,7 +27,7 @@ export const settings = {
       messages: { label: 'Messages', description: 'When someone writes to you' },
       applications: { label: 'Applications', description: 'Applicants, invitations and hires' },
       job_updates: { label: 'Job changes', description: 'New terms and cancellations' },
-      reminders: { label: 'Reminders', description: "Tomorrow's job and ratings to give" },
+      reminders: { label: 'Reminders', description: "Tomorrow's job and ratings" },
     },
     on: 'On',
     off: 'Off',
@@ -39,9 +39,8 @@ export const settings = {
   },
   privacy: {
     title: 'Privacy and account',
-    visibility: 'Privacy',
     directory: 'Let employers find me',
-    directoryDescription: 'Employers near your home area can see your profile and invite you.',
+    directoryDescription: 'Nearby employers can invite you to their jobs.',
     footer: 'Others see the name of your home area, never your email or exact location.',
     account: 'Account',
     email: 'Signed in as',
@@ -62,7 +61,7 @@ export const settings = {
     privacy: 'Privacy policy',
     credits: 'Credits',
     geoNames: 'GeoNames',
-    geoNamesDescription: 'Places and ZIP codes, adapted under CC BY 4.0',
+    geoNamesDescription: 'Places, adapted under CC\u00A0BY\u00A04.0',
     inter: 'Inter',
     interDescription: 'Typeface, under the SIL Open Font License',
     ionicons: 'Ionicons',

@@ -40,7 +40,7 @@ export const safety: typeof english = {
     done: 'Desbloqueaste a {{name}}',
   },
   blocked: {
-    title: 'Bloqueados',
+    title: 'Personas bloqueadas',
     emptyTitle: 'No has bloqueado a nadie.',
     emptyMessage: 'Para bloquear a alguien, toca ••• en su perfil, su trabajo o el chat.',
   },

@@ -1,7 +1,7 @@
 import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
-  offline: 'Sin conexión. Conéctate para cambiar estos ajustes.',
+  offline: 'Sin conexión. Conéctate para hacer cambios.',
   role: {
     label: 'Usar Sunup para',
     worker: 'Trabajar',
@@ -20,8 +20,8 @@ export const settings: typeof english = {
   notifications: {
     title: 'Notificaciones',
     channels: 'Cómo te avisamos',
-    push: 'En este teléfono',
-    pushDescription: 'Avisos mientras Sunup está abierta',
+    push: 'En tu teléfono',
+    pushDescription: 'Con la app abierta',
     email: 'Por correo',
     emailDescription: 'Lo importante que no hayas visto en 5 minutos',
     topicsTitle: 'De qué te avisamos',
@@ -30,7 +30,7 @@ export const settings: typeof english = {
       messages: { label: 'Mensajes', description: 'Cuando alguien te escribe' },
       applications: {
         label: 'Solicitudes',
-        description: 'Novedades, invitaciones y contrataciones',
+        description: 'Solicitantes, invitaciones y contrataciones',
       },
       job_updates: {
         label: 'Cambios en trabajos',
@@ -51,12 +51,11 @@ export const settings: typeof english = {
   },
   privacy: {
     title: 'Privacidad y cuenta',
-    visibility: 'Privacidad',
-    directory: 'Que puedan encontrarme',
-    directoryDescription: 'Quienes contratan cerca de tu zona pueden ver tu perfil e invitarte.',
+    directory: 'Aparecer en búsquedas',
+    directoryDescription: 'Quienes contratan cerca podrán invitarte a trabajar.',
     footer: 'Los demás ven el nombre de tu zona, nunca tu correo ni tu ubicación exacta.',
     account: 'Cuenta',
-    email: 'Entraste como',
+    email: 'Tu correo',
   },
   deleteAccount: {
     action: 'Eliminar cuenta',
@@ -74,9 +73,9 @@ export const settings: typeof english = {
     privacy: 'Política de privacidad',
     credits: 'Créditos',
     geoNames: 'GeoNames',
-    geoNamesDescription: 'Lugares y códigos postales, adaptados bajo CC BY 4.0',
+    geoNamesDescription: 'Lugares, adaptados bajo CC\u00A0BY\u00A04.0',
     inter: 'Inter',
-    interDescription: 'Tipografía, bajo la SIL Open Font License',
+    interDescription: 'Tipografía, bajo la licencia SIL Open Font',
     ionicons: 'Ionicons',
     ioniconsDescription: 'Íconos, bajo la licencia MIT',
     materialIcons: 'Material Design Icons',

@@ -38,7 +38,7 @@ describe('EnterCodeScreen', () => {
 
     await userEvent.type(codeInput, '6');
 
-    expect(api.getRequests('POST /auth/verify')).toHaveLength(1);
+    expect(codeInput).toHaveDisplayValue('012345');
   });
 
   it('opens the tabs for an existing account', async () => {
@@ -68,6 +68,18 @@ describe('EnterCodeScreen', () => {
     await userEvent.type(codeInput, '40');
 
     expect(codeInput).toHaveDisplayValue('40');
+  });
+
+  it('does not submit a rejected code again when autofill repeats it', async () => {
+    const { api, codeInput } = await openCodeScreen();
+    api.fail('POST /auth/verify', { status: 400, code: 'code_incorrect' });
+    await fireEventAsync.changeText(codeInput, '111111');
+    await screen.findByRole('alert');
+
+    await fireEventAsync.changeText(codeInput, '111111');
+
+    await screen.findByRole('alert');
+    expect(api.getRequests('POST /auth/verify')).toHaveLength(1);
   });
 
   it('submits the same code on Retry after a network failure', async () => {

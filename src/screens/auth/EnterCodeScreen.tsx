@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CODE_LENGTH, CodeInput } from '../../components/auth/CodeInput';
+import { CodeInput } from '../../components/auth/CodeInput';
 import { ResendCode } from '../../components/auth/ResendCode';
 import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
@@ -14,7 +14,9 @@ import { spacing } from '../../constants/theme';
 import { hasErrorCode } from '../../lib/api/apiError';
 import { useVerifyCode } from '../../lib/hooks/useAuth';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
+import { useIsShortWindow } from '../../lib/hooks/useIsShortWindow';
 import { clearPendingSignIn } from '../../lib/session/pendingSignIn';
+import { CODE_LENGTH } from '../../lib/utils/signInCode';
 import type { RootScreenProps } from '../../navigation/types';
 
 /** Lets a long email address wrap before its @ instead of inside the domain. */
@@ -24,6 +26,7 @@ export function EnterCodeScreen({ route, navigation }: RootScreenProps<'EnterCod
   const { email, sentAtMs } = route.params;
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const isShortWindow = useIsShortWindow();
   const { mutate: verifyCode, reset: resetVerification, isPending, error } = useVerifyCode(email);
   const [code, setCode] = useState('');
   const isCodeRejected =
@@ -45,8 +48,13 @@ export function EnterCodeScreen({ route, navigation }: RootScreenProps<'EnterCod
 
   return (
     <FormScreen background="surface" header={<StackHeader />}>
-      <View style={styles.introduction}>
-        <IconCircle icon="mail-open-outline" size={96} />
+      {/* On a short screen, the icon would push the error and the resend button under the keyboard. */}
+      {!isShortWindow && (
+        <View style={styles.section}>
+          <IconCircle icon="mail-open-outline" size={96} />
+        </View>
+      )}
+      <View style={styles.section}>
         <AppText role="heading" variant="display" align="center" style={styles.title}>
           {t('auth.code.title')}
         </AppText>
@@ -81,7 +89,7 @@ export function EnterCodeScreen({ route, navigation }: RootScreenProps<'EnterCod
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', paddingVertical: spacing.md },
-  title: { marginTop: spacing.xl, marginBottom: spacing.sm },
+  section: { alignItems: 'center', paddingBottom: spacing.sm },
+  title: { marginBottom: spacing.sm },
   email: { maxWidth: '100%' },
 });

@@ -82,6 +82,15 @@ describe('SignInScreen', () => {
     expect(await screen.findByRole('button', { name: 'Enviarme un código' })).toBeOnTheScreen();
   });
 
+  it('translates a visible error when the language changes', async () => {
+    await renderApp(createFakeApi());
+    await submitEmail('maria');
+
+    await userEvent.press(screen.getByRole('button', { name: 'Español' }));
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Escribe un correo/);
+  });
+
   it('shows no button for a provider that is not configured', async () => {
     await renderApp(createFakeApi());
 

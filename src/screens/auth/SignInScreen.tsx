@@ -7,14 +7,14 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { BrandHeader } from '../../components/auth/BrandHeader';
 import { EmailForm } from '../../components/auth/EmailForm';
 import { LanguageToggle } from '../../components/auth/LanguageToggle';
-import { LegalLinks } from '../../components/auth/LegalLinks';
+import { PublicPageLinks } from '../../components/auth/PublicPageLinks';
 import { SocialSignInButtons } from '../../components/auth/SocialSignInButtons';
 import { Banner } from '../../components/ui/Banner';
 import { Screen } from '../../components/ui/Screen';
 import { spacing } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useBottomInset } from '../../lib/hooks/useBottomInset';
+import { useBottomOffset } from '../../lib/hooks/useBottomInset';
 import type { RootScreenProps } from '../../navigation/types';
 
 /** Space below the caret for the email field's error and the submit button. */
@@ -24,7 +24,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
   const { t } = useTranslation();
   const { gradients } = useTheme();
   const { session } = useSession();
-  const paddingBottom = useBottomInset();
+  const paddingBottom = useBottomOffset();
   const signedOutSession = session.status === 'signedOut' ? session : undefined;
 
   return (
@@ -43,7 +43,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
           onCodeSent={(pendingSignIn) => navigation.navigate('EnterCode', pendingSignIn)}
         />
         <SocialSignInButtons />
-        <LegalLinks />
+        <PublicPageLinks pages={['terms', 'privacy', 'support']} />
       </KeyboardAwareScrollView>
     </Screen>
   );

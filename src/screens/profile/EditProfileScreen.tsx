@@ -1,15 +1,17 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { HomeAreaField } from '../../components/profile/HomeAreaField';
+import { NameAndPhoneFields } from '../../components/profile/NameAndPhoneFields';
 import { PhotoEditor } from '../../components/profile/PhotoEditor';
 import { ProfileAboutSection } from '../../components/profile/ProfileAboutSection';
-import { ProfileDetailsSection } from '../../components/profile/ProfileDetailsSection';
 import { ProfileWorkSection } from '../../components/profile/ProfileWorkSection';
 import { SubmitButton } from '../../components/query/SubmitButton';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { FormScreen } from '../../components/ui/FormScreen';
+import { SectionCard } from '../../components/ui/SectionCard';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { useMe, useUpdateMe } from '../../lib/hooks/useAccount';
 import { useDiscardGuard } from '../../lib/hooks/useDiscardGuard';
@@ -56,9 +58,14 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
       }
     >
       <PhotoEditor />
-      <ProfileDetailsSection control={form.control} />
-      {me.roles.includes('worker') && <ProfileWorkSection control={form.control} />}
-      <ProfileAboutSection control={form.control} />
+      <FormProvider {...form}>
+        <SectionCard icon="person" title={t('profile.edit.details')}>
+          <NameAndPhoneFields />
+          <HomeAreaField />
+        </SectionCard>
+        {me.roles.includes('worker') && <ProfileWorkSection />}
+        <ProfileAboutSection />
+      </FormProvider>
       <ConfirmDialog {...discardGuard.dialogProps} />
     </FormScreen>
   );

@@ -15,7 +15,7 @@ export function LanguageScreen(): ReactElement {
 
   return (
     <ScrollScreen header={<StackHeader title={t('settings.language.title')} />}>
-      <SettingsGroup footer={t('settings.language.footer')}>
+      <SettingsGroup role="radiogroup" footer={t('settings.language.footer')}>
         <ChoiceRow
           role="radio"
           label={t('settings.language.device')}

@@ -10,7 +10,7 @@ async function setSwitch(name: string, value: boolean): Promise<void> {
 }
 
 it.each([
-  ['On this phone', false, { isPushEnabled: false }],
+  ['On your phone', false, { isPushEnabled: false }],
   ['By email', false, { isEmailEnabled: false }],
   ['Messages', false, { mutedTopics: ['reminders', 'messages'] }],
   ['Reminders', true, { mutedTopics: [] }],
@@ -41,6 +41,17 @@ it('includes a topic whose update is still in flight in the next update', async 
       mutedTopics: ['messages', 'reminders'],
     }),
   );
+});
+
+it('restores a switch when its update fails', async () => {
+  const api = createFakeApi();
+  api.fail('PATCH /me', { status: 500, code: 'internal_error' });
+  await renderScreen(NotificationSettingsScreen, { api });
+
+  await setSwitch('By email', false);
+
+  await screen.findByText('Something went wrong on our side. Try again.');
+  expect(screen.getByRole('switch', { name: 'By email' })).toBeChecked();
 });
 
 it('disables the switches while offline', async () => {

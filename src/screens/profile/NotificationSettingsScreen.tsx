@@ -67,8 +67,12 @@ export function NotificationSettingsScreen(): ReactElement {
             }
           />
         ))}
-        {me.roles.includes('worker') && <JobAlertsRow />}
       </SettingsGroup>
+      {me.roles.includes('worker') && (
+        <SettingsGroup>
+          <JobAlertsRow />
+        </SettingsGroup>
+      )}
     </ScrollScreen>
   );
 }

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeleteAccountRow } from '../../components/profile/DeleteAccountRow';
+import { DirectorySwitchRow } from '../../components/profile/DirectorySwitchRow';
 import { OfflineBanner } from '../../components/query/OfflineBanner';
 import { LinkRow } from '../../components/ui/LinkRow';
 import { RowContent } from '../../components/ui/RowContent';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { SettingsGroup } from '../../components/ui/SettingsGroup';
 import { StackHeader } from '../../components/ui/StackHeader';
-import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useMe } from '../../lib/hooks/useAccount';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
 import { useOpenPublicPage } from '../../lib/hooks/useOpenPublicPage';
@@ -27,17 +27,16 @@ export function PrivacySettingsScreen({
   return (
     <ScrollScreen header={<StackHeader title={t('settings.privacy.title')} />}>
       <OfflineBanner message={t('settings.offline')} />
-      <SettingsGroup title={t('settings.privacy.visibility')} footer={t('settings.privacy.footer')}>
-        {me.roles.includes('worker') && (
-          <SwitchRow
-            icon="search-outline"
-            label={t('settings.privacy.directory')}
-            description={t('settings.privacy.directoryDescription')}
+      {me.roles.includes('worker') && (
+        <SettingsGroup>
+          <DirectorySwitchRow
             value={settings.isListedInDirectory}
             isDisabled={isOffline}
             onChange={(isListedInDirectory) => updateSettings({ isListedInDirectory })}
           />
-        )}
+        </SettingsGroup>
+      )}
+      <SettingsGroup footer={t('settings.privacy.footer')}>
         <LinkRow
           icon="ban-outline"
           label={t('safety.blocked.title')}

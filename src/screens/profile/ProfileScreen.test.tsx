@@ -1,9 +1,11 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { buildMe } from '../../../test/builders';
 import { getDialog } from '../../../test/dialogs';
-import { createFakeApi } from '../../../test/fakes/api';
+import { createFakeApi, stallRequest } from '../../../test/fakes/api';
 import { renderScreen } from '../../../test/renderScreen';
+import type { Me } from '../../lib/api/models';
+import { ME_QUERY_KEY } from '../../lib/api/queryClient';
 import { saveOutboxEntries } from '../../lib/chat/outboxStorage';
 import { ProfileScreen } from './ProfileScreen';
 
@@ -35,6 +37,33 @@ describe('links', () => {
     await userEvent.press(screen.getByRole('button', { name: label }));
 
     expect(getCurrentRoute().name).toBe(expectedRoute);
+  });
+
+  it("omits the worker's links for an account without that role", async () => {
+    await renderScreen(ProfileScreen, { me: buildMe({ roles: ['employer'] }) });
+
+    expect(screen.queryAllByRole('button', { name: /Work record|Job alerts/ })).toEqual([]);
+  });
+});
+
+describe('prompt to finish the profile', () => {
+  it('lists only the missing parts', async () => {
+    const me = buildMe({ photoUrl: null, skills: [], bio: 'Mover.' });
+
+    await renderScreen(ProfileScreen, { me });
+
+    const prompt = within(screen.getByRole('button', { name: 'Finish your profile' }));
+    expect(prompt.getByText('Skills')).toBeOnTheScreen();
+    expect(prompt.queryByText('About you')).not.toBeOnTheScreen();
+  });
+
+  it.each<[string, Partial<Me>]>([
+    ['only the photo is missing', { photoUrl: null, skills: ['moving'], bio: 'Mover.' }],
+    ['the employer role is active', { activeRole: 'employer', skills: [], bio: null }],
+  ])('is absent when %s', async (_condition, fields) => {
+    await renderScreen(ProfileScreen, { me: buildMe(fields) });
+
+    expect(screen.queryByText('Finish your profile')).not.toBeOnTheScreen();
   });
 });
 
@@ -72,6 +101,19 @@ describe('role toggle', () => {
     expect(
       await screen.findByRole('radio', { name: 'Hire help', checked: true }),
     ).toBeOnTheScreen();
+  });
+
+  it('keeps the selection when a response predates it', async () => {
+    const api = createFakeApi();
+    api.on('PATCH /me', stallRequest);
+    const { queryClient } = await renderScreen(ProfileScreen, { api });
+    await userEvent.press(screen.getByRole('radio', { name: 'Hire help' }));
+    api.on('GET /me', buildMe({ activeRole: 'worker', displayName: 'Marco Ruiz' }));
+
+    await act(() => queryClient.refetchQueries({ queryKey: ME_QUERY_KEY }));
+
+    await screen.findByText('Marco Ruiz');
+    expect(screen.getByRole('radio', { name: 'Hire help' })).toBeChecked();
   });
 
   it('sends an offline switch after reconnecting', async () => {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FinishProfileCard } from '../../components/profile/FinishProfileCard';
 import { JobAlertsRow } from '../../components/profile/JobAlertsRow';
 import { ProfileHeader } from '../../components/profile/ProfileHeader';
 import { RatingSummary } from '../../components/profile/RatingSummary';
@@ -23,6 +24,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
   const { language } = useLanguage();
   const me = useMe();
   const refreshControl = useRefreshControl(useMeQuery());
+  const isWorker = me.roles.includes('worker');
 
   return (
     <Screen background="primaryTint">
@@ -35,6 +37,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
           />
         </ProfileHeader>
         <RoleToggle />
+        {me.activeRole === 'worker' && <FinishProfileCard />}
         <SettingsGroup>
           <LinkRow
             icon="create-outline"
@@ -46,14 +49,14 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
             label={t('settings.publicProfile')}
             onPress={() => navigation.navigate('UserProfile', { userId: me.id })}
           />
-          {me.roles.includes('worker') && (
+          {isWorker && (
             <LinkRow
               icon="receipt-outline"
               label={t('settings.workRecord')}
               onPress={() => navigation.navigate('WorkRecord')}
             />
           )}
-          {me.roles.includes('worker') && <JobAlertsRow />}
+          {isWorker && <JobAlertsRow />}
         </SettingsGroup>
         <SettingsGroup>
           <LinkRow

@@ -74,6 +74,15 @@ describe('reviews', () => {
     expect(await screen.findByText('Cleaning · Dec 2026')).toBeOnTheScreen();
   });
 
+  it.each([
+    [true, 'Paid as agreed'],
+    [false, 'Not paid as agreed'],
+  ])('shows wasPaidAsAgreed %p as "%s"', async (wasPaidAsAgreed, expectedText) => {
+    await renderProfile({}, [buildReview({ wasPaidAsAgreed })]);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('explains ratings whose reviews are not published yet', async () => {
     await renderProfile({ ratingCount: 2, starCounts: [0, 0, 0, 0, 1] });
 

@@ -1,35 +1,31 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactElement } from 'react';
 
 import { ProfileActionBar } from '../../components/profile/ProfileActionBar';
 import { ProfileOverview } from '../../components/profile/ProfileOverview';
 import { ProfileSkeleton } from '../../components/profile/ProfileSkeleton';
 import { ReviewCard } from '../../components/profile/ReviewCard';
+import { UnavailableProfile } from '../../components/profile/UnavailableProfile';
+import { UserProfileBar } from '../../components/profile/UserProfileBar';
 import { QueryList } from '../../components/query/QueryList';
-import { SafetyMenu } from '../../components/safety/SafetyMenu';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
+import { Spinner } from '../../components/ui/Spinner';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { useTheme } from '../../context/ThemeContext';
 import { hasErrorCode } from '../../lib/api/apiError';
 import { useReviews, useUserProfile } from '../../lib/hooks/useUsers';
 import type { RootScreenProps } from '../../navigation/types';
 
+/** The scroll offset at which the name under the photo has left the screen. */
+const NAME_OFFSET = 136;
+
 export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const profileQuery = useUserProfile(route.params.userId);
   const reviewsQuery = useReviews(route.params.userId);
+  const [isScrolledPastName, setIsScrolledPastName] = useState(false);
   const profile = profileQuery.data;
 
-  if (hasErrorCode(profileQuery.error, 'not_found')) {
-    return (
-      <Screen>
-        <StackHeader />
-        <EmptyState icon="person-outline" title={t('errors.codes.user_unavailable')} />
-      </Screen>
-    );
-  }
+  if (hasErrorCode(profileQuery.error, 'not_found')) return <UnavailableProfile />;
 
   // The profile decides the screen's state, and the reviews supply its pages.
   const combinedQuery = {
@@ -41,18 +37,11 @@ export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>): Re
 
   return (
     <Screen background={profile ? 'primaryTint' : 'background'}>
-      <StackHeader
-        buttonVariant="surface"
-        right={
-          profile?.allowedActions.includes('report') && (
-            <SafetyMenu
-              user={profile}
-              canBlock={profile.allowedActions.includes('block')}
-              buttonVariant="surface"
-            />
-          )
-        }
-      />
+      {profile ? (
+        <UserProfileBar profile={profile} isNameVisible={isScrolledPastName} />
+      ) : (
+        <StackHeader />
+      )}
       <QueryList
         query={combinedQuery}
         items={reviewsQuery.data ?? []}
@@ -60,7 +49,10 @@ export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>): Re
         renderItem={({ item }) => <ReviewCard review={item} />}
         ListHeaderComponent={profile && <ProfileOverview profile={profile} />}
         skeleton={<ProfileSkeleton />}
-        empty={null}
+        empty={reviewsQuery.isPending && <Spinner />}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolledPastName(nativeEvent.contentOffset.y > NAME_OFFSET)
+        }
         style={{ backgroundColor: colors.background }}
       />
       {profile && <ProfileActionBar profile={profile} />}

@@ -7,11 +7,13 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { playSuccessHaptic } from '../../lib/haptics';
+import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
 import type { RootScreenProps } from '../../navigation/types';
 
 export function ReportScreen({ navigation, route }: RootScreenProps<'Report'>): ReactElement {
   const { t } = useTranslation();
   const [isSent, setIsSent] = useState(false);
+  useAnnouncement(isSent ? t('safety.report.sentTitle') : undefined);
 
   function handleSent(): void {
     playSuccessHaptic();

@@ -2,22 +2,28 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useOpenPublicPage } from '../../lib/hooks/useOpenPublicPage';
-import { AppText } from '../ui/AppText';
 import { TextLink } from '../ui/TextLink';
 
-export function LegalLinks(): ReactElement {
+interface PublicPageLinksProps {
+  pages: ('terms' | 'privacy' | 'support')[];
+}
+
+export function PublicPageLinks({ pages }: PublicPageLinksProps): ReactElement {
   const { t } = useTranslation();
   const openPublicPage = useOpenPublicPage();
 
   return (
     <View style={styles.row}>
-      <TextLink role="link" label={t('auth.terms')} onPress={() => openPublicPage('terms')} />
-      <AppText aria-hidden color="textMuted">
-        ·
-      </AppText>
-      <TextLink role="link" label={t('auth.privacy')} onPress={() => openPublicPage('privacy')} />
+      {pages.map((page) => (
+        <TextLink
+          key={page}
+          role="link"
+          label={t(`auth.pages.${page}`)}
+          onPress={() => openPublicPage(page)}
+        />
+      ))}
     </View>
   );
 }
@@ -25,9 +31,9 @@ export function LegalLinks(): ReactElement {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
+    flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.compactControl,
+    gap: spacing.xl,
+    paddingVertical: spacing.md,
   },
 });
