@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Text } from 'react-native';
 
 import { renderComponent, renderScreen } from '../../../test/renderScreen';
@@ -15,6 +16,11 @@ async function renderSheet(isVisible: boolean) {
   return { onClose };
 }
 
+/** Reports where the panel came to rest, which it cannot do itself without a layout. */
+function settlePanel(position: 'open' | 'closed'): void {
+  fireEvent(screen.getByText('Distance'), 'change', position === 'open' ? 0 : -1);
+}
+
 it('does not mount its children while closed', async () => {
   await renderSheet(false);
 
@@ -28,6 +34,42 @@ it('calls onClose when the backdrop is pressed', async () => {
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });
+
+it('calls onClose when the panel is dragged away', async () => {
+  const { onClose } = await renderSheet(true);
+  settlePanel('open');
+
+  settlePanel('closed');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  [249, 1],
+  [250, 0],
+])(
+  '%i ms into a close that the panel never reports, has %i child',
+  async (elapsedMs, expectedCount) => {
+    function ClosableSheet() {
+      const [isVisible, setIsVisible] = useState(true);
+      return (
+        <Sheet isVisible={isVisible} onClose={() => setIsVisible(false)} title="Filters">
+          <Text>Distance</Text>
+        </Sheet>
+      );
+    }
+    await renderComponent(<ClosableSheet />);
+    settlePanel('open');
+    jest.useFakeTimers();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+    await act(() => jest.advanceTimersByTimeAsync(elapsedMs));
+
+    expect(screen.queryAllByText('Distance', { includeHiddenElements: true })).toHaveLength(
+      expectedCount,
+    );
+  },
+);
 
 it('calls onClose when another screen opens', async () => {
   const onClose = jest.fn();

@@ -128,6 +128,24 @@ describe('cache persistence', () => {
     });
   });
 
+  it('keeps every page of a pinned list', async () => {
+    const data = { pages: ['a', 'b', 'c', 'd'], pageParams: [1, 2, 3, 4] };
+
+    await saveCache(createCache([{ key: 'hired', data, meta: PINNED }]));
+
+    expect(await readRestoredData('hired')).toMatchObject({ pages: ['a', 'b', 'c', 'd'] });
+  });
+
+  it('discards a cache that was saved without the current version', async () => {
+    await persistQueryClientSave({
+      ...createCachePersistence('user-1').options,
+      queryClient: createCache([{ key: 'jobs' }]),
+      buster: undefined,
+    });
+
+    expect(await readRestoredData('jobs')).toBeUndefined();
+  });
+
   it('ignores a write that follows discard', async () => {
     const persistence = createCachePersistence('user-1');
 
