@@ -1,10 +1,10 @@
-import { isToday } from 'date-fns/isToday';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useFormat } from '../../lib/hooks/useFormat';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
+import { useToday } from '../../lib/hooks/useToday';
 import { toCalendarDate, toClockTime } from '../../lib/utils/calendarDate';
 import { Banner } from '../ui/Banner';
 
@@ -24,19 +24,17 @@ export function OfflineBanner({
 }: OfflineBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormat();
+  const today = useToday();
   const isOffline = useIsOffline();
   if (!isOffline) return null;
 
   function getDefaultMessage(): string {
     if (!savedAt) return t('common.offline');
 
-    const savedDate = new Date(savedAt);
-    const time = formatTime(toClockTime(savedDate));
-    if (isToday(savedDate)) return t('common.offlineSavedAt', { time });
-    return t('common.offlineSavedOn', {
-      date: formatDate(toCalendarDate(savedDate), 'monthDay'),
-      time,
-    });
+    const savedDate = toCalendarDate(new Date(savedAt));
+    const time = formatTime(toClockTime(new Date(savedAt)));
+    if (savedDate === today) return t('common.offlineSavedAt', { time });
+    return t('common.offlineSavedOn', { date: formatDate(savedDate, 'monthDay'), time });
   }
 
   return (

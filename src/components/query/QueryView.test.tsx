@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { renderComponent, type RenderOptions } from '../../../test/renderScreen';
@@ -57,6 +57,15 @@ it('shows only the time in the offline banner for data saved today', async () =>
   );
 
   expect(screen.getByRole('alert')).toHaveTextContent("You're offline. Saved at 7:12 AM.");
+});
+
+it('adds the date to the offline banner when the day ends', async () => {
+  jest.useFakeTimers({ now: new Date(2026, 2, 5, 23, 59) });
+  await renderQuery({ data: 'Cached list', dataUpdatedAt: Date.now() }, { isOffline: true });
+
+  await act(() => jest.advanceTimersByTimeAsync(120_000));
+
+  expect(screen.getByRole('alert')).toHaveTextContent("You're offline. Saved Mar 5 at 11:59 PM.");
 });
 
 it('adds the date to the offline banner for older data', async () => {
