@@ -7,6 +7,9 @@ import { useTheme } from '../../context/ThemeContext';
 /** WCAG requires text to scale to 200%; the largest iOS setting would exceed 300%. */
 export const MAX_FONT_SCALE = 2;
 
+/** A header does not scroll, so a larger title would leave too little room for the content. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
+
 /** Exempts text from the text size setting, where the shape around it cannot grow. */
 export const fixedSizeTextProps = { allowFontScaling: false, testID: 'fixed-size-text' };
 

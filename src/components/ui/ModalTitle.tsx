@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, type Text, type TextProps } from 'react-native';
 
+import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { announceMessage } from '../../lib/screenReader';
 import { AppText } from './AppText';
 
@@ -11,6 +12,7 @@ interface ModalTitleProps extends Pick<TextProps, 'numberOfLines' | 'style'> {
 /** The heading of a sheet or dialog. Screen readers do not notice a portal, so it introduces one. */
 export function ModalTitle({ title, ...textProps }: ModalTitleProps): ReactElement {
   const textRef = useRef<Text>(null);
+  const variant = useIsNarrowLayout() ? 'heading' : 'title';
 
   function handleLayout(): void {
     if (Platform.OS === 'ios' && textRef.current) {
@@ -22,7 +24,7 @@ export function ModalTitle({ title, ...textProps }: ModalTitleProps): ReactEleme
   }
 
   return (
-    <AppText ref={textRef} role="heading" variant="title" onLayout={handleLayout} {...textProps}>
+    <AppText ref={textRef} role="heading" variant={variant} onLayout={handleLayout} {...textProps}>
       {title}
     </AppText>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
-import { AppText } from './AppText';
+import { AppText, MAX_HEADER_FONT_SCALE } from './AppText';
 import { IconButton, type IconButtonVariant } from './IconButton';
 
 interface StackHeaderProps {
@@ -39,7 +39,13 @@ export function StackHeader({
       />
       <View style={styles.centre}>
         {title !== undefined && (
-          <AppText role="heading" variant="heading" align="center" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="heading"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
-import { AppText } from './AppText';
+import { AppText, MAX_HEADER_FONT_SCALE } from './AppText';
 
 interface TabHeaderProps {
   title: string;
@@ -17,7 +17,11 @@ export function TabHeader({ title, subtitle, right }: TabHeaderProps): ReactElem
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <AppText role="heading" variant={titleVariant} maxFontSizeMultiplier={1.3}>
+        <AppText
+          role="heading"
+          variant={titleVariant}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {title}
         </AppText>
         {typeof subtitle === 'string' ? (
