@@ -2,7 +2,8 @@
 
 CREATE TYPE quick_reply_key AS ENUM (
   'on_my_way', 'arrived', 'running_late', 'thank_you', 'are_you_available', 'see_you_there',
-  'where_are_you', 'message_on_arrival'
+  'where_are_you', 'message_on_arrival', 'available', 'what_to_bring', 'own_tools',
+  'do_you_have_experience', 'do_you_have_tools', 'tools_provided', 'yes', 'no'
 );
 CREATE TYPE notification_kind AS ENUM (
   'application_received', 'application_withdrawn', 'application_hired', 'application_declined',

@@ -21,6 +21,14 @@ export const quickReplyKeySchema = z
     'see_you_there',
     'where_are_you',
     'message_on_arrival',
+    'available',
+    'what_to_bring',
+    'own_tools',
+    'do_you_have_experience',
+    'do_you_have_tools',
+    'tools_provided',
+    'yes',
+    'no',
   ])
   .meta({ id: 'QuickReplyKey' });
 export type QuickReplyKey = z.infer<typeof quickReplyKeySchema>;
