@@ -31,7 +31,7 @@ export function PromptCard({
           <AppText role="heading" variant="heading" numberOfLines={3}>
             {title}
           </AppText>
-          <AppText variant="small" color="textMuted">
+          <AppText variant="small" color="textMuted" numberOfLines={2}>
             {subtitle}
           </AppText>
         </View>
