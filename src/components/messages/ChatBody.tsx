@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { spacing } from '../../constants/theme';
-import type { Role } from '../../lib/api/models';
+import type { QuickReplyKey } from '../../lib/api/models';
 import { useBottomOffset } from '../../lib/hooks/useBottomInset';
 import { Banner } from '../ui/Banner';
 import { Composer } from './Composer';
@@ -12,13 +12,13 @@ import { Thread } from './Thread';
 
 interface ChatBodyProps {
   conversationId: string;
-  senderRole: Role;
+  quickReplyKeys?: QuickReplyKey[];
   isReadOnly?: boolean;
 }
 
 export const ChatBody = memo(function ChatBody({
   conversationId,
-  senderRole,
+  quickReplyKeys = [],
   isReadOnly = false,
 }: ChatBodyProps): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ export const ChatBody = memo(function ChatBody({
             style={styles.banner}
           />
         ) : (
-          <Composer conversationId={conversationId} senderRole={senderRole} />
+          <Composer conversationId={conversationId} quickReplyKeys={quickReplyKeys} />
         )}
       </View>
     </KeyboardAvoidingView>

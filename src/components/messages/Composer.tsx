@@ -5,7 +5,7 @@ import { TextInput, useWindowDimensions, View } from 'react-native';
 import { LIMITS } from '../../constants/limits';
 import { spacing, typography } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
-import type { Role } from '../../lib/api/models';
+import type { QuickReplyKey } from '../../lib/api/models';
 import { useDraft } from '../../lib/hooks/useDraft';
 import { useSendMessage } from '../../lib/hooks/useOutbox';
 import { countCodePoints } from '../../lib/utils/text';
@@ -19,11 +19,11 @@ const COUNTER_THRESHOLD = 900;
 
 interface ComposerProps {
   conversationId: string;
-  senderRole: Role;
+  quickReplyKeys: QuickReplyKey[];
 }
 
 /** Owns the draft, so that a keystroke re-renders nothing else. */
-export function Composer({ conversationId, senderRole }: ComposerProps): ReactElement {
+export function Composer({ conversationId, quickReplyKeys }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -44,7 +44,7 @@ export function Composer({ conversationId, senderRole }: ComposerProps): ReactEl
 
   return (
     <View style={styles.composer}>
-      {draft === '' && <QuickReplies conversationId={conversationId} senderRole={senderRole} />}
+      {draft === '' && <QuickReplies conversationId={conversationId} replyKeys={quickReplyKeys} />}
       {length >= COUNTER_THRESHOLD && (
         <AppText
           role={isTooLong ? 'alert' : undefined}
@@ -69,6 +69,7 @@ export function Composer({ conversationId, senderRole }: ComposerProps): ReactEl
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={draft}
           onChangeText={setDraft}
+          // A multiline input that is cleared from code can keep its previous height.
           style={[styles.input, draft === '' && { height: lineHeight + 2 * INPUT_PADDING }]}
         />
         <IconButton

@@ -4,9 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
-import { useIsOffline } from '../../lib/hooks/useIsOffline';
+import { useIsChatOffline } from '../../lib/hooks/useIsChatOffline';
 import { useReadReceipts, useThread, useThreadRows } from '../../lib/hooks/useMessages';
-import { OfflineBanner } from '../query/OfflineBanner';
 import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
@@ -22,14 +21,17 @@ interface ThreadProps {
 /** Does not use QueryView, because unsent messages are shown even when history cannot load. */
 export function Thread({ conversationId, isReadOnly }: ThreadProps): ReactElement {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
+  const isOffline = useIsChatOffline();
   const getErrorMessage = useErrorMessage();
   const { data: thread, error, refetch } = useThread(conversationId);
   const rows = useThreadRows(conversationId, thread);
   useReadReceipts(conversationId, thread);
 
   function renderBanner(): ReactElement | null {
-    if (isOffline) return <OfflineBanner message={t('messages.offline')} style={styles.banner} />;
+    if (isOffline) {
+      const message = t(isReadOnly ? 'common.offline' : 'messages.offline');
+      return <Banner icon="cloud-offline-outline" message={message} style={styles.banner} />;
+    }
     if (!error || rows.length === 0) return null;
     return (
       <Banner

@@ -23,7 +23,7 @@ const BADGES: Record<Notification['kind'], { icon: IconName; color: ColorName }>
   hire_withdrawn: { icon: 'arrow-undo', color: 'danger' },
   hire_confirmed: { icon: 'thumbs-up', color: 'success' },
   job_cancelled: { icon: 'close-sharp', color: 'danger' },
-  job_changed: { icon: 'pencil', color: 'warning' },
+  job_changed: { icon: 'create', color: 'warning' },
   job_expired: { icon: 'hourglass', color: 'textMuted' },
   rating_requested: { icon: 'star', color: 'warning' },
   invitation_received: { icon: 'mail', color: 'primary' },

@@ -8,7 +8,7 @@ import { useHiredApplications, useWorkerApplications } from './useWorkerApplicat
 
 interface ApplicationRowsQuery extends Pick<
   UseInfiniteQueryResult,
-  'dataUpdatedAt' | 'error' | 'isFetching' | 'hasNextPage' | 'isFetchingNextPage'
+  'dataUpdatedAt' | 'error' | 'isFetching' | 'hasNextPage'
 > {
   data: ApplicationRow[] | undefined;
   refetch: () => Promise<unknown>;
@@ -43,7 +43,6 @@ export function useApplicationRows(): ApplicationRowsQuery {
     isFetching: queries.some((query) => query.isFetching),
     refetch: () => Promise.all(queries.map((query) => query.refetch())),
     hasNextPage: pagedQuery.hasNextPage,
-    isFetchingNextPage: pagedQuery.isFetchingNextPage,
     fetchNextPage: pagedQuery.fetchNextPage,
   };
 }

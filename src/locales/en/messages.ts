@@ -54,5 +54,13 @@ export const messages = {
     see_you_there: 'See you there',
     where_are_you: 'Where are you?',
     message_on_arrival: 'Message me when you arrive',
+    available: "I'm available",
+    what_to_bring: 'What should I bring?',
+    own_tools: 'I have my own tools',
+    do_you_have_experience: 'Have you done this before?',
+    do_you_have_tools: 'Do you have tools?',
+    tools_provided: "I'll provide the tools",
+    yes: 'Yes',
+    no: 'No',
   },
 };

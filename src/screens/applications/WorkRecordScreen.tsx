@@ -11,6 +11,7 @@ import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { MonthSummary } from '../../components/workRecord/MonthSummary';
 import { WorkRecordCard } from '../../components/workRecord/WorkRecordCard';
+import { WorkRecordSkeleton } from '../../components/workRecord/WorkRecordSkeleton';
 import { spacing } from '../../constants/theme';
 import type { WorkRecordEntry, WorkRecordMonth } from '../../lib/api/models';
 import { useMe } from '../../lib/hooks/useAccount';
@@ -43,6 +44,7 @@ export function WorkRecordScreen({ navigation }: RootScreenProps<'WorkRecord'>):
             {t('workRecord.note')}
           </AppText>
         }
+        skeleton={<WorkRecordSkeleton />}
         empty={
           <EmptyState
             icon="receipt-outline"

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildConversation } from '../../../test/builders';
 import { createChatBackend, EMPLOYER_MESSAGE, saveFailedMessage } from '../../../test/chatBackend';
 import { renderChat, sendMessage, typeMessage } from '../../../test/chatScreen';
 import { stallRequest } from '../../../test/fakes/api';
+import { createFakeSocketService } from '../../../test/fakes/socket';
 
 // FlatList and the socket server update the screen from timers.
 beforeEach(() => {
@@ -75,6 +76,14 @@ describe('sending', () => {
     expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
   });
 
+  it('shows the offline banner after 3 s without a socket, although requests succeed', async () => {
+    await renderChat(createChatBackend(), { services: { socket: createFakeSocketService() } });
+
+    await act(() => jest.advanceTimersByTimeAsync(3000));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^You're offline/);
+  });
+
   it('sends while the conversation is still loading', async () => {
     const backend = createChatBackend();
     backend.api.on('GET /conversations/{id}', stallRequest);
@@ -110,24 +119,24 @@ describe('quick replies', () => {
     const backend = createChatBackend();
     await renderChat(backend, { locale: 'es' });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Voy en camino' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Gracias' }));
 
     await screen.findByText(/· Enviado$/);
     expect(backend.server.messages).toMatchObject([
-      { body: 'Voy en camino', quickReplyKey: 'on_my_way' },
+      { body: 'Gracias', quickReplyKey: 'thank_you' },
     ]);
   });
 
-  it('queues a reply once when it is pressed twice offline', async () => {
+  it('queues a reply once when it is pressed twice without a connection', async () => {
     const backend = createChatBackend();
     backend.server.isReachable = false;
-    await renderChat(backend, { isOffline: true });
-    const chip = await screen.findByRole('button', { name: 'On my way' });
+    await renderChat(backend);
+    const chip = await screen.findByRole('button', { name: 'Thank you' });
 
     fireEvent.press(chip);
     fireEvent.press(chip);
 
-    expect(await screen.findAllByLabelText('You: On my way')).toHaveLength(1);
+    expect(await screen.findAllByLabelText('You: Thank you')).toHaveLength(1);
   });
 
   it("shows a received one in the reader's language", async () => {
@@ -143,11 +152,18 @@ describe('quick replies', () => {
     expect(await screen.findByText('Nos vemos allá')).toBeOnTheScreen();
   });
 
-  it("offers the employer's set to the conversation's employer, whatever activeRole is", async () => {
-    const conversation = buildConversation({ employerId: 'worker-1', workerId: 'worker-2' });
+  it.each([
+    { workerId: 'worker-1', displayStatus: 'applied', expectedReply: "I'm available" },
+    { workerId: 'worker-1', displayStatus: 'hired', expectedReply: 'On my way' },
+    { workerId: 'worker-1', displayStatus: 'done', expectedReply: 'Thank you' },
+    { workerId: 'worker-2', displayStatus: 'applied', expectedReply: 'Do you have tools?' },
+    { workerId: 'worker-2', displayStatus: 'hired', expectedReply: 'Where are you?' },
+  ] as const)(
+    'offers worker-1 "$expectedReply" when $workerId is $displayStatus',
+    async ({ expectedReply, ...conversation }) => {
+      await renderChat(createChatBackend(buildConversation(conversation)));
 
-    await renderChat(createChatBackend(conversation));
-
-    expect(await screen.findByRole('button', { name: 'Where are you?' })).toBeOnTheScreen();
-  });
+      expect(await screen.findByRole('button', { name: expectedReply })).toBeOnTheScreen();
+    },
+  );
 });

@@ -1,12 +1,19 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
-import { buildConversation, buildUserSummary } from '../../../test/builders';
+import {
+  buildApplicant,
+  buildApplication,
+  buildConversation,
+  buildPage,
+  buildUserSummary,
+} from '../../../test/builders';
 import { createChatBackend, EMPLOYER_MESSAGE, saveFailedMessage } from '../../../test/chatBackend';
 import { renderChat, sendMessage } from '../../../test/chatScreen';
+import { getDialog } from '../../../test/dialogs';
 import { createFakeNotificationService } from '../../../test/fakes/notifications';
 import { renderScreen } from '../../../test/renderScreen';
+import * as screenReader from '../../lib/screenReader';
 import { ChatScreen } from './ChatScreen';
 
 // FlatList and the socket server update the screen from timers.
@@ -57,6 +64,7 @@ describe('receiving', () => {
   });
 
   it('announces a received message to the screen reader', async () => {
+    const announceSpy = jest.spyOn(screenReader, 'announceMessage');
     const backend = createChatBackend();
     await renderChat(backend);
     await backend.waitUntilConnected();
@@ -64,9 +72,7 @@ describe('receiving', () => {
     backend.server.publishMessage(EMPLOYER_MESSAGE);
 
     await screen.findByText('Can you start at 7?');
-    expect(jest.spyOn(AccessibilityInfo, 'announceForAccessibility')).toHaveBeenCalledWith(
-      'Can you start at 7?',
-    );
+    expect(announceSpy).toHaveBeenCalledWith('Can you start at 7?');
   });
 
   it('shows the button to the latest message after scrolling up', async () => {
@@ -129,12 +135,47 @@ describe('job strip', () => {
     { workerId: 'worker-1', expectedLabel: 'Te contrató' },
     { workerId: 'other-user', expectedLabel: 'En tu equipo' },
   ])('labels the hire of $workerId "$expectedLabel"', async ({ workerId, expectedLabel }) => {
-    const otherUser = buildUserSummary({ id: 'other-user' });
-    const conversation = buildConversation({ workerId, otherUser, displayStatus: 'hired' });
+    const conversation = buildConversation({ workerId, displayStatus: 'hired' });
 
     await renderChat(createChatBackend(conversation), { locale: 'es' });
 
     expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('hires the applicant after a confirmation', async () => {
+    const conversation = buildConversation({ workerId: 'other-user' });
+    const backend = createChatBackend(conversation);
+    const { api } = backend;
+    api.on(
+      'GET /jobs/{id}/applications',
+      buildPage([
+        buildApplicant({ id: 'application-2', conversationId: 'conversation-2' }),
+        buildApplicant(),
+      ]),
+    );
+    api.on('POST /applications/{id}/hire', buildApplication({ status: 'hired' }));
+    await renderChat(backend);
+    const hireButton = await screen.findByRole('button', { name: 'Hire' });
+    // Delivers the applicants, which change nothing on the screen.
+    await act(() => jest.advanceTimersByTimeAsync(50));
+
+    fireEvent.press(hireButton);
+    fireEvent.press(getDialog('Hire Marco R.?').getByRole('button', { name: 'Hire' }));
+
+    await waitFor(() =>
+      expect(api.getRequests('POST /applications/{id}/hire')).toMatchObject([
+        { params: { id: 'application-1' } },
+      ]),
+    );
+  });
+
+  it('opens Applicants from Hire when the application has not loaded', async () => {
+    const conversation = buildConversation({ workerId: 'other-user' });
+    const { getCurrentRoute } = await renderChat(createChatBackend(conversation));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Hire' }));
+
+    expect(getCurrentRoute()).toEqual({ name: 'Applicants', params: { jobId: 'job-1' } });
   });
 });
 

@@ -6,6 +6,7 @@ import { JobStrip } from '../../components/messages/JobStrip';
 import { ErrorState } from '../../components/ui/ErrorState';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
+import { getQuickReplyKeys } from '../../lib/chat/quickReplies';
 import { useMe } from '../../lib/hooks/useAccount';
 import { useConversation } from '../../lib/hooks/useConversations';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
@@ -31,14 +32,14 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>): ReactElement {
     );
   }
 
-  const conversationRole = conversation?.workerId === me.id ? 'worker' : 'employer';
+  const viewerRole = conversation?.workerId === me.id ? 'worker' : 'employer';
   return (
     <Screen background="surface">
       <ChatHeader user={conversation?.otherUser} />
-      {conversation && <JobStrip conversation={conversation} />}
+      {conversation && <JobStrip conversation={conversation} viewerRole={viewerRole} />}
       <ChatBody
         conversationId={conversationId}
-        senderRole={conversation ? conversationRole : me.activeRole}
+        quickReplyKeys={conversation && getQuickReplyKeys(viewerRole, conversation.displayStatus)}
         isReadOnly={conversation?.isReadOnly}
       />
     </Screen>
