@@ -1,5 +1,5 @@
 import { buildJob } from '../../../test/builders';
-import { buildDirectionsUrl, getExactPoint } from './jobLocation';
+import { buildDirectionsUrl, formatAddress, getExactPoint } from './jobLocation';
 
 describe('getExactPoint', () => {
   it.each([
@@ -11,6 +11,18 @@ describe('getExactPoint', () => {
     [{ hasExactLocation: true }, null],
   ])('maps %j to %j', (fields, expected) => {
     expect(getExactPoint(buildJob(fields))).toEqual(expected);
+  });
+});
+
+describe('formatAddress', () => {
+  it.each([
+    [undefined, 'Oak Park, IL'],
+    ['100 Oak Park Ave', '100 Oak Park Ave, Oak Park, IL'],
+    ['100 Oak Park, Unit 2', '100 Oak Park, Unit 2, Oak Park, IL'],
+    ['812 Elm Ave, oak park', '812 Elm Ave, oak park'],
+    ['812 Elm Ave, Chicago, IL 60304', '812 Elm Ave, Chicago, IL 60304'],
+  ])('formats the address %p in Oak Park, IL', (address, expected) => {
+    expect(formatAddress(buildJob({ address, placeLabel: 'Oak Park, IL' }))).toBe(expected);
   });
 });
 

@@ -15,9 +15,19 @@ export function getPlaceName({ placeLabel }: Pick<Job, 'placeLabel'>): string {
   return placeLabel.split(',')[0] ?? placeLabel;
 }
 
+/** Returns ["oak park", "il"] for "Oak Park, IL 60304". */
+function splitAddress(address: string): string[] {
+  return address.split(',').map((part) => part.replace(/[\d-]/g, '').trim().toLowerCase());
+}
+
 /** Returns the street address and its place, or only the place if the viewer may not see more. */
 export function formatAddress({ address, placeLabel }: Job): string {
-  return address ? `${address}, ${placeLabel}` : placeLabel;
+  if (!address) return placeLabel;
+
+  // Autofill enters the town and the state after the street.
+  const partsAfterStreet = splitAddress(address).slice(1);
+  const includesPlace = splitAddress(placeLabel).some((part) => partsAfterStreet.includes(part));
+  return includesPlace ? address : `${address}, ${placeLabel}`;
 }
 
 /** Returns a link that hands the address to the phone's maps app. */

@@ -81,6 +81,7 @@ describe('formatMoney', () => {
     [2550, 'USD', 'en-US', '$25.50'],
     [10000000, 'USD', 'en-US', '$100,000'],
     [120050, 'USD', 'es-US', '$1,200.50'],
+    [2200, 'USD', 'es-MX', '$22'],
     [2500, 'CAD', 'en-US', 'CA$25'],
   ] as const)('formats %p cents of %s in %s as %p', (cents, currency, locale, expected) => {
     expect(formatMoney(cents, currency, locale)).toBe(expected);

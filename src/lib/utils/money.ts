@@ -63,7 +63,10 @@ const getMoneyFormatter = memoize(
 
 /** Omits the decimals of a whole amount: "$25", but "$25.50". */
 export function formatMoney(cents: number, currency: string, locale: string): string {
-  return getMoneyFormatter(locale, currency, getFractionDigitCount(cents)).format(cents / 100);
+  // Locales such as es-MX write "USD 25", and Hermes on Android ignores
+  // currencyDisplay: 'narrowSymbol'.
+  const moneyLocale = currency === 'USD' ? 'en-US' : locale;
+  return getMoneyFormatter(moneyLocale, currency, getFractionDigitCount(cents)).format(cents / 100);
 }
 
 export function getCurrencySymbol(currency: string, locale: string): string {
