@@ -20,8 +20,8 @@ test('acceptance 8: hiring the only worker fills the job and reveals its address
   await employerPage.getByRole('button', { name: 'Hire Marco R.' }).click();
   await employerPage.getByRole('dialog').getByRole('button', { name: 'Hire' }).click();
   await employerPage.getByRole('button', { name: 'Back' }).click();
-  await employerPage.getByRole('tab', { name: 'Filled' }).click();
 
+  await expect(employerPage.getByRole('tab', { name: 'Filled', selected: true })).toBeVisible();
   await expect(employerPage.getByRole('button', { name: job.title })).toContainText('1 of 1 hired');
   await expect(workerPage.getByText('2500 N Example Ave')).toBeVisible();
 });
@@ -53,7 +53,7 @@ test('a done job is posted again in English and its crew confirms in Spanish', a
     await workerPage.getByRole('tab', { name: 'Mi agenda' }).click();
     await expect(workerPage.getByText('Dana S. te invitó')).toBeVisible();
     await expect(
-      workerPage.getByRole('button', { name: /Ayuda con una mudanza.*vie, 15\smay/ }),
+      workerPage.getByRole('button', { name: /Ayuda con una mudanza.*vie 15\smay/ }),
     ).toBeVisible();
     await workerPage.getByRole('button', { name: 'Solicitar' }).click();
   });
@@ -66,6 +66,5 @@ test('a done job is posted again in English and its crew confirms in Spanish', a
   });
 
   await employerPage.getByRole('button', { name: 'Back' }).click();
-  await employerPage.getByRole('tab', { name: 'Filled' }).click();
   await expect(employerPage.getByText('1 of 1 confirmed')).toBeVisible();
 });

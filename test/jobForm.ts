@@ -12,6 +12,7 @@ import { renderScreen, type RenderOptions } from './renderScreen';
 export async function renderJobForm({
   lastPostedJob = null,
   api = createFakeApi(),
+  services,
   ...options
 }: RenderOptions & { lastPostedJob?: Job | null } = {}) {
   jest.useFakeTimers({ now: new Date('2027-01-14T16:20:00Z') });
@@ -24,7 +25,7 @@ export async function renderJobForm({
     api,
     me: buildMe({ roles: ['employer'], activeRole: 'employer' }),
     params: { mode: 'create', category: 'moving' },
-    services: { dateTimePicker },
+    services: { dateTimePicker, ...services },
     ...options,
   });
   await screen.findByLabelText(/^(Pay per person|Pago por persona)$/);

@@ -38,8 +38,14 @@ test('applicants and their decisions', async ({ server, openApp }) => {
   await captureScreen(page, 'applicants-waiting');
 
   await page
-    .getByRole('button', { name: t('applicants.hire.namedAction', { name: 'Marco' }) })
+    .getByRole('button', { name: t('applicants.viewProfile') })
+    .first()
     .click();
+  const hireButton = page.getByRole('button', { name: t('applicants.hire.action'), exact: true });
+  await hireButton.waitFor();
+  await captureScreen(page, 'applicants-profile');
+
+  await hireButton.click();
   await captureScreen(page, 'applicants-hire');
   await page
     .getByRole('dialog')
@@ -53,6 +59,13 @@ test('applicants and their decisions', async ({ server, openApp }) => {
     .click();
   await page.getByText(t('applicants.sections.notHired')).waitFor();
   await captureScreen(page, 'applicants-decided');
+
+  await page.getByRole('button', { name: t('applicants.crewMessage.title') }).click();
+  await page.getByRole('textbox').fill('Bring boots and gloves.');
+  await captureScreen(page, 'applicants-message-all');
+  await page
+    .getByRole('button', { name: t('applicants.crewMessage.send', { workerCount: 2 }) })
+    .click();
 
   await page
     .getByRole('button', { name: t('applicants.moreOptions', { name: 'Luis O.' }) })
@@ -95,6 +108,7 @@ test('the last hire fills a job', async ({ server, openApp }) => {
   await captureScreen(page, 'applicants-filled');
 
   await page.getByRole('button', { name: t('common.back') }).click();
+  await page.getByRole('tab', { name: t('myJobs.statuses.open') }).click();
   await page.getByText(t('myJobs.showFilled')).waitFor();
   await captureScreen(page, 'my-jobs-all-filled');
 });

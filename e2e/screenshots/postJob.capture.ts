@@ -94,7 +94,9 @@ test('edit and cancel a job with a hire', async ({ server, openApp }) => {
   await captureScreen(page, 'post-job-edit-refused');
 
   await page.setOffline(true);
-  await page.reload();
+  await saveButton.click();
+  await page.getByRole('button', { name: t('common.back') }).click();
+  await page.getByRole('button', { name: t('common.discard.confirm') }).click();
   await page.getByText(t('myJobs.offlineNote')).waitFor();
   await captureScreen(page, 'job-actions-offline');
 

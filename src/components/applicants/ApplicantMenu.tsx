@@ -28,7 +28,7 @@ export function ApplicantMenu({ applicant, onDecide }: ApplicantCardProps): Reac
       label: t('applicants.viewProfile'),
       icon: 'person-outline',
       isDisabled: worker.isDeleted,
-      onPress: () => navigation.navigate('UserProfile', { userId: worker.id }),
+      onPress: () => navigation.navigate('UserProfile', { userId: worker.id, jobId }),
     },
   ];
   if (workerPhone !== undefined) {

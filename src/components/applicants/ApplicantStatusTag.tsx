@@ -13,7 +13,7 @@ export function ApplicantStatusTag({ applicant }: { applicant: Applicant }): Rea
       return isConfirmed ? (
         <Tag tone="success" icon="checkmark-circle" label={t('applicants.statuses.confirmed')} />
       ) : (
-        <Tag tone="neutral" icon="time-outline" label={t('applicants.statuses.unconfirmed')} />
+        <Tag tone="neutral" label={t('applicants.statuses.unconfirmed')} />
       );
     case 'done':
       return <Tag tone="success" icon="checkmark-done" label={t('applicants.statuses.done')} />;

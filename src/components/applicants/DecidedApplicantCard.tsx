@@ -22,7 +22,7 @@ export const DecidedApplicantCard = memo(function DecidedApplicantCard({
   const isNarrow = useIsNarrowLayout();
   const navigation = useNavigation();
   const getDisplayName = useDisplayName();
-  const { worker, allowedActions, conversationId } = applicant;
+  const { worker, allowedActions, conversationId, jobId } = applicant;
 
   const statusTag = <ApplicantStatusTag applicant={applicant} />;
   const buttons = (
@@ -43,7 +43,7 @@ export const DecidedApplicantCard = memo(function DecidedApplicantCard({
   if (isNarrow) {
     return (
       <Card>
-        <WorkerHeading worker={worker} />
+        <WorkerHeading worker={worker} jobId={jobId} />
         <View style={styles.row}>
           <View style={styles.status}>{statusTag}</View>
           {buttons}
@@ -54,7 +54,7 @@ export const DecidedApplicantCard = memo(function DecidedApplicantCard({
 
   return (
     <Card>
-      <WorkerHeading worker={worker} subtitle={statusTag} actions={buttons} />
+      <WorkerHeading worker={worker} jobId={jobId} subtitle={statusTag} actions={buttons} />
     </Card>
   );
 });

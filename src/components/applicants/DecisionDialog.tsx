@@ -9,16 +9,27 @@ import { ConfirmDialog } from '../ui/ConfirmDialog';
 interface DecisionDialogProps {
   decision: ApplicantDecision;
   onClose: () => void;
+  /** Called after `onClose` if the decision was saved. */
+  onDecided?: () => void;
 }
 
 /** Names the consequence of a hire, a decline or an undone hire, and sends it after confirmation. */
-export function DecisionDialog({ decision, onClose }: DecisionDialogProps): ReactElement {
+export function DecisionDialog({
+  decision,
+  onClose,
+  onDecided,
+}: DecisionDialogProps): ReactElement {
   const { t } = useTranslation();
   const getDisplayName = useDisplayName();
   const getErrorMessage = useErrorMessage();
   const sendDecision = useSendDecision();
   const { action, applicant } = decision;
   const isConflictingHire = action === 'hire' && applicant.hasScheduleConflict;
+
+  function handleSuccess(): void {
+    onClose();
+    onDecided?.();
+  }
 
   return (
     <ConfirmDialog
@@ -32,7 +43,7 @@ export function DecisionDialog({ decision, onClose }: DecisionDialogProps): Reac
       cancelLabel={t(`applicants.${action}.dismiss`)}
       isLoading={sendDecision.isPending}
       error={sendDecision.error ? getErrorMessage(sendDecision.error) : undefined}
-      onConfirm={() => sendDecision.mutate(decision, { onSuccess: onClose })}
+      onConfirm={() => sendDecision.mutate(decision, { onSuccess: handleSuccess })}
       onCancel={onClose}
     />
   );

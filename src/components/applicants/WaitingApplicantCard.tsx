@@ -30,27 +30,29 @@ export interface ApplicantCardProps {
 
 export const WaitingApplicantCard = memo(function WaitingApplicantCard({
   applicant,
+  isNew,
   onDecide,
-}: ApplicantCardProps): ReactElement {
+}: ApplicantCardProps & { isNew: boolean }): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const navigation = useNavigation();
   const styles = useStyles();
   const isOffline = useIsOffline();
-  const { worker, allowedActions, conversationId } = applicant;
+  const { worker, allowedActions, conversationId, jobId } = applicant;
   const name = worker.displayName;
   const decisionButtons = DECISION_BUTTONS.filter(({ action }) => allowedActions.includes(action));
   const profileLinkProps = {
     label: t('applicants.viewProfile'),
-    onPress: () => navigation.navigate('UserProfile', { userId: worker.id }),
+    onPress: () => navigation.navigate('UserProfile', { userId: worker.id, jobId }),
   };
 
   return (
     <Card>
       <WorkerHeading
         worker={worker}
+        jobId={jobId}
         nameBadge={
-          applicant.isNew && (
+          isNew && (
             <View accessible role="img" aria-label={t('applicants.new')} style={styles.newDot} />
           )
         }

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Category } from '../../lib/api/models';
 import { useMe } from '../../lib/hooks/useAccount';
-import { useEmployerOverview, usePublishJob } from '../../lib/hooks/useEmployerJobs';
+import { useEmployerOverview } from '../../lib/hooks/useEmployerJobs';
+import { usePublishJob } from '../../lib/hooks/useJobMutations';
 import { getTemplateValues } from '../../lib/utils/jobFormValues';
 import type { Invitee } from './InviteesSection';
 import { JobForm } from './JobForm';

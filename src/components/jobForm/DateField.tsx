@@ -49,7 +49,7 @@ export function DateField({ value, today, error, onChange }: DateFieldProps): Re
             <Chip
               role="radio"
               icon="calendar-outline"
-              label={isCustomDate ? formatDate(value, 'weekdayMonthDay') : t('jobForm.pickDate')}
+              label={isCustomDate ? formatDate(value, 'monthDay') : t('jobForm.pickDate')}
               isSelected={isCustomDate}
               onPress={openPicker}
             />

@@ -45,6 +45,8 @@ export function DateTimePickerTrigger({
           isVisible={isSheetVisible}
           onClose={closeSheet}
           title={title}
+          // A vertical drag turns the time wheel.
+          isContentDraggable={false}
           footer={<Button label={t('common.done')} onPress={closeSheet} />}
         >
           <View style={styles.picker}>

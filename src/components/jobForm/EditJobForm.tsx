@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '../../lib/hooks/useAccount';
-import { useUpdateJob } from '../../lib/hooks/useEmployerJobs';
+import { useUpdateJob } from '../../lib/hooks/useJobMutations';
 import { useJob } from '../../lib/hooks/useJobs';
 import { showSuccessToast } from '../../lib/toast';
 import { getEditValues } from '../../lib/utils/jobFormValues';

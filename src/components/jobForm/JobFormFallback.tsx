@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, type QueryState } from '../query/QueryView';
-import { Screen } from '../ui/Screen';
+import { QueryFallback, type QueryState } from '../query/QueryView';
+import { ScrollScreen } from '../ui/ScrollScreen';
 import { StackHeader } from '../ui/StackHeader';
 import { JobFormSkeleton } from './JobFormSkeleton';
 import type { JobFormMode } from './useJobForm';
@@ -17,11 +17,8 @@ export function JobFormFallback({ mode, query }: JobFormFallbackProps): ReactEle
   const { t } = useTranslation();
 
   return (
-    <Screen>
-      <StackHeader title={t(`jobForm.headers.${mode}`)} />
-      <QueryView query={{ ...query, data: undefined }} skeleton={<JobFormSkeleton />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <ScrollScreen header={<StackHeader title={t(`jobForm.headers.${mode}`)} />}>
+      <QueryFallback query={query} skeleton={<JobFormSkeleton />} />
+    </ScrollScreen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useMe } from '../../lib/hooks/useAccount';
 import { useApplicants } from '../../lib/hooks/useApplicants';
-import { usePublishJob } from '../../lib/hooks/useEmployerJobs';
+import { usePublishJob } from '../../lib/hooks/useJobMutations';
 import { useJob } from '../../lib/hooks/useJobs';
 import { getRepostValues } from '../../lib/utils/jobFormValues';
 import { JobForm } from './JobForm';

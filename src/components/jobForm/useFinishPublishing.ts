@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Job } from '../../lib/api/models';
 import { useMe } from '../../lib/hooks/useAccount';
-import type { JobSubmission } from '../../lib/hooks/useEmployerJobs';
+import type { JobSubmission } from '../../lib/hooks/useJobMutations';
 import { useRequestPushPermission } from '../../lib/hooks/usePushPermission';
 import { showSuccessToast } from '../../lib/toast';
 
@@ -22,7 +22,7 @@ export function useFinishPublishing(): (job: Job, submission: JobSubmission) => 
     // A notification or a profile also leads here from the worker tabs, which lack My jobs.
     navigation.dispatch(
       activeRole === 'employer'
-        ? StackActions.popTo('Home', { screen: 'MyJobs', params: { status: 'open' } })
+        ? StackActions.popTo('Home', { screen: 'MyJobs', params: { status: undefined } })
         : StackActions.replace('JobDetail', { jobId: job.id }),
     );
     requestPushPermission();

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 
 import type { Category, Job } from '../../lib/api/models';
 import { useDiscardGuard } from '../../lib/hooks/useDiscardGuard';
-import type { JobMutation, JobSubmission } from '../../lib/hooks/useEmployerJobs';
+import type { JobMutation, JobSubmission } from '../../lib/hooks/useJobMutations';
 import { useLanguage } from '../../lib/hooks/useLanguage';
 import { useSectionScrolling, type SectionScrolling } from '../../lib/hooks/useSectionScrolling';
 import { useServerFieldErrors } from '../../lib/hooks/useServerFieldErrors';

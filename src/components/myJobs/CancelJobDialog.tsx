@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Job } from '../../lib/api/models';
-import { useCancelJob } from '../../lib/hooks/useEmployerJobs';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
+import { useCancelJob } from '../../lib/hooks/useJobMutations';
 import { showSuccessToast } from '../../lib/toast';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 

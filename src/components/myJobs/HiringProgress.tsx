@@ -21,10 +21,8 @@ export function HiringProgress({ job }: { job: Job }): ReactElement {
           color={hiredCount === workersNeeded ? 'success' : 'primary'}
         />
       </View>
-      <View style={[styles.row, styles.counts]}>
-        <AppText variant="label">{t('myJobs.hired', { hiredCount, count: workersNeeded })}</AppText>
-        <ConfirmedCountTag job={job} />
-      </View>
+      <AppText variant="label">{t('myJobs.hired', { hiredCount, count: workersNeeded })}</AppText>
+      <ConfirmedCountTag job={job} />
     </View>
   );
 }
@@ -38,6 +36,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.sm,
   },
   // The counts wrap below the bar when it would be narrower than `flexBasis`.
-  bar: { flexGrow: 1, flexBasis: 96 },
-  counts: { maxWidth: '100%' },
+  bar: { flexGrow: 1, flexBasis: 48 },
 });

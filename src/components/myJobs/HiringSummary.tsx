@@ -5,16 +5,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { Job } from '../../lib/api/models';
+import { useJobText } from '../../lib/hooks/useJobText';
+import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { HiringProgress } from './HiringProgress';
-import { JobTitleBlock } from './JobTitleBlock';
+import { JobTerms } from './JobTerms';
 
 /** The header of a list of a job's applicants or invitation candidates. */
 export function HiringSummary({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { getTitle } = useJobText();
   // A job whose date has passed also counts as filled, with fewer hires.
   const isFullyHired = job.status === 'filled' && job.hiredCount === job.workersNeeded;
 
@@ -22,7 +25,12 @@ export function HiringSummary({ job }: { job: Job }): ReactElement {
     <View style={styles.summary}>
       <Card onPress={() => navigation.navigate('JobDetail', { jobId: job.id }, { pop: true })}>
         <View style={styles.row}>
-          <JobTitleBlock job={job} />
+          <View style={styles.text}>
+            <AppText variant="heading" numberOfLines={2}>
+              {getTitle(job)}
+            </AppText>
+            <JobTerms job={job} />
+          </View>
           <Icon name="chevron-forward" color="textMuted" />
         </View>
         <HiringProgress job={job} />
@@ -35,4 +43,5 @@ export function HiringSummary({ job }: { job: Job }): ReactElement {
 const styles = StyleSheet.create({
   summary: { gap: spacing.md, marginBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1, gap: spacing.xxs },
 });

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Job } from '../../lib/api/models';
 import { playSuccessHaptic } from '../../lib/haptics';
-import { useMarkJobDone } from '../../lib/hooks/useEmployerJobs';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
+import { useMarkJobDone } from '../../lib/hooks/useJobMutations';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 interface MarkDoneDialogProps {

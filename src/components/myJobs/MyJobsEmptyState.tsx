@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { EmployerOverview, JobStatus } from '../../lib/api/models';
+import type { JobStatus } from '../../lib/api/models';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import type { IconName } from '../ui/Icon';
@@ -16,14 +16,18 @@ const STATUS_ICONS: Record<JobStatus, IconName> = {
 
 interface MyJobsEmptyStateProps {
   status: JobStatus;
-  overview: EmployerOverview | undefined;
-  onStatusChange: (status: JobStatus) => void;
+  /** Whether the employer has a job in any status. */
+  hasJobs: boolean;
+  /** Whether the employer has a filled job and no open one. */
+  hasOnlyFilledJobs: boolean;
+  onShowFilled: () => void;
 }
 
 export function MyJobsEmptyState({
   status,
-  overview,
-  onStatusChange,
+  hasJobs,
+  hasOnlyFilledJobs,
+  onShowFilled,
 }: MyJobsEmptyStateProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,7 +37,7 @@ export function MyJobsEmptyState({
     onPress: () => navigation.navigate('Home', { screen: 'PostJob' }),
   } as const;
 
-  if (overview?.hasJobs === false) {
+  if (!hasJobs) {
     return (
       <EmptyState title={t('myJobs.empty.noJobs.title')} message={t('myJobs.empty.noJobs.message')}>
         <Button {...postButtonProps} />
@@ -42,7 +46,7 @@ export function MyJobsEmptyState({
   }
 
   // The last hire moves a job out of Open, which would otherwise look as if it had disappeared.
-  if (status === 'open' && overview && overview.applicantCounts.filled > 0) {
+  if (status === 'open' && hasOnlyFilledJobs) {
     return (
       <EmptyState
         icon={STATUS_ICONS.filled}
@@ -50,7 +54,7 @@ export function MyJobsEmptyState({
         title={t('myJobs.empty.allFilled.title')}
         message={t('myJobs.empty.allFilled.message')}
       >
-        <Button label={t('myJobs.showFilled')} onPress={() => onStatusChange('filled')} />
+        <Button label={t('myJobs.showFilled')} onPress={onShowFilled} />
         <Button {...postButtonProps} variant="tinted" />
       </EmptyState>
     );

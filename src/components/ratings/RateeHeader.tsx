@@ -26,7 +26,7 @@ export function RateeHeader({ pendingRating }: { pendingRating: PendingRating })
       <AppText role="heading" variant="title" align="center" style={styles.question}>
         {question}
       </AppText>
-      <AppText variant="small" color="textMuted" align="center">
+      <AppText variant="small" color="textMuted" align="center" numberOfLines={2}>
         {formatDatedTitle(job)}
       </AppText>
     </View>

@@ -11,7 +11,7 @@ import { CategoryGlyph } from '../categories/CategoryGlyph';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
-import { Icon } from '../ui/Icon';
+import { Icon, type IconName } from '../ui/Icon';
 import { Tag } from '../ui/Tag';
 import { WorkerHeading } from './WorkerHeading';
 
@@ -51,22 +51,29 @@ export function WorkerCard({ worker, action }: WorkerCardProps): ReactElement {
         <Divider />
         <View style={styles.footer}>
           <View style={styles.details}>
-            <View style={styles.area}>
-              <Icon name="location-outline" size={16} color="textMuted" />
-              <AppText variant="small" color="textMuted" style={styles.areaText}>
-                {`${placeName}\u00a0·\u00a0${distance}`}
-              </AppText>
-            </View>
+            <WorkerDetail icon="location-outline" text={`${placeName}\u00a0·\u00a0${distance}`} />
             {worker.yearsExperience ? (
-              <AppText variant="small" color="textMuted">
-                {t('workers.experience', { count: worker.yearsExperience })}
-              </AppText>
+              <WorkerDetail
+                icon="hammer-outline"
+                text={t('workers.experience', { count: worker.yearsExperience })}
+              />
             ) : null}
           </View>
           {isNarrow && action}
         </View>
       </Card>
     </Pressable>
+  );
+}
+
+function WorkerDetail({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View style={styles.detail}>
+      <Icon name={icon} size={16} color="textMuted" />
+      <AppText variant="small" color="textMuted" style={styles.detailText}>
+        {text}
+      </AppText>
+    </View>
   );
 }
 
@@ -80,6 +87,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  area: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  areaText: { flexShrink: 1 },
+  detail: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  detailText: { flexShrink: 1 },
 });

@@ -13,6 +13,8 @@ import { ScalePressable } from '../ui/ScalePressable';
 
 interface WorkerHeadingProps {
   worker: UserSummary;
+  /** The job to which the worker has applied, whose actions the profile then offers. */
+  jobId?: string;
   /** Placed after the name. */
   nameBadge?: ReactNode;
   /** Replaces the rating and the job count. */
@@ -24,6 +26,7 @@ interface WorkerHeadingProps {
 /** A worker's photo, name, rating and job count. Pressing them opens the worker's profile. */
 export function WorkerHeading({
   worker,
+  jobId,
   nameBadge,
   subtitle,
   actions,
@@ -37,7 +40,7 @@ export function WorkerHeading({
     <View style={styles.row}>
       <ScalePressable
         disabled={worker.isDeleted}
-        onPress={() => navigation.navigate('UserProfile', { userId: worker.id })}
+        onPress={() => navigation.navigate('UserProfile', { userId: worker.id, jobId })}
         style={styles.identity}
       >
         <Avatar name={name} photoUrl={worker.photoUrl} />

@@ -4,7 +4,7 @@ import {
   type InfiniteData,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useApi } from '../../context/ApiContext';
 import { unwrapData } from '../api/client';
@@ -62,22 +62,28 @@ export function useSendDecision(): UseMutationResult<Application, Error, Applica
   });
 }
 
-/** Clears the job's "new" count whenever the visible screen shows a new applicant. */
-export function useMarkApplicantsSeen(jobId: string, applicants: Applicant[]): void {
+/**
+ * Marks new applicants as seen while the screen is visible. Returns the id of each one that has
+ * been new since the screen mounted, because a refetch clears `isNew`.
+ */
+export function useNewApplicantIds(jobId: string, applicants: Applicant[]): string[] {
   const api = useApi();
   const queryClient = useQueryClient();
   const isVisible = useIsScreenVisible();
   const { mutate: markSeen } = useMutation({
     mutationFn: () => api.POST('/jobs/{id}/applications/seen', { params: { path: { id: jobId } } }),
-    // The applicants are not refetched, so that their "New" tags stay during this visit.
-    onSuccess: () => invalidateResources(queryClient, ['jobs']),
+    onSuccess: () => invalidateResources(queryClient, ['jobs', 'applications']),
   });
-  const newApplicantIds = applicants
-    .filter(({ isNew }) => isNew)
-    .map(({ id }) => id)
-    .join();
+
+  const [newIds, setNewIds] = useState<string[]>([]);
+  const addedIds = applicants
+    .filter(({ id, isNew }) => isNew && !newIds.includes(id))
+    .map(({ id }) => id);
+  if (addedIds.length > 0) setNewIds([...newIds, ...addedIds]);
 
   useEffect(() => {
-    if (isVisible && newApplicantIds !== '') markSeen();
-  }, [isVisible, newApplicantIds, markSeen]);
+    if (isVisible && newIds.length > 0) markSeen();
+  }, [isVisible, newIds, markSeen]);
+
+  return newIds;
 }

@@ -41,11 +41,11 @@ describe('useJobText', () => {
 
   it.each([
     ['formatSummary', 'en', 'Fri, Jan\u00a015 · 8:00\u00a0AM · $25/hr'],
-    ['formatSummary', 'es', 'vie, 15\u00a0ene · 8:00\u00a0a.m. · $25/h'],
+    ['formatSummary', 'es', 'vie 15\u00a0ene · 8:00\u00a0a.m. · $25/h'],
     ['formatTimeRange', 'en', '8:00\u00a0AM to 12:00\u00a0PM'],
     ['formatPayTotal', 'en', '$100 total'],
     ['formatDuration', 'es', '4 horas'],
-    ['formatDatedTitle', 'en', 'Help move a 2-bedroom\u00a0·\u00a0Jan\u00a015'],
+    ['formatDatedTitle', 'en', 'Jan\u00a015 · Help move a 2-bedroom'],
   ] as const)('describes an hourly job with %s in %s', async (functionName, language, expected) => {
     const jobText = await renderJobText(language);
 
@@ -62,21 +62,13 @@ describe('useJobText', () => {
   });
 
   it.each([
-    ['2027-01-14', 'Tomorrow, Jan\u00a015 · 8:00\u00a0AM'],
-    ['2027-01-13', 'Fri, Jan\u00a015 · 8:00\u00a0AM'],
-  ])('formats the schedule relative to %s', async (today, expected) => {
-    const { formatRelativeSchedule } = await renderJobText('en');
+    ['formatDay', '2027-01-15', 'Today, Fri, Jan\u00a015'],
+    ['formatDay', '2027-01-13', 'Fri, Jan\u00a015'],
+    ['formatRelativeSchedule', '2027-01-14', 'Tomorrow, Jan\u00a015 · 8:00\u00a0AM'],
+    ['formatRelativeSchedule', '2027-01-13', 'Fri, Jan\u00a015 · 8:00\u00a0AM'],
+  ] as const)('describes the day with %s on %s', async (functionName, today, expected) => {
+    const jobText = await renderJobText('en');
 
-    expect(formatRelativeSchedule(buildJob(), today)).toBe(expected);
-  });
-
-  it.each([
-    ['America/Los_Angeles', 'Tomorrow, Fri, Jan\u00a015'],
-    ['Australia/Brisbane', 'Today, Fri, Jan\u00a015'],
-  ])('computes the relative day in the time zone of a job in %s', async (timeZone, expected) => {
-    const { formatDay } = await renderJobText('en');
-    jest.useFakeTimers({ now: new Date('2027-01-15T01:00:00Z') });
-
-    expect(formatDay({ date: '2027-01-15', timeZone })).toBe(expected);
+    expect(jobText[functionName](buildJob(), today)).toBe(expected);
   });
 });

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Job } from '../api/models';
-import { addClockHours, getToday, type CalendarDate } from '../utils/calendarDate';
+import { addClockHours, type CalendarDate } from '../utils/calendarDate';
 import {
   getJobDescription,
   getJobTitle,
@@ -18,7 +18,7 @@ type JobStart = Pick<Job, 'date' | 'startTime'>;
 export interface JobText {
   getTitle: (job: TitledJob) => string;
   getDescription: (job: DescribedJob) => string;
-  /** "Help with a move · Jan 15" */
+  /** "Jan 15 · Help with a move". The date comes first so that truncation keeps it. */
   formatDatedTitle: (job: TitledJob & Pick<Job, 'date'>) => string;
   /** "$25" */
   formatPayAmount: (job: JobPay) => string;
@@ -31,7 +31,7 @@ export interface JobText {
   /** "4 hours" */
   formatDuration: (job: Pick<Job, 'durationHours'>) => string;
   /** "Tomorrow, Fri, Jan 15" or "Mon, Jan 18" */
-  formatDay: (job: Pick<Job, 'date' | 'timeZone'>, today?: CalendarDate) => string;
+  formatDay: (job: Pick<Job, 'date'>, today: CalendarDate) => string;
   /** "8:00 AM to 12:00 PM" */
   formatTimeRange: (job: Pick<Job, 'startTime' | 'durationHours'>) => string;
   /** "Fri, Jan 15 · 8:00 AM" */
@@ -51,9 +51,7 @@ export function useJobText(): JobText {
     const jobText: JobText = {
       getTitle: (job) => getJobTitle(t, job),
       getDescription: (job) => getJobDescription(t, job),
-      // The no-break spaces keep the separator from ending or starting a line.
-      formatDatedTitle: (job) =>
-        `${getJobTitle(t, job)}\u00a0·\u00a0${formatDate(job.date, 'monthDay')}`,
+      formatDatedTitle: (job) => `${formatDate(job.date, 'monthDay')} · ${getJobTitle(t, job)}`,
       formatPayAmount: (job) => formatMoney(job.payCents, job.currency),
       getPaySuffix: (job) => (job.payType === 'hourly' ? t('format.hourlySuffix') : ''),
       formatPay: (job) => jobText.formatPayAmount(job) + jobText.getPaySuffix(job),
@@ -62,7 +60,7 @@ export function useJobText(): JobText {
           ? t('format.total', { amount: formatMoney(getWorkerTotalCents(job), job.currency) })
           : t('format.perPerson'),
       formatDuration: (job) => t('format.hours', { count: job.durationHours }),
-      formatDay: (job, today = getToday(job.timeZone)) => {
+      formatDay: (job, today) => {
         const relativeDay = formatRelativeDay(job.date, today);
         const date = formatDate(job.date, 'weekdayMonthDay');
         return relativeDay ? `${relativeDay}, ${date}` : date;

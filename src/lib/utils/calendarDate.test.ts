@@ -75,7 +75,7 @@ describe('formatCalendarDate', () => {
     ['monthDay', 'en', 'Jan\u00a015'],
     ['monthDay', 'es', '15\u00a0ene'],
     ['weekdayMonthDay', 'en', 'Fri, Jan\u00a015'],
-    ['weekdayMonthDay', 'es', 'vie, 15\u00a0ene'],
+    ['weekdayMonthDay', 'es', 'vie 15\u00a0ene'],
     ['monthDayYear', 'en', 'Jan\u00a015, 2027'],
     ['shortMonthYear', 'en', 'Jan 2027'],
     ['longMonthYear', 'es', 'enero de 2027'],

@@ -20,7 +20,7 @@ const DATE_PATTERNS = {
   weekday: { en: 'EEE', es: 'EEE' },
   month: { en: 'MMMM', es: 'MMMM' },
   monthDay: { en: 'MMM\u00a0d', es: 'd\u00a0MMM' },
-  weekdayMonthDay: { en: 'EEE, MMM\u00a0d', es: 'EEE, d\u00a0MMM' },
+  weekdayMonthDay: { en: 'EEE, MMM\u00a0d', es: 'EEE d\u00a0MMM' },
   monthDayYear: { en: 'MMM\u00a0d, yyyy', es: 'd\u00a0MMM yyyy' },
   shortMonthYear: { en: 'MMM yyyy', es: 'MMM yyyy' },
   longMonthYear: { en: 'MMMM yyyy', es: "MMMM 'de' yyyy" },

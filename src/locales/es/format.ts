@@ -10,5 +10,5 @@ export const format: typeof english = {
   hourlySuffix: '/h',
   perHour: 'por hora',
   perPerson: 'por persona',
-  total: '{{amount}} en total',
+  total: '{{amount}} total',
 };

@@ -2,8 +2,8 @@ import type { jobForm as english } from '../en/jobForm';
 
 export const jobForm: typeof english = {
   templatesTitle: '¿Qué necesitas?',
-  templatesSubtitle: 'Elige una opción y llenamos el resto.',
-  headers: { create: 'Publicar un trabajo', edit: 'Editar trabajo', repost: 'Repetir trabajo' },
+  templatesSubtitle: 'Elige y llenamos el resto.',
+  headers: { create: 'Nuevo trabajo', edit: 'Editar trabajo', repost: 'Repetir trabajo' },
   what: 'Qué',
   title: 'Título',
   description: 'Descripción',
@@ -23,8 +23,8 @@ export const jobForm: typeof english = {
   workers: 'Personas',
   total: 'Pagas en total',
   totalDetail_one: '1 persona por {{duration}}',
-  totalDetail_other: '{{count}} personas, {{amount}} cada una',
-  paymentHint: 'Tú pagas directamente. Sunup no maneja dinero.',
+  totalDetail_other: '{{count}} personas, {{amount}} c/u',
+  paymentHint: 'Les pagas tú. Sunup no maneja dinero.',
   where: 'Dónde',
   place: 'Ciudad, barrio o código postal',
   address: 'Dirección',
@@ -36,8 +36,7 @@ export const jobForm: typeof english = {
   privateFieldHint: 'Solo para quienes contrates.',
   applicantsNotice:
     'Si cambias la fecha, la hora, el pago o el lugar, avisamos a quienes lo solicitaron.',
-  hiredNotice:
-    'Ya no puedes bajar el pago. Si cambias el horario, el pago o el lugar, tu equipo vuelve a confirmar.',
+  hiredNotice: 'Ya no puedes bajar el pago. Si cambias hora, pago o lugar, tu equipo reconfirma.',
   publish: 'Publicar trabajo',
   publishAndInvite: 'Publicar e invitar a {{inviteeCount}}',
   saveChanges: 'Guardar cambios',

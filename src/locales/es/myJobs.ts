@@ -15,7 +15,7 @@ export const myJobs: typeof english = {
   expired: 'Venció sin contratar',
   removed: 'Retirado por Sunup',
   postJob: 'Publicar un trabajo',
-  showFilled: 'Ver trabajos cubiertos',
+  showFilled: 'Ver cubiertos',
   offlineNote: 'Sin conexión. Conéctate para cambiar este trabajo.',
   actions: {
     view_applicants: 'Solicitudes ({{applicantCount}})',
@@ -28,7 +28,7 @@ export const myJobs: typeof english = {
   },
   markDone: {
     prompt: '¿Ya se hizo este trabajo?',
-    title: '¿Terminar este trabajo?',
+    title: '¿Marcar como terminado?',
     message_one:
       'Tú y la persona que contrataste podrán calificarse. No podrás reabrir el trabajo.',
     message_other:

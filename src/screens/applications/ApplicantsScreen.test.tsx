@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildApplicant, buildPage } from '../../../test/builders';
@@ -7,6 +7,7 @@ import { buildEmployerJob } from '../../../test/employerJobs';
 import { createFakeApi, type FakeApi } from '../../../test/fakes/api';
 import { renderScreen } from '../../../test/renderScreen';
 import type { Applicant, Job } from '../../lib/api/models';
+import { Outbox } from '../../lib/chat/Outbox';
 import { ApplicantsScreen } from './ApplicantsScreen';
 
 const HIRED_APPLICANT = buildApplicant({
@@ -120,7 +121,7 @@ describe('ApplicantsScreen', () => {
 
   it.each([
     [true, 'Confirmed'],
-    [false, 'Not confirmed'],
+    [false, 'Not confirmed yet'],
   ])('labels a hired worker with isConfirmed %p', async (isConfirmed, expectedLabel) => {
     await renderApplicants([{ ...HIRED_APPLICANT, isConfirmed }]);
 
@@ -139,7 +140,7 @@ describe('ApplicantsScreen', () => {
 
   it.each([
     ['Message Marco R.', { name: 'Chat', params: { conversationId: 'conversation-1' } }],
-    ['View profile', { name: 'UserProfile', params: { userId: 'worker-1' } }],
+    ['View profile', { name: 'UserProfile', params: { userId: 'worker-1', jobId: 'job-1' } }],
     ['Invite workers', { name: 'InviteWorkers', params: { jobId: 'job-1' } }],
   ])('navigates from "%s"', async (name, expectedRoute) => {
     const { getCurrentRoute } = await renderApplicants([buildApplicant()]);
@@ -147,6 +148,20 @@ describe('ApplicantsScreen', () => {
     await userEvent.press(screen.getByRole('button', { name }));
 
     expect(getCurrentRoute()).toEqual(expectedRoute);
+  });
+
+  it('opens Rate for a worker whose hire ended early', async () => {
+    const { getCurrentRoute } = await renderApplicants([
+      buildApplicant({ displayStatus: 'ended_early', allowedActions: ['rate'] }),
+    ]);
+
+    await userEvent.press(screen.getByRole('button', { name: 'More options for Marco R.' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Rate' }));
+
+    expect(getCurrentRoute()).toEqual({
+      name: 'Rate',
+      params: { jobId: 'job-1', rateeId: 'worker-1' },
+    });
   });
 
   it('marks new applicants as seen', async () => {
@@ -157,6 +172,34 @@ describe('ApplicantsScreen', () => {
     );
   });
 
+  it('keeps marking an applicant as new after a refetch clears isNew', async () => {
+    const { api, queryClient } = await renderApplicants([buildApplicant({ isNew: true })]);
+    api.on('GET /jobs/{id}/applications', buildPage([buildApplicant({ note: 'I can drive.' })]));
+
+    await act(() => queryClient.refetchQueries({ queryKey: ['applications'] }));
+
+    await screen.findByText('I can drive.');
+    expect(screen.getByLabelText('New application')).toBeOnTheScreen();
+  });
+
+  it("queues a message to all in each hired worker's conversation", async () => {
+    const enqueueMessage = jest.spyOn(Outbox.prototype, 'enqueueMessage');
+    await renderApplicants([
+      { ...HIRED_APPLICANT, id: 'application-1', conversationId: 'conversation-1' },
+      { ...HIRED_APPLICANT, id: 'application-2', conversationId: 'conversation-2' },
+      buildApplicant({ id: 'application-3', conversationId: 'conversation-3' }),
+    ]);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Message all' }));
+    await userEvent.paste(await screen.findByLabelText('Message'), 'Bring boots. ');
+    await userEvent.press(screen.getByRole('button', { name: 'Send to 2 workers' }));
+
+    expect(enqueueMessage.mock.calls).toMatchObject([
+      [{ conversationId: 'conversation-1', body: 'Bring boots.' }],
+      [{ conversationId: 'conversation-2', body: 'Bring boots.' }],
+    ]);
+  });
+
   it('explains that a filled job hides its other applicants', async () => {
     await renderApplicants([HIRED_APPLICANT], {
       status: 'filled',
@@ -164,7 +207,7 @@ describe('ApplicantsScreen', () => {
       hiredCount: 1,
     });
 
-    expect(screen.getByText(/Other applicants come back/)).toBeOnTheScreen();
+    expect(screen.getByText(/other applicants are hidden/)).toBeOnTheScreen();
   });
 
   it('shows the empty state without applicants', async () => {

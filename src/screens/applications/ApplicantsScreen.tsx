@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApplicantSectionHeader } from '../../components/applicants/ApplicantSectionHeader';
 import { DecidedApplicantCard } from '../../components/applicants/DecidedApplicantCard';
 import { DecisionDialog } from '../../components/applicants/DecisionDialog';
+import { HiredSectionHeader } from '../../components/applicants/HiredSectionHeader';
 import { WaitingApplicantCard } from '../../components/applicants/WaitingApplicantCard';
 import { HiringSummary } from '../../components/myJobs/HiringSummary';
 import { QueryList } from '../../components/query/QueryList';
@@ -11,10 +11,11 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
+import { SectionHeader } from '../../components/ui/SectionHeader';
 import { StackHeader } from '../../components/ui/StackHeader';
 import {
   useApplicants,
-  useMarkApplicantsSeen,
+  useNewApplicantIds,
   type ApplicantDecision,
 } from '../../lib/hooks/useApplicants';
 import { useJob } from '../../lib/hooks/useJobs';
@@ -32,7 +33,7 @@ export function ApplicantsScreen({
   const applicantsQuery = useApplicants(jobId);
   const applicants = applicantsQuery.data ?? [];
   const [decision, setDecision] = useState<ApplicantDecision | null>(null);
-  useMarkApplicantsSeen(jobId, applicants);
+  const newApplicantIds = useNewApplicantIds(jobId, applicants);
   useMarkJobSeen(jobId);
 
   const canInvite = job?.allowedActions.includes('invite') ?? false;
@@ -45,9 +46,22 @@ export function ApplicantsScreen({
   function renderRow({ item: row }: { item: ApplicantRow }): ReactElement {
     switch (row.type) {
       case 'header':
-        return <ApplicantSectionHeader section={row.section} applicants={row.applicants} />;
+        return row.section === 'hired' ? (
+          <HiredSectionHeader jobId={jobId} hires={row.applicants} />
+        ) : (
+          <SectionHeader
+            title={t(`applicants.sections.${row.section}`)}
+            detail={row.applicants.length}
+          />
+        );
       case 'waiting':
-        return <WaitingApplicantCard applicant={row.applicant} onDecide={setDecision} />;
+        return (
+          <WaitingApplicantCard
+            applicant={row.applicant}
+            isNew={newApplicantIds.includes(row.applicant.id)}
+            onDecide={setDecision}
+          />
+        );
       case 'decided':
         return <DecidedApplicantCard applicant={row.applicant} onDecide={setDecision} />;
     }

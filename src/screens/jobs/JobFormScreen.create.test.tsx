@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildMe } from '../../../test/builders';
 import { buildEmployerJob } from '../../../test/employerJobs';
+import { createFakeNotificationService } from '../../../test/fakes/notifications';
 import {
   fillField,
   fillRequiredFields,
@@ -34,7 +35,7 @@ describe('JobFormScreen in create mode', () => {
     });
   });
 
-  it('opens the Open tab of My jobs after publishing', async () => {
+  it('opens the default tab of My jobs after publishing', async () => {
     const { getCurrentRoute } = await renderJobForm();
     await fillRequiredFields();
 
@@ -43,7 +44,7 @@ describe('JobFormScreen in create mode', () => {
     await waitFor(() =>
       expect(getCurrentRoute()).toEqual({
         name: 'Home',
-        params: { screen: 'MyJobs', params: { status: 'open' } },
+        params: { screen: 'MyJobs', params: { status: undefined } },
       }),
     );
   });
@@ -57,6 +58,16 @@ describe('JobFormScreen in create mode', () => {
     await waitFor(() =>
       expect(getCurrentRoute()).toEqual({ name: 'JobDetail', params: { jobId: 'job-1' } }),
     );
+  });
+
+  it('requests the notification permission after publishing', async () => {
+    const notifications = createFakeNotificationService();
+    await renderJobForm({ services: { notifications } });
+    await fillRequiredFields();
+
+    await pressPublish();
+
+    await waitFor(() => expect(notifications.promptCount).toBe(1));
   });
 
   it('clears isTemplateTitle alone when the title is edited', async () => {
@@ -94,6 +105,17 @@ describe('JobFormScreen in create mode', () => {
     act(() => dateTimePicker.pickValue('13:30'));
 
     expect(await publishJob(api)).toMatchObject({ date: '2027-01-20', startTime: '13:30' });
+  });
+
+  it('limits the date picker to today and the next 90 days', async () => {
+    const { dateTimePicker } = await renderJobForm();
+    const openDialog = jest.spyOn(dateTimePicker, 'openDialog');
+
+    await userEvent.press(screen.getByRole('radio', { name: 'Pick a date' }));
+
+    expect(openDialog.mock.lastCall).toMatchObject([
+      { minimumDate: '2027-01-14', maximumDate: '2027-04-14' },
+    ]);
   });
 
   it('moves a past start time to the next full hour when Today is selected', async () => {

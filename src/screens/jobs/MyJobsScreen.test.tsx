@@ -10,8 +10,10 @@ import { getDialog } from '../../../test/dialogs';
 import { buildEmployerJob } from '../../../test/employerJobs';
 import { createFakeApi, type FakeApi } from '../../../test/fakes/api';
 import { renderScreen } from '../../../test/renderScreen';
-import type { EmployerOverview, Job } from '../../lib/api/models';
+import type { EmployerOverview, Job, JobStatus } from '../../lib/api/models';
 import { MyJobsScreen } from './MyJobsScreen';
+
+const FILLED_APPLICANT_COUNTS = { open: 0, filled: 2, done: 0, cancelled: 0 };
 
 function createApi(jobs: Job[], overview: Partial<EmployerOverview> = {}): FakeApi {
   const api = createFakeApi();
@@ -32,10 +34,24 @@ describe('MyJobsScreen', () => {
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 
-  it('leads from an empty Open tab to the filled jobs', async () => {
-    const applicantCounts = { open: 0, filled: 2, done: 0, cancelled: 0 };
-    const api = createApi([buildEmployerJob({ status: 'filled' })], { applicantCounts });
+  it.each<[string, JobStatus[]]>([
+    ['Filled, 2', ['filled']],
+    ['Open', ['filled', 'open']],
+  ])('opens on the tab "%s" for jobs with the statuses %j', async (tabName, statuses) => {
+    const jobs = statuses.map((status) => buildEmployerJob({ status }));
+    const api = createApi(jobs, { applicantCounts: FILLED_APPLICANT_COUNTS });
+
     await renderScreen(MyJobsScreen, { api });
+
+    await screen.findByText('Help move a 2-bedroom');
+    expect(screen.getByRole('tab', { name: tabName })).toBeSelected();
+  });
+
+  it('leads from an empty Open tab to the filled jobs', async () => {
+    const api = createApi([buildEmployerJob({ status: 'filled' })], {
+      applicantCounts: FILLED_APPLICANT_COUNTS,
+    });
+    await renderScreen(MyJobsScreen, { api, params: { status: 'open' } });
 
     await userEvent.press(await screen.findByRole('button', { name: 'See filled jobs' }));
 

@@ -9,9 +9,10 @@ import { QueryList } from '../../components/query/QueryList';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
 import { TabHeader } from '../../components/ui/TabHeader';
+import { JOB_STATUSES } from '../../lib/api/employerJobCache';
 import type { JobStatus } from '../../lib/api/models';
 import {
-  JOB_STATUSES,
+  useDefaultJobStatus,
   useEmployerJobs,
   useEmployerOverview,
   useRefreshEmployerJobs,
@@ -20,7 +21,8 @@ import type { TabScreenProps } from '../../navigation/types';
 
 export function MyJobsScreen({ route, navigation }: TabScreenProps<'MyJobs'>): ReactElement {
   const { t } = useTranslation();
-  const status = route.params?.status ?? 'open';
+  const defaultStatus = useDefaultJobStatus();
+  const status = route.params?.status ?? defaultStatus;
   const jobsQuery = useEmployerJobs(status);
   const { data: overview } = useEmployerOverview();
   const refreshScreen = useRefreshEmployerJobs();
@@ -49,7 +51,12 @@ export function MyJobsScreen({ route, navigation }: TabScreenProps<'MyJobs'>): R
           <MyJobsPrompt status={status} jobAwaitingDone={overview?.jobsAwaitingDone[0]} />
         }
         empty={
-          <MyJobsEmptyState status={status} overview={overview} onStatusChange={selectStatus} />
+          <MyJobsEmptyState
+            status={status}
+            hasJobs={overview?.hasJobs ?? true}
+            hasOnlyFilledJobs={defaultStatus === 'filled'}
+            onShowFilled={() => selectStatus('filled')}
+          />
         }
       />
     </Screen>
