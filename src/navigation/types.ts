@@ -33,7 +33,8 @@ export type RootStackParamList = {
   Chat: { conversationId: string };
   Notifications: undefined;
   WorkRecord: undefined;
-  UserProfile: { userId: string };
+  /** `jobId` is the viewer's job to which this user has applied. */
+  UserProfile: { userId: string; jobId?: string };
   EditProfile: undefined;
   NotificationSettings: undefined;
   Language: undefined;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { UserProfile } from '../../lib/api/models';
+import { ApplicantActionBar } from '../applicants/ApplicantActionBar';
 import { InviteToJobButton } from '../invitations/InviteToJobButton';
 import { UnblockButton } from '../safety/UnblockButton';
 import { ActionBar } from '../ui/ActionBar';
@@ -10,9 +11,11 @@ import { Button } from '../ui/Button';
 
 interface ProfileActionBarProps {
   profile: UserProfile;
+  /** The viewer's job to which this user has applied. */
+  jobId?: string;
 }
 
-export function ProfileActionBar({ profile }: ProfileActionBarProps): ReactElement | null {
+export function ProfileActionBar({ profile, jobId }: ProfileActionBarProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -34,6 +37,7 @@ export function ProfileActionBar({ profile }: ProfileActionBarProps): ReactEleme
       </ActionBar>
     );
   }
+  if (jobId !== undefined) return <ApplicantActionBar jobId={jobId} workerId={profile.id} />;
   if (profile.allowedActions.includes('invite')) {
     return (
       <ActionBar>

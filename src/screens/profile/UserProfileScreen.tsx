@@ -55,7 +55,7 @@ export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>): Re
         }
         style={{ backgroundColor: colors.background }}
       />
-      {profile && <ProfileActionBar profile={profile} />}
+      {profile && <ProfileActionBar profile={profile} jobId={route.params.jobId} />}
     </Screen>
   );
 }
