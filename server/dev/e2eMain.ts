@@ -15,7 +15,13 @@ import { startSmtpInbox } from './smtpInbox.ts';
 function createPreviewRouter(directory: string): Router {
   return express
     .Router()
-    .use(express.static(directory, { index: false }))
+    .use(
+      express.static(directory, {
+        index: false,
+        // Stops the compression middleware from compressing the bundle for every page.
+        setHeaders: (response) => response.setHeader('Cache-Control', 'no-transform'),
+      }),
+    )
     .use((request, response, next) => {
       if (request.get('Sec-Fetch-Dest') !== 'document') return next();
       response.removeHeader('Content-Security-Policy');
