@@ -1,6 +1,12 @@
 import { expect, it } from 'vitest';
 import { seedDatabase } from '../dev/seed/seedDatabase.ts';
-import { clock, context, db } from './support/testServer.ts';
+import { clock, context, db, logLines } from './support/testServer.ts';
+
+/** The seed only logs a part that the server refuses, which must fail a test. */
+async function runSeed() {
+  await seedDatabase(context);
+  expect(logLines.filter((line) => line.includes('is incomplete'))).toEqual([]);
+}
 
 function readJobsAndNotifications() {
   return Promise.all([
@@ -20,19 +26,19 @@ async function countUpcomingJobs() {
 }
 
 it('changes nothing when it runs again on the same day', async () => {
-  await seedDatabase(context);
+  await runSeed();
   const expected = await readJobsAndNotifications();
 
-  await seedDatabase(context);
+  await runSeed();
 
   expect(await readJobsAndNotifications()).toEqual(expected);
 });
 
 it('adds a current week to a database that is a month old', async () => {
-  await seedDatabase(context);
+  await runSeed();
   clock.advanceTime({ days: 30 });
 
-  await seedDatabase(context);
+  await runSeed();
 
   expect(await countUpcomingJobs()).toBe(45);
 });

@@ -195,6 +195,17 @@ describe('changed terms', () => {
     expect(await countNotifications(worker, 'job_changed')).toBe(expectedCount);
   });
 
+  it.each([{ lat: 41.91 }, { lng: -87.71 }])(
+    'notifies an applicant when %o moves the exact point',
+    async (update) => {
+      const { employer, job, worker } = await createApplication({ lat: 41.9, lng: -87.7 });
+
+      await employer.patch(`/jobs/${job.id}`, update).expect(200);
+
+      expect(await countNotifications(worker, 'job_changed')).toBe(1);
+    },
+  );
+
   it.each([
     ['hire', 1],
     ['decline', 0],
@@ -217,5 +228,15 @@ describe('changed terms', () => {
     const response = await employer.patch(`/jobs/${job.id}`, update);
 
     expect(response.body).toMatchObject({ confirmedCount });
+  });
+
+  it("keeps the confirmations of the employer's other jobs", async () => {
+    const { employer, job, worker, application } = await createHire();
+    await worker.post(`/applications/${application.id}/confirm`).expect(200);
+    const other = await createJob({ employer });
+
+    await employer.patch(`/jobs/${other.job.id}`, { startTime: '09:00' }).expect(200);
+
+    expect(await getJob(employer, job)).toMatchObject({ confirmedCount: 1 });
   });
 });

@@ -52,6 +52,18 @@ describe('POST /jobs/{id}/cancel', () => {
     expect(await countNotifications(hire.worker, 'job_cancelled')).toBe(1);
   });
 
+  it.each([
+    ['employer', 'decline'],
+    ['worker', 'withdraw'],
+  ] as const)('does not notify a worker after the %s has sent %s', async (actor, action) => {
+    const fixture = await createApplication();
+    await fixture[actor].post(`/applications/${fixture.application.id}/${action}`).expect(200);
+
+    await fixture.employer.post(`/jobs/${fixture.job.id}/cancel`).expect(200);
+
+    expect(await countNotifications(fixture.worker, 'job_cancelled')).toBe(0);
+  });
+
   it('returns 409 for a done job', async () => {
     const { employer, job } = await createDoneJob();
 

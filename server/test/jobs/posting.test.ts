@@ -77,7 +77,11 @@ describe('POST /jobs', () => {
     { date: '2027-04-14' },
     { payCents: 1 },
     { payCents: 10_000_000 },
+    { durationHours: 1 },
     { durationHours: 1.5 },
+    { durationHours: 12 },
+    { workersNeeded: 10 },
+    { title: 'Paint' },
     { lat: 42.37, lng: -87.7 },
     { title: '🧹'.repeat(80) },
   ])('accepts %o', async (overrides) => {
@@ -88,8 +92,10 @@ describe('POST /jobs', () => {
 
   it.each([
     [{ title: '     ' }, 'title', 'too_short'],
+    [{ title: 'Move' }, 'title', 'too_short'],
     [{ title: 'x'.repeat(81) }, 'title', 'too_long'],
     [{ title: 'Fucking boxes' }, 'title', 'profanity'],
+    [{ description: 'Fucking boxes' }, 'description', 'profanity'],
     [{ description: 'Boxes\0' }, 'description', 'invalid'],
     [{ description: 'a'.repeat(1001) }, 'description', 'too_long'],
     [{ category: 'plumbing' }, 'category', 'invalid'],

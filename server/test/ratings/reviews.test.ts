@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { publishUnansweredRatings } from '../../src/modules/ratings/service.ts';
 import { createDoneJob, createJob, getJob } from '../support/jobs.ts';
+import { runOperatorCommand } from '../support/moderation.ts';
 import { fetchAllItems } from '../support/pagination.ts';
 import {
   createDoneJobWithTwoHires,
@@ -41,6 +42,16 @@ describe('publication', () => {
     await rateWorker(second).expect(201);
 
     expect(await listReviews(first.employer)).toEqual([]);
+  });
+
+  it("withholds a worker's review when the employer has rated them for another job", async () => {
+    const earlierHire = await createDoneJob();
+    await rateWorker(earlierHire).expect(201);
+    const { employer, worker } = earlierHire;
+
+    await rateEmployer(await createDoneJob({ employer, worker })).expect(201);
+
+    expect(await listReviews(employer)).toEqual([]);
   });
 
   it.each([
@@ -104,6 +115,17 @@ describe('GET /users/{id}/ratings', () => {
     ]);
   });
 
+  it("shows the job's month and not the rating's", async () => {
+    clock.setTime('2027-01-31T12:00:00-06:00');
+    const hire = await createDoneJob();
+    clock.advanceTime({ days: 2 });
+
+    await rateEmployer(hire).expect(201);
+    await rateWorker(hire).expect(201);
+
+    expect(await listReviews(hire.employer)).toMatchObject([{ month: '2027-01' }]);
+  });
+
   it("marks the viewer's own review", async () => {
     const { employer, worker } = await createReviewOf(await createEmployer());
 
@@ -114,6 +136,14 @@ describe('GET /users/{id}/ratings', () => {
     const { employer, worker } = await createReviewOf(await createEmployer());
 
     await employer.delete('/me').expect(204);
+
+    expect(await listReviews(employer, worker)).toEqual([]);
+  });
+
+  it('returns no reviews of a suspended user', async () => {
+    const { employer, worker } = await createReviewOf(await createEmployer());
+
+    await runOperatorCommand('suspend', employer.id);
 
     expect(await listReviews(employer, worker)).toEqual([]);
   });

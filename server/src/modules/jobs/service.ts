@@ -49,7 +49,7 @@ export async function createJob(
 
   return preparedDb.transaction().execute(async (transaction) => {
     await acquireUserLocks(transaction, [employerId]);
-    const { jobId, isInserted } = await insertJob(transaction, {
+    const jobId = await insertJob(transaction, {
       ...columns,
       employerId,
       clientId,
@@ -61,10 +61,9 @@ export async function createJob(
       throw new ApiError('unauthenticated', 'the account was deleted during the request');
     }
 
-    if (isInserted) {
-      await sendInvitations(transaction, state.job, invitedWorkerIds, now);
-      await enqueueTask(transaction, 'sendJobAlerts', { jobId }, now);
-    }
+    // Both are idempotent, so a concurrent retry may repeat them.
+    await sendInvitations(transaction, state.job, invitedWorkerIds, now);
+    await enqueueTask(transaction, 'sendJobAlerts', { jobId }, now);
     return buildJob(state);
   });
 }

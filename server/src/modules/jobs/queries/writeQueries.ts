@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../../db/database.ts';
 import { buildIdFilter } from '../../../db/idFilter.ts';
@@ -15,14 +14,10 @@ interface UpdatedJob {
 type FinalStatus = { status: 'done' } | { status: 'cancelled'; cancelReason: CancelReason };
 
 /** Returns the id of the existing job if the employer has already used this clientId. */
-export async function insertJob(
-  db: Database,
-  job: Insertable<Jobs>,
-): Promise<{ jobId: string; isInserted: boolean }> {
-  const newJobId = randomUUID();
+export async function insertJob(db: Database, job: Insertable<Jobs>): Promise<string> {
   const { id } = await db
     .insertInto('jobs')
-    .values({ ...job, id: newJobId })
+    .values(job)
     // DO NOTHING would return no row.
     .onConflict((conflict) =>
       conflict
@@ -31,7 +26,7 @@ export async function insertJob(
     )
     .returning('id')
     .executeTakeFirstOrThrow();
-  return { jobId: id, isInserted: id === newJobId };
+  return id;
 }
 
 export async function updateJobColumns(

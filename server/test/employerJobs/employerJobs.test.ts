@@ -88,7 +88,8 @@ describe('GET /me/jobs', () => {
 
 describe('GET /me/jobs/overview', () => {
   it('is empty before the first job', async () => {
-    await createApplication();
+    await createHire();
+    clock.setTime(JOB_EXPIRY_TIME);
 
     expect(await getOverview(await createEmployer())).toEqual({
       hasJobs: false,
@@ -106,6 +107,14 @@ describe('GET /me/jobs/overview', () => {
     const { applicantCounts } = await getOverview(employer);
 
     expect(applicantCounts).toEqual({ open: 3, filled: 1, done: 1, cancelled: 1 });
+  });
+
+  it('does not count a declined applicant', async () => {
+    const { employer, application } = await createApplication();
+
+    await employer.post(`/applications/${application.id}/decline`).expect(200);
+
+    expect(await getOverview(employer)).toMatchObject({ applicantCounts: { open: 0 } });
   });
 
   it('returns the address and place of the job that was posted last', async () => {
