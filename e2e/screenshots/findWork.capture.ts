@@ -51,6 +51,15 @@ test('job list and its sheets', async ({ server, openApp }) => {
   await captureScreen(page, 'jobs-offline');
 });
 
+test('job list on a phone that is 360 wide', async ({ server, openApp }) => {
+  const t = getTranslator();
+  await server.seedDatabase();
+  const page = await openApp(await createWorker(server), { viewport: { width: 360, height: 720 } });
+
+  await page.getByRole('heading', { name: t('format.today') }).waitFor();
+  await captureScreen(page, 'jobs-360');
+});
+
 test('job alerts, and the list without content', async ({ server, openApp }) => {
   const t = getTranslator();
   const page = await openApp(await createWorker(server));
@@ -71,7 +80,7 @@ test('job alerts, and the list without content', async ({ server, openApp }) => 
 
   await page.getByRole('button', { name: t('jobs.empty.widenRadius', { radiusKm: 50 }) }).click();
   await page.getByRole('checkbox', { name: t('categories.landscaping') }).click();
-  await page.getByText(t('jobs.empty.filteredMessage')).waitFor();
+  await page.getByText(t('jobs.empty.filteredTitle')).waitFor();
   await captureScreen(page, 'jobs-empty-filtered');
 
   await stallRequests(page, '/jobs');

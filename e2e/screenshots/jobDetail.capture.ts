@@ -31,7 +31,10 @@ test('job detail from applying to done', async ({ server, openApp }) => {
   await captureScreen(page, 'job-detail');
   await page.getByText(/OpenStreetMap/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'job-detail-scrolled');
-  await page.getByText(t('categories.moving')).last().scrollIntoViewIfNeeded();
+  await page
+    .getByText(t('categories.moving'))
+    .last()
+    .evaluate((tag) => tag.scrollIntoView(false));
 
   await employer.api.POST('/jobs/{id}/invitations', {
     params: { path: { id: job.id } },
@@ -60,8 +63,9 @@ test('job detail from applying to done', async ({ server, openApp }) => {
 
   await server.setTime(`${TOMORROW}T20:00:00Z`);
   await markJobDone(employer, job.id);
-  await page.getByText(t('jobDetail.status.done.title')).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'job-detail-done');
+  const nextDayPage = await openApp(worker, { path: `/jobs/${job.id}` });
+  await nextDayPage.getByText(t('jobDetail.status.done.title')).waitFor();
+  await captureScreen(nextDayPage, 'job-detail-done');
 });
 
 test('job detail that is closed to the worker', async ({ server, openApp }) => {

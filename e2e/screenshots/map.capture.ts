@@ -105,12 +105,12 @@ test('location picker', async ({ server, openApp }) => {
   const employer = await createEmployer(server);
   const job = await createJob(employer, { lat: 41.9231, lng: -87.7012 });
   const page = await openApp(employer, { path: `/jobs/${job.id}` });
-  const privacyText = page.getByText(t('map.picker.privacy'));
+  const moveButton = page.getByRole('button', { name: t('map.picker.movePin'), exact: true });
 
   await page.getByRole('button', { name: t('common.edit') }).click();
-  await privacyText.scrollIntoViewIfNeeded();
+  await moveButton.scrollIntoViewIfNeeded();
   await captureScreen(page, 'map-location-picker');
-  await page.getByRole('button', { name: t('map.picker.movePin'), exact: true }).click();
+  await moveButton.click();
   await captureScreen(page, 'map-pin-picker');
   await page.getByRole('button', { name: t('map.picker.confirm') }).click();
 

@@ -123,5 +123,5 @@ export function createBrowserMapService(): MapService {
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  attribution: { position: 'absolute', left: 16, fontSize: 9, color: '#737F89' },
+  attribution: { position: 'absolute', left: 16, zIndex: 2, fontSize: 9, color: '#737F89' },
 });

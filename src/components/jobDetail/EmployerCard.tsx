@@ -49,6 +49,6 @@ export function EmployerCard({ employer }: { employer: UserSummary }): ReactElem
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  text: { flex: 1, gap: spacing.xxs },
+  text: { flex: 1, gap: spacing.xxs, marginRight: -spacing.md },
   reputation: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { Job } from '../../lib/api/models';
+import { useMe } from '../../lib/hooks/useAccount';
 import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
 import { useApplyToJob, useConfirmAttendance } from '../../lib/hooks/useApplications';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
@@ -14,11 +15,13 @@ import { ActionBar } from '../ui/ActionBar';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { CompletedAction } from './CompletedAction';
+import { MessageButton } from './MessageButton';
 
 /** The action bar of Job detail for everyone but the job's employer. */
 export function WorkerJobActions({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { activeRole } = useMe();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const applyMutation = useApplyToJob();
@@ -66,6 +69,10 @@ export function WorkerJobActions({ job }: { job: Job }): ReactElement {
           />
         );
       case 'browse':
+        // A notification or link opens a job in either role, but only workers have the Jobs tab.
+        if (activeRole === 'employer') {
+          return <Button label={t('jobDetail.goBack')} onPress={() => navigation.goBack()} />;
+        }
         return (
           <Button
             label={t('jobDetail.browse')}
@@ -81,17 +88,9 @@ export function WorkerJobActions({ job }: { job: Job }): ReactElement {
         <Banner tone="danger" message={getErrorMessage(error)} />
       )}
       <View style={styles.buttons}>
-        <View style={styles.button}>{renderMainAction()}</View>
+        <View style={styles.mainAction}>{renderMainAction()}</View>
         {application?.allowedActions.includes('message') && (
-          <Button
-            label={t('jobDetail.message')}
-            icon="chatbubble-outline"
-            variant="outline"
-            onPress={() =>
-              navigation.navigate('Chat', { conversationId: application.conversationId })
-            }
-            style={styles.button}
-          />
+          <MessageButton conversationId={application.conversationId} />
         )}
       </View>
     </ActionBar>
@@ -99,6 +98,6 @@ export function WorkerJobActions({ job }: { job: Job }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '40%' },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  mainAction: { flex: 1 },
 });

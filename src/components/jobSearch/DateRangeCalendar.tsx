@@ -23,6 +23,7 @@ interface DateRangeCalendarProps {
   onChange: (range: DateRange) => void;
 }
 
+// The start of both a year and a week, from which the month and day names are generated.
 const JANUARY_SUNDAY = '2023-01-01';
 
 /** react-native-calendars has no locale prop: it reads the global LocaleConfig while rendering. */
@@ -37,7 +38,7 @@ function setCalendarLanguage(language: Language, todayLabel: string): void {
     monthNames,
     monthNamesShort: monthNames,
     dayNames,
-    dayNamesShort: dayNames,
+    dayNamesShort: dayNames.map((name) => name.charAt(0).toUpperCase()),
     today: todayLabel,
   };
   Object.assign(LocaleConfig, { locales: { [language]: locale }, defaultLocale: language });

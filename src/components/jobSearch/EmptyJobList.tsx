@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useJobSearch } from '../../context/JobSearchContext';
 import { useMe } from '../../lib/hooks/useAccount';
-import { MAX_RADIUS_KM } from '../../lib/utils/jobFilters';
+import { hasCategoryOrDateFilter, MAX_RADIUS_KM } from '../../lib/utils/jobFilters';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { useWidenSearchAction } from './useWidenSearchAction';
@@ -16,26 +16,23 @@ export function EmptyJobList({ onChangeArea }: { onChangeArea: () => void }): Re
   const { filters, updateFilters } = useJobSearch();
   const { jobAlert } = useMe();
   const widenAction = useWidenSearchAction(onChangeArea);
-  const canWiden = filters.radiusKm < MAX_RADIUS_KM;
-  const isFiltered = filters.categories.length > 0 || filters.dates !== 'anyDay';
+  const isFiltered = hasCategoryOrDateFilter(filters);
+
+  function getTitle(): string {
+    if (isFiltered) return t('jobs.empty.filteredTitle');
+    if (filters.radiusKm < MAX_RADIUS_KM) return t('jobs.empty.title');
+    return t('jobs.empty.maxRadiusTitle', { radiusKm: MAX_RADIUS_KM });
+  }
 
   return (
-    <EmptyState
-      title={
-        canWiden
-          ? t('jobs.empty.title')
-          : t('jobs.empty.maxRadiusTitle', { radiusKm: MAX_RADIUS_KM })
-      }
-      message={isFiltered ? t('jobs.empty.filteredMessage') : undefined}
-    >
-      <Button {...widenAction} />
+    <EmptyState title={getTitle()}>
       {isFiltered && (
         <Button
           label={t('jobs.empty.clearFilters')}
-          variant="tinted"
           onPress={() => updateFilters({ categories: [], dates: 'anyDay' })}
         />
       )}
+      <Button {...widenAction} variant={isFiltered ? 'tinted' : 'primary'} />
       <Button
         label={jobAlert ? t('jobs.empty.editAlerts') : t('jobs.empty.openAlerts')}
         icon={jobAlert ? 'notifications' : 'notifications-outline'}

@@ -98,7 +98,7 @@ function OverviewFooter({ job }: { job: Job }): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   titles: { flex: 1, gap: spacing.xxs },
-  inlinePay: { alignItems: 'flex-end', marginTop: -spacing.xxs },
+  inlinePay: { alignItems: 'flex-end', marginTop: -spacing.xxs, marginLeft: -spacing.xs },
   stackedPay: {
     flexDirection: 'row',
     flexWrap: 'wrap',

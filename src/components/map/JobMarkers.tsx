@@ -43,13 +43,16 @@ const PinMarker = memo(function PinMarker({
   const { map } = useServices();
   const { formatPay } = useJobText();
   const { job, jobCount } = pin;
-  const label = job ? formatPay(job) : t('map.jobCount', { count: jobCount });
+  const label = job ? formatPay(job) : String(jobCount);
+  const accessibilityLabel = job
+    ? `${t(`categories.${job.category}`)}, ${label}`
+    : t('map.jobCount', { count: jobCount });
   const iconColor = isSelected ? 'onPrimary' : undefined;
 
   return (
     <map.Marker
       coordinates={pin}
-      accessibilityLabel={job ? `${t(`categories.${job.category}`)}, ${label}` : label}
+      accessibilityLabel={accessibilityLabel}
       zIndex={Z_INDEX}
       onPress={() => onPress(pin)}
     >

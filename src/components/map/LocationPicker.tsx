@@ -58,6 +58,12 @@ export function LocationPicker({
           )}
         </View>
       </Field>
+      {failure && (
+        <Banner
+          message={t(`jobs.locationStatus.${failure}`)}
+          action={failure === 'blocked' ? settingsAction : undefined}
+        />
+      )}
       <View style={styles.buttons}>
         <Button
           label={value ? t('map.picker.movePin') : t('map.picker.setPin')}
@@ -77,12 +83,6 @@ export function LocationPicker({
           style={styles.button}
         />
       </View>
-      {failure && (
-        <Banner
-          message={t(`jobs.locationStatus.${failure}`)}
-          action={failure === 'blocked' ? settingsAction : undefined}
-        />
-      )}
       <View style={styles.privacy}>
         <Icon name="lock-closed" size={14} color="textMuted" />
         <AppText variant="caption" color="textMuted" style={styles.privacyText}>

@@ -22,7 +22,7 @@ interface MapPreviewProps {
 
 // A point that is rounded to 2 decimals is at most 0.8 km from the real one.
 const AREA_RADIUS_KM = 0.8;
-const AREA_VIEW_RADIUS_KM = 1.45;
+const AREA_VIEW_RADIUS_KM = 1.7;
 const EXACT_VIEW_RADIUS_KM = 0.6;
 
 /** A small map that takes no gestures. */
@@ -78,7 +78,7 @@ export function MapPreview({ coordinates, isExact }: MapPreviewProps): ReactElem
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   frame: {
-    height: 156,
+    height: 164,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceMuted,
     overflow: 'hidden',

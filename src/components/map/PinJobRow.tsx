@@ -55,8 +55,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.border,
   },
   text: { flex: 1, gap: spacing.xxs },
-  titleLine: { flexDirection: 'row', gap: spacing.sm },
-  title: { flex: 1 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  // The pay wraps onto its own line when the title would be narrower than `flexBasis`.
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 136 },
   pay: { fontFamily: fontFamilies.extraBold },
   scheduleLine: {
     flexDirection: 'row',

@@ -52,13 +52,18 @@ export function PinJobs({ pin }: { pin: JobPin }): ReactElement {
   return (
     <>
       <SharedPinHeader job={firstJob} jobCount={query.hasNextPage ? pin.jobCount : jobs.length} />
-      <ScrollView alwaysBounceVertical={false} style={styles.rows}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        persistentScrollbar
+        style={styles.rowScrollView}
+        contentContainerStyle={styles.rows}
+      >
         {jobs.map((job) => (
           <PinJobRow key={job.id} job={job} onPress={() => openJob(job)} />
         ))}
         {query.hasNextPage && (
           <Button
-            label={t('map.showMore')}
+            label={t('common.showMore')}
             variant="tinted"
             isCompact
             isLoading={query.isFetchingNextPage}
@@ -91,5 +96,7 @@ function PinJobSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   overview: { gap: spacing.md, paddingTop: spacing.xs },
   button: { marginTop: spacing.md },
-  rows: { marginTop: spacing.md },
+  // Extends to the edges of the card, so that the scroll bar does not cover the pay.
+  rowScrollView: { marginTop: spacing.md, marginHorizontal: -spacing.lg },
+  rows: { paddingHorizontal: spacing.lg },
 });

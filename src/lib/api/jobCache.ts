@@ -1,5 +1,6 @@
-import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import { hashKey, type InfiniteData, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
+import { hasCategoryOrDateFilter } from '../utils/jobFilters';
 import type { JobSearch } from '../utils/jobSearch';
 import { flattenPages } from '../utils/pagination';
 import type { Application, Job, JobPin, Page, WorkerApplication } from './models';
@@ -26,8 +27,17 @@ export const jobKeys = {
   /** The prefix of the Jobs tab's lists and the map cards' lists. */
   searches: ['jobs', 'search'] as const,
   lists: ['jobs', 'search', 'list'] as const,
-  /** The prefix of one search's lists. They differ in `params` as the position and date change. */
-  listsOf: (search: JobSearch) => [...jobKeys.lists, search] as const,
+  unfilteredLists: ['jobs', 'search', 'list', { isFiltered: false }] as const,
+  /**
+   * The prefix of one search's lists. They differ in `params` as the position and date change.
+   * `search` is hashed, because as an object it would also match a search with more categories.
+   */
+  listsOf: (search: JobSearch) =>
+    [
+      ...jobKeys.lists,
+      { isFiltered: hasCategoryOrDateFilter(search.filters) },
+      hashKey([search]),
+    ] as const,
   list: (search: JobSearch, params: JobSearchParams) =>
     [...jobKeys.listsOf(search), params] as const,
   pinJobs: (params: JobSearchParams) => [...jobKeys.searches, 'pin', params] as const,
@@ -45,11 +55,27 @@ function findLatestEntry<Data>(entries: CacheEntry<Data>[]): CacheEntry<Data> | 
   return entries.sort((first, second) => second.updatedAt - first.updatedAt)[0];
 }
 
-export function findLatestList(
+function findLatestList(
   queryClient: QueryClient,
   keyPrefix: QueryKey,
 ): CacheEntry<JobPages> | undefined {
   return findLatestEntry(getCacheEntries<JobPages>(queryClient, keyPrefix));
+}
+
+/** Returns the latest list of `search`, from any position or date. */
+export function findSearchList(
+  queryClient: QueryClient,
+  search: JobSearch,
+): CacheEntry<JobPages> | undefined {
+  return findLatestList(queryClient, jobKeys.listsOf(search));
+}
+
+/** Returns the list to filter on the device when the current search has none and cannot be sent. */
+export function findOfflineList(queryClient: QueryClient): CacheEntry<JobPages> | undefined {
+  return (
+    findLatestList(queryClient, jobKeys.unfilteredLists) ??
+    findLatestList(queryClient, jobKeys.lists)
+  );
 }
 
 /** Returns the jobs of `pin` from the latest list of `search`, if that list has all of them. */
@@ -58,7 +84,7 @@ export function findListedPinJobs(
   search: JobSearch,
   pin: JobPin,
 ): CacheEntry<JobPages> | undefined {
-  const list = findLatestList(queryClient, jobKeys.listsOf(search));
+  const list = findSearchList(queryClient, search);
   if (!list) return undefined;
 
   const items = flattenPages(list.data).filter(

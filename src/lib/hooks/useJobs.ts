@@ -11,9 +11,10 @@ import { useApi } from '../../context/ApiContext';
 import { useJobSearch } from '../../context/JobSearchContext';
 import { unwrapData } from '../api/client';
 import {
-  findLatestList,
   findListedJob,
   findListedPinJobs,
+  findOfflineList,
+  findSearchList,
   jobKeys,
   type JobSearchParams,
 } from '../api/jobCache';
@@ -40,9 +41,8 @@ export function useJobList(): PagedQuery<Job> {
   const queryClient = useQueryClient();
   const { isReady, area, filters } = useJobSearch();
   const params = useJobSearchParams();
-  // A new position starts from the same search's last list, and offline from any last list.
-  const fallbackKey = useIsOffline() ? jobKeys.lists : jobKeys.listsOf({ area, filters });
-  const lastList = findLatestList(queryClient, fallbackKey);
+  const offlineList = useIsOffline() ? findOfflineList(queryClient) : undefined;
+  const lastList = findSearchList(queryClient, { area, filters }) ?? offlineList;
 
   return usePagedQuery({
     queryKey: jobKeys.list({ area, filters }, params),

@@ -59,6 +59,10 @@ export function countActiveFilters({ radiusKm, categories, dates }: JobFilters):
     .length;
 }
 
+export function hasCategoryOrDateFilter({ categories, dates }: JobFilters): boolean {
+  return categories.length > 0 || dates !== 'anyDay';
+}
+
 /** Applies the category and date filters on the device, for a saved list that is shown offline. */
 export function matchesFilters(
   job: Pick<Job, 'category' | 'date'>,

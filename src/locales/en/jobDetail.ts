@@ -23,7 +23,7 @@ export const jobDetail = {
   confirm: "I'll be there",
   confirmed: 'Confirmed',
   rate: 'Rate',
-  unavailable: 'This job is no longer available.',
+  unavailable: 'This job is no longer available',
   goBack: 'Go back',
   status: {
     invited: { title: "You're invited", message: '{{name}} asked you to apply for this job.' },
@@ -38,7 +38,7 @@ export const jobDetail = {
     declined: { title: 'Not selected', message: "{{name}} didn't choose you this time." },
     withdrawn: {
       title: 'You withdrew',
-      message: "You're no longer being considered for this job.",
+      message: "You're no longer being considered.",
     },
     cancelled: {
       title: 'This job was cancelled',

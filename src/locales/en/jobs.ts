@@ -40,9 +40,9 @@ export const jobs = {
   empty: {
     title: 'No jobs nearby yet — widen your radius.',
     widenRadius: 'Search within {{radiusKm}}\u00a0km',
-    maxRadiusTitle: 'No jobs within {{radiusKm}}\u00a0km yet.',
+    maxRadiusTitle: 'No jobs within {{radiusKm}}\u00a0km yet',
     changeArea: 'Search another area',
-    filteredMessage: 'Your filters may be hiding some.',
+    filteredTitle: 'No jobs match your filters',
     clearFilters: 'Clear filters',
     openAlerts: 'Tell me about new jobs',
     editAlerts: 'Edit my job alerts',

@@ -7,11 +7,10 @@ export const map = {
   loading: 'Looking for jobs…',
   empty: 'No matching jobs within {{radiusKm}}\u00a0km.',
   viewJob: 'View job',
-  showMore: 'Show more',
   noLongerOpen: 'Nothing is open here anymore.',
   reload: 'Load the map',
   failure: {
-    title: "The map didn't load.",
+    title: "The map didn't load",
     message: 'The same jobs are in the list.',
     openList: 'See the list',
   },

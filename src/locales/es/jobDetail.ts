@@ -25,7 +25,7 @@ export const jobDetail: typeof english = {
   confirm: 'Ahí estaré',
   confirmed: 'Confirmado',
   rate: 'Calificar',
-  unavailable: 'Este trabajo ya no está disponible.',
+  unavailable: 'Este trabajo ya no está disponible',
   goBack: 'Volver',
   status: {
     invited: {

@@ -12,7 +12,7 @@ export const jobs: typeof english = {
     useDevice: 'Mi ubicación actual',
     useHome: 'Mi zona',
     usePlace: 'Otro lugar',
-    placeHint: 'Una ciudad, un barrio o un código postal',
+    placeHint: 'Ciudad, barrio o código postal',
   },
   locationStatus: {
     undetermined: 'Te pediremos permiso.',
@@ -21,7 +21,7 @@ export const jobs: typeof english = {
     servicesOff: 'La ubicación de tu teléfono está apagada.',
     locating: 'Buscando tu ubicación…',
     noFix: 'No pudimos encontrar tu ubicación.',
-    located: 'Se redondea a cerca de 1\u00a0km por tu privacidad.',
+    located: 'Por tu privacidad, se redondea a 1\u00a0km.',
   },
   filters: {
     title: 'Filtros',
@@ -42,9 +42,9 @@ export const jobs: typeof english = {
   empty: {
     title: 'Aún no hay trabajos cerca. Amplía la distancia.',
     widenRadius: 'Buscar hasta {{radiusKm}}\u00a0km',
-    maxRadiusTitle: 'Aún no hay trabajos a menos de {{radiusKm}}\u00a0km.',
+    maxRadiusTitle: 'Aún no hay trabajos a menos de {{radiusKm}}\u00a0km',
     changeArea: 'Buscar en otra zona',
-    filteredMessage: 'Puede que tus filtros oculten algunos.',
+    filteredTitle: 'No hay trabajos con esos filtros',
     clearFilters: 'Quitar filtros',
     openAlerts: 'Avísame si hay trabajo',
     editAlerts: 'Editar mis alertas',

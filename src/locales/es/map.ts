@@ -9,11 +9,10 @@ export const map: typeof english = {
   loading: 'Buscando trabajos…',
   empty: 'No encontramos trabajos a menos de {{radiusKm}}\u00a0km.',
   viewJob: 'Ver trabajo',
-  showMore: 'Ver más',
   noLongerOpen: 'Ya no hay trabajos abiertos aquí.',
   reload: 'Cargar el mapa',
   failure: {
-    title: 'El mapa no cargó.',
+    title: 'El mapa no cargó',
     message: 'Los mismos trabajos están en la lista.',
     openList: 'Ver la lista',
   },

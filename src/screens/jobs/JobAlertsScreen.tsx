@@ -1,22 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { RadiusField } from '../../components/jobs/RadiusField';
 import { CategoryFilterChips } from '../../components/jobSearch/CategoryFilterChips';
+import { JobAlertIntro } from '../../components/jobSearch/JobAlertIntro';
 import { PushPermissionBanner } from '../../components/notifications/PushPermissionBanner';
 import { ActionBar } from '../../components/ui/ActionBar';
-import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { EqualColumns } from '../../components/ui/EqualColumns';
 import { Field } from '../../components/ui/Field';
-import { IconCircle } from '../../components/ui/IconCircle';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { StackHeader } from '../../components/ui/StackHeader';
-import { spacing } from '../../constants/theme';
 import { useJobSearch } from '../../context/JobSearchContext';
 import type { Me } from '../../lib/api/models';
 import { useMe, useUpdateMe } from '../../lib/hooks/useAccount';
@@ -28,7 +24,7 @@ import type { RootScreenProps } from '../../navigation/types';
 
 export function JobAlertsScreen({ navigation }: RootScreenProps<'JobAlerts'>): ReactElement {
   const { t } = useTranslation();
-  const { jobAlert: savedAlert, homeLabel } = useMe();
+  const { jobAlert: savedAlert } = useMe();
   const { filters } = useJobSearch();
   const updateMe = useUpdateMe();
   const requestPushPermission = useRequestPushPermission();
@@ -76,39 +72,19 @@ export function JobAlertsScreen({ navigation }: RootScreenProps<'JobAlerts'>): R
   );
 
   return (
-    <ScrollScreen header={<StackHeader title={t('alerts.title')} />} footer={actionBar}>
-      <View style={styles.intro}>
-        <IconCircle icon="notifications" size={72} tone={savedAlert ? 'success' : 'primary'} />
-        <AppText role="heading" variant="title" align="center">
-          {savedAlert ? t('alerts.isOn') : t('alerts.headline')}
-        </AppText>
-        <AppText color="textMuted" align="center">
-          {t('alerts.intro', { homeLabel })}
-        </AppText>
-      </View>
+    <ScrollScreen
+      background="surface"
+      header={<StackHeader title={t('alerts.title')} />}
+      footer={actionBar}
+    >
+      <JobAlertIntro />
       {savedAlert && <PushPermissionBanner />}
-      <Card>
-        <RadiusField value={radiusKm} onChange={setRadiusKm} />
-      </Card>
-      <Card>
-        <Field label={t('jobs.filters.categories')}>
-          <ChipGroup>
-            <CategoryFilterChips value={categories} onChange={setCategories} />
-          </ChipGroup>
-        </Field>
-      </Card>
-      <AppText variant="small" color="textMuted" align="center">
-        {t('alerts.limits')}
-      </AppText>
+      <RadiusField value={radiusKm} onChange={setRadiusKm} />
+      <Field label={t('jobs.filters.categories')}>
+        <ChipGroup>
+          <CategoryFilterChips value={categories} onChange={setCategories} />
+        </ChipGroup>
+      </Field>
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  intro: {
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
-});

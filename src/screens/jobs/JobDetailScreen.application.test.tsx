@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { buildApplication, buildJob } from '../../../test/builders';
 import { createFakeApi, stallRequest } from '../../../test/fakes/api';
+import { createFakeNotificationService } from '../../../test/fakes/notifications';
 import { renderScreen } from '../../../test/renderScreen';
 import type { Application } from '../../lib/api/models';
 import { JobDetailScreen } from './JobDetailScreen';
@@ -17,10 +18,15 @@ const HIRE = buildApplication({
 async function renderJob(application: Application | null) {
   const api = createFakeApi();
   api.on('GET /jobs/{id}', buildJob({ application, allowedActions: application ? [] : ['apply'] }));
-  const controls = await renderScreen(JobDetailScreen, { api, params: { jobId: 'job-1' } });
+  const notifications = createFakeNotificationService();
+  const controls = await renderScreen(JobDetailScreen, {
+    api,
+    params: { jobId: 'job-1' },
+    services: { notifications },
+  });
   await screen.findByText('Help move a 2-bedroom');
   api.on('GET /jobs/{id}', stallRequest);
-  return { api, ...controls };
+  return { api, notifications, ...controls };
 }
 
 async function typeNote(note: string): Promise<void> {
@@ -42,13 +48,22 @@ describe('Apply', () => {
   });
 
   it('announces the application to a screen reader', async () => {
-    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
     const { api } = await renderJob(null);
     api.on('POST /jobs/{id}/applications', buildApplication());
 
     fireEvent.press(screen.getByRole('button', { name: 'Apply' }));
 
-    await waitFor(() => expect(announce).toHaveBeenCalledWith('Applied'));
+    await waitFor(() => expect(announce).toHaveBeenCalledWith('Applied', { queue: true }));
+  });
+
+  it('asks for the notification permission', async () => {
+    const { api, notifications } = await renderJob(null);
+    api.on('POST /jobs/{id}/applications', buildApplication());
+
+    fireEvent.press(screen.getByRole('button', { name: 'Apply' }));
+
+    await waitFor(() => expect(notifications.promptCount).toBe(1));
   });
 
   it('is disabled offline, with the reason', async () => {

@@ -72,6 +72,13 @@ describe('for a worker who has not applied', () => {
     }
   });
 
+  it('states that fixed pay is per person', async () => {
+    await renderJob(buildJob({ payType: 'fixed', payCents: 14_000 }));
+
+    expect(screen.getByText('per person')).toBeOnTheScreen();
+    expect(screen.getByText('Fixed pay for 4 hours')).toBeOnTheScreen();
+  });
+
   it('shows a circle at the approximate point', async () => {
     await renderJob(buildJob());
 
@@ -117,16 +124,20 @@ describe('for a worker who has not applied', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('shows no Apply button unless the server allows the action', async () => {
-    await renderJob(buildJob({ allowedActions: [] }));
+  it.each([
+    ['worker', 'Find other jobs'],
+    ['employer', 'Go back'],
+  ] as const)('replaces a disallowed Apply in the %s role with "%s"', async (activeRole, name) => {
+    await renderJob(buildJob({ allowedActions: [] }), { me: buildMe({ activeRole }) });
 
-    expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull();
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    expect(screen.queryByText('Apply')).toBeNull();
   });
 
   it('reports a job that responds with 404 as unavailable', async () => {
     await renderScreen(JobDetailScreen, { params: { jobId: 'removed-job' } });
 
-    expect(await screen.findByText('This job is no longer available.')).toBeOnTheScreen();
+    expect(await screen.findByText('This job is no longer available')).toBeOnTheScreen();
   });
 });
 

@@ -8,7 +8,7 @@ import type { JobPin } from '../../lib/api/models';
 import { JobsScreen } from './JobsScreen';
 import { MapScreen } from './MapScreen';
 
-const FAILURE_TITLE = "The map didn't load.";
+const FAILURE_TITLE = "The map didn't load";
 const PAINTING_PIN = buildJobPin({
   lat: 41.8,
   lng: -87.6,
