@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createConversation, createMessage } from '../support/chat.ts';
 import { deliverEmails, deliverSubjects } from '../support/emails.ts';
-import { createHire } from '../support/jobs.ts';
+import { JOB_START_TIME, createHire } from '../support/jobs.ts';
+import { clock } from '../support/testServer.ts';
 import { createEmployer, createWorker } from '../support/users.ts';
 
 describe('content', () => {
@@ -10,8 +11,34 @@ describe('content', () => {
 
     const [email] = await deliverEmails(worker);
 
-    expect(email?.text).toMatch(/Friday, January 15.+8:00\sAM\n\$25 an hour · 4 hours/);
+    expect(email?.text).toMatch(/Friday, January 15\n8:00\sAM · 4 hours\n\$25 an hour/);
     expect(email?.text).toContain(`See the job: http://localhost:4000/open/jobs/${job.id}?lang=en`);
+  });
+
+  it('writes the terms in Spanish', async () => {
+    const { worker } = await createHire({ worker: await createWorker({ locale: 'es' }) });
+
+    const [email] = await deliverEmails(worker);
+
+    expect(email?.text).toMatch(/Viernes, 15 de enero\n8:00.+ · 4 horas\n\$25 por hora/);
+  });
+
+  it('links a message to its conversation', async () => {
+    const { employer, worker, conversationId } = await createConversation();
+    await createMessage(employer, conversationId);
+
+    const [email] = await deliverEmails(worker);
+
+    expect(email?.text).toContain(`/open/conversations/${conversationId}?lang=en`);
+  });
+
+  it('translates the name of a deleted user', async () => {
+    const { employer, worker } = await createHire({ worker: await createWorker({ locale: 'es' }) });
+    clock.setTime(JOB_START_TIME);
+
+    await employer.delete('/me').expect(204);
+
+    expect(await deliverSubjects(worker)).toEqual(['Exusuario te contrató: Help with a move']);
   });
 
   it('has no address', async () => {

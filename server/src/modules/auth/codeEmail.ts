@@ -16,9 +16,10 @@ const TEXT = {
     delete_account: {
       subject: (code: string) => `${code} is your code to delete your Sunup account`,
       heading: 'Delete your account?',
-      instruction: 'Enter this code on the deletion page. Deleting your account cannot be undone.',
+      instruction:
+        'Enter this code on the page where you asked for it. Deleting your account cannot be undone.',
     },
-    validity: `It works once, for ${CODE_LIFETIME_MINUTES} minutes. Do not share it with anyone.`,
+    validity: `It works once and expires in ${CODE_LIFETIME_MINUTES} minutes. Do not share it with anyone.`,
     footer: 'If you did not ask for this code, you can ignore this email.',
   },
   es: {
@@ -31,9 +32,9 @@ const TEXT = {
       subject: (code: string) => `${code} es tu código para eliminar tu cuenta de Sunup`,
       heading: '¿Eliminar tu cuenta?',
       instruction:
-        'Escribe este código en la página de eliminación. Eliminar tu cuenta no se puede deshacer.',
+        'Escribe este código en la página donde lo pediste. Si eliminas tu cuenta, no podrás recuperarla.',
     },
-    validity: `Sirve una sola vez, por ${CODE_LIFETIME_MINUTES} minutos. No lo compartas con nadie.`,
+    validity: `Sirve una sola vez y vence en ${CODE_LIFETIME_MINUTES} minutos. No lo compartas con nadie.`,
     footer: 'Si no pediste este código, puedes ignorar este correo.',
   },
 };

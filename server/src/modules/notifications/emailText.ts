@@ -32,7 +32,7 @@ const english: EmailText = {
   },
   bodies: {
     application_received:
-      'Someone wants to do your job. See their profile, chat and hire in Sunup.',
+      'Someone wants the job you posted. See their profile, chat and hire in Sunup.',
     application_hired: 'The job is yours. Open Sunup to see the address.',
     hire_undone: "You're no longer hired for this job, so there's no need to go.",
     job_cancelled: "This job won't take place, so there's no need to go.",
@@ -60,7 +60,7 @@ const spanish: EmailText = {
   },
   bodies: {
     application_received:
-      'Alguien quiere hacer tu trabajo. Revisa su perfil, conversa y contrata en Sunup.',
+      'A alguien le interesa el trabajo que publicaste. Revisa su perfil, conversa y contrata en Sunup.',
     application_hired: 'El trabajo es tuyo. Abre Sunup para ver la dirección.',
     hire_undone: 'Ya no tienes este trabajo, así que no hace falta que vayas.',
     job_cancelled: 'Este trabajo ya no se hará, así que no hace falta que vayas.',

@@ -19,31 +19,34 @@ function formatUserName(user: UserSummary | null, locale: Locale): string {
   return user && !user.isDeleted ? user.displayName : EMAIL_TEXT[locale].formerUser;
 }
 
-function formatJobStart({ date, startTime }: JobSummary, locale: Locale): string {
+/** Returns three lines: the date, the start time with the duration, and the pay. */
+function formatJobTerms(job: JobSummary, locale: Locale): string[] {
+  const { languageTag, payTypes } = EMAIL_TEXT[locale];
   // Parsed and formatted as UTC, so that the date and time appear as the employer typed them.
-  return new Date(`${date}T${startTime}Z`).toLocaleString(EMAIL_TEXT[locale].languageTag, {
+  const start = new Date(`${job.date}T${job.startTime}Z`);
+  const date = start.toLocaleDateString(languageTag, {
     timeZone: 'UTC',
     weekday: 'long',
     month: 'long',
     day: 'numeric',
-    hour: 'numeric',
-    minute: '2-digit',
   });
-}
-
-function formatJobTerms(job: JobSummary, locale: Locale): string {
-  const text = EMAIL_TEXT[locale];
-  const amount = (job.payCents / 100).toLocaleString(text.languageTag, {
-    style: 'currency',
-    currency: job.currency,
-    trailingZeroDisplay: 'stripIfInteger',
-  });
-  const duration = job.durationHours.toLocaleString(text.languageTag, {
+  const time = start.toLocaleTimeString(languageTag, { timeZone: 'UTC', timeStyle: 'short' });
+  const duration = job.durationHours.toLocaleString(languageTag, {
     style: 'unit',
     unit: 'hour',
     unitDisplay: 'long',
   });
-  return `${amount} ${text.payTypes[job.payType]} · ${duration}`;
+  const pay = (job.payCents / 100).toLocaleString(languageTag, {
+    style: 'currency',
+    currency: job.currency,
+    trailingZeroDisplay: 'stripIfInteger',
+  });
+  return [
+    // A Spanish weekday is in lower case.
+    date.charAt(0).toUpperCase() + date.slice(1),
+    `${time} · ${duration}`,
+    `${pay} ${payTypes[job.payType]}`,
+  ];
 }
 
 function buildJobEmail(
@@ -58,7 +61,7 @@ function buildJobEmail(
     ...addressee,
     ...content,
     subject: `${content.heading}: ${title}`,
-    card: { title, lines: [formatJobStart(job, locale), formatJobTerms(job, locale)] },
+    card: { title, lines: formatJobTerms(job, locale) },
     footer: text.footer,
   });
 }

@@ -72,7 +72,9 @@ export function renderCodePage(state: FormState): string {
     />
     ${renderFieldMessage(state, text.codeHint)}
     <button class="button danger">${text.confirm}</button>
-    <a class="button secondary" href="/delete-account?lang=${locale}">${text.restart}</a>
+    <button class="button secondary" formaction="/delete-account?lang=${locale}" formnovalidate>
+      ${text.resendCode}
+    </button>
   </form>`;
   return renderPage({
     path: '/delete-account',

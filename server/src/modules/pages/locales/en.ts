@@ -25,7 +25,7 @@ export const en = {
         heading: 'Who can use Sunup',
         items: [
           'You must be 18 or older.',
-          'Use your own name, and keep your sign-in codes to yourself. You answer for what is done with your account.',
+          'Use your own name, and keep your sign-in codes to yourself. You are responsible for what is done with your account.',
         ],
       },
       {
@@ -175,7 +175,7 @@ export const en = {
     codeLabel: '6-digit code',
     codeHint: 'Deleting your account cannot be undone.',
     confirm: 'Delete my account',
-    restart: 'Get a new code',
+    resendCode: 'Get a new code',
     deleted: {
       title: 'Your account is deleted',
       summary: 'You are signed out on every device. Thank you for using Sunup.',

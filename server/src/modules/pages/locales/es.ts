@@ -19,7 +19,7 @@ export const es: PageText = {
     },
     conversations: { title: 'Abre este chat', summary: 'Lee y responde en la app de Sunup.' },
     open: 'Abrir Sunup',
-    hint: '¿No pasa nada? Abre este enlace en el teléfono donde usas Sunup.',
+    hint: '¿No se abre? Toca este enlace desde el teléfono donde usas Sunup.',
   },
   terms: {
     title: 'Términos de uso',
@@ -30,7 +30,7 @@ export const es: PageText = {
         heading: 'Quién puede usar Sunup',
         items: [
           'Debes tener 18 años o más.',
-          'Usa tu propio nombre y no compartas tus códigos para entrar. Tú respondes por lo que se haga con tu cuenta.',
+          'Usa tu propio nombre y no compartas tus códigos para entrar. Eres responsable de lo que se haga con tu cuenta.',
         ],
       },
       {
@@ -177,9 +177,9 @@ export const es: PageText = {
     codeTitle: 'Revisa tu correo',
     codeSummary: (email) => `Enviamos un código de 6 dígitos a ${email}.`,
     codeLabel: 'Código de 6 dígitos',
-    codeHint: 'Eliminar tu cuenta no se puede deshacer.',
+    codeHint: 'Si eliminas tu cuenta, no podrás recuperarla.',
     confirm: 'Eliminar mi cuenta',
-    restart: 'Pedir otro código',
+    resendCode: 'Pedir otro código',
     deleted: {
       title: 'Eliminamos tu cuenta',
       summary: 'Cerramos tu sesión en todos tus dispositivos. Gracias por usar Sunup.',
