@@ -37,6 +37,14 @@ describe('PUT /me', () => {
     });
   });
 
+  it("lists the app's language as a spoken language", async () => {
+    const account = await createAccount();
+
+    const response = await account.put('/me', { ...ONBOARDING_INPUT, locale: 'es' });
+
+    expect(response.body.languages).toEqual(['es']);
+  });
+
   it('creates one user when sent twice at once', async () => {
     const account = await createAccount();
 
@@ -183,11 +191,11 @@ describe('PATCH /me', () => {
   });
 
   it.each([
-    { phone: '12' },
-    { bio: 'a'.repeat(501) },
-    { bio: 'Sexy massage' },
-    { homePlaceId: 'unknown' },
-  ])('saves nothing when the update includes the invalid %j', async (invalidField) => {
+    ['an invalid phone', { phone: '12' }],
+    ['a bio of 501 characters', { bio: 'a'.repeat(501) }],
+    ['a sexual term', { bio: 'Sexy massage' }],
+    ['an unknown place', { homePlaceId: 'unknown' }],
+  ])('saves nothing when the update includes %s', async (_description, invalidField) => {
     const worker = await createWorker({ displayName: 'Marco R.' });
 
     await worker.patch('/me', { displayName: 'Changed', ...invalidField }).expect(400);

@@ -98,14 +98,15 @@ export async function findProfile(
   return { ...summary, ...fields };
 }
 
+/** `initialValues` apply only to a new user. */
 export async function upsertUser(
   db: Database,
   profile: Omit<Insertable<Users>, 'createdAt'>,
-  now: Date,
+  initialValues: Pick<Insertable<Users>, 'createdAt' | 'languages'>,
 ): Promise<void> {
   await db
     .insertInto('users')
-    .values({ ...profile, createdAt: now })
+    .values({ ...profile, ...initialValues })
     .onConflict((conflict) =>
       conflict.column('authId').where('authId', 'is not', null).doUpdateSet(profile),
     )

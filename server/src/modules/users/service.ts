@@ -52,9 +52,10 @@ export async function completeOnboarding(
     isListedInDirectory: input.isListedInDirectory,
     termsAcceptedAt: now,
   };
+  const initialValues = { createdAt: now, languages: [input.locale] };
   await db.transaction().execute(async (transaction) => {
     const account = await lockAccount(transaction, accountId);
-    if (account) await upsertUser(transaction, profile, now);
+    if (account) await upsertUser(transaction, profile, initialValues);
   });
   return getMe(db, accountId);
 }
