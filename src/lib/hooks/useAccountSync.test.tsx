@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildJobSummary, buildNotification, buildUserSummary } from '../../../test/builders';
 import { createChatBackend, EMPLOYER_MESSAGE } from '../../../test/chatBackend';
+import { createFakeApi, stallRequest } from '../../../test/fakes/api';
 import { createFakeNotificationService } from '../../../test/fakes/notifications';
 import { renderScreen } from '../../../test/renderScreen';
 import type { ServerFrame } from '../api/models';
@@ -143,6 +144,21 @@ describe('notification taps', () => {
 
     expect(getCurrentRoute().name).toBe('Subject');
   });
+});
+
+describe('offline data', () => {
+  it.each(['GET /conversations', 'GET /me/applications'] as const)(
+    'requests %s before its screen is opened',
+    async (route) => {
+      jest.useFakeTimers();
+      const api = createFakeApi();
+      api.on(route, stallRequest);
+
+      await renderScreen(HomeRoute, { api });
+
+      await waitFor(() => expect(api.getRequests(route)).toHaveLength(1));
+    },
+  );
 });
 
 describe('device token', () => {

@@ -13,9 +13,10 @@ export type ApplicationRow =
   | { type: 'invitation'; id: string; invitation: ReceivedInvitation };
 
 interface ApplicationSources {
+  /** Takes precedence over the other two lists, which can be older. */
   hires: WorkerApplication[];
   invitations: ReceivedInvitation[];
-  /** The loaded pages of all groups. They can be older than `hires`, which takes precedence. */
+  /** The loaded pages of all groups. */
   applications: WorkerApplication[];
   groupCounts: WorkerApplicationPage['groupCounts'] | undefined;
 }
@@ -32,6 +33,7 @@ function buildSection(
 export function buildApplicationRows(sources: ApplicationSources): ApplicationRow[] {
   const { hires, invitations, applications, groupCounts } = sources;
   const hireIds = new Set(hires.map((hire) => hire.id));
+  const hiredJobIds = new Set(hires.map((hire) => hire.jobId));
 
   function buildGroupSection(group: ApplicationGroup): ApplicationRow[] {
     const rows = applications
@@ -47,7 +49,9 @@ export function buildApplicationRows(sources: ApplicationSources): ApplicationRo
     ),
     ...buildSection(
       'invited',
-      invitations.map((invitation) => ({ type: 'invitation', id: invitation.id, invitation })),
+      invitations
+        .filter((invitation) => !hiredJobIds.has(invitation.jobId))
+        .map((invitation) => ({ type: 'invitation', id: invitation.id, invitation })),
     ),
     ...buildGroupSection('waiting'),
     ...buildGroupSection('done'),

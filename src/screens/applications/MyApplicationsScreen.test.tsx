@@ -30,7 +30,7 @@ describe('sections', () => {
       buildWorkerApplication({ id: 'application-3', group: 'done' }),
       buildWorkerApplication({ id: 'application-4', group: 'closed' }),
     ]);
-    api.on('GET /me/invitations', buildPage([buildReceivedInvitation()]));
+    api.on('GET /me/invitations', buildPage([buildReceivedInvitation({ jobId: 'job-2' })]));
 
     await renderScreen(MyApplicationsScreen, { api });
 

@@ -95,6 +95,15 @@ it.each([
   expect(await shareRecord(buttonName)).toContain(expectedLine);
 });
 
+it('labels a hire that was ended early in the shared text', async () => {
+  const entries = [buildWorkRecordEntry({ wasEndedEarly: true })];
+  await renderWorkRecord([buildWorkRecordMonth({ entries })]);
+
+  expect(await shareRecord('Share January 2027')).toContain(
+    'Ended by the employer after work began. Not in the totals.',
+  );
+});
+
 it('shows an error when the share sheet cannot open', async () => {
   shareSpy.mockRejectedValueOnce(new Error('No activity found'));
   await renderWorkRecord([buildWorkRecordMonth()]);
