@@ -47,11 +47,12 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
     databaseUrl,
     `SELECT FROM pg_database WHERE datname = ${pg.escapeLiteral(name)}`,
   );
-  if (rowCount === 0)
+  if (rowCount === 0) {
     await runAdminQuery(
       databaseUrl,
       `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
     );
+  }
 }
 
 /** Creates an empty database, or a copy of `templateUrl`, and returns its URL. */

@@ -12,8 +12,9 @@ export function describeIssue(code: FieldErrorCode, message: string): z.core.$Zo
 }
 
 function getFieldErrorCode(issue: z.core.$ZodIssue): FieldErrorCode {
-  if (issue.code === 'custom')
+  if (issue.code === 'custom') {
     return fieldErrorCodeSchema.catch('invalid').parse(issue.params?.code);
+  }
   if (issue.input === undefined) return 'required';
   if (issue.code === 'too_small') return issue.origin === 'string' ? 'too_short' : 'too_small';
   if (issue.code === 'too_big') return issue.origin === 'string' ? 'too_long' : 'too_large';

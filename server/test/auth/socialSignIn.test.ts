@@ -39,6 +39,15 @@ describe('POST /auth/social', () => {
     expect(response.body.user.id).toBe(worker.id);
   });
 
+  it('does not match another subject from the same provider', async () => {
+    const worker = await createWorker();
+    await signInWithIdentity({ subject: '1', verifiedEmail: worker.email });
+
+    const response = await signInWithIdentity({ subject: '2', verifiedEmail: null });
+
+    expect(response.body.user).toBeNull();
+  });
+
   it('does not match the same subject from another provider', async () => {
     const worker = await createWorker();
     await signInWithIdentity({ subject: '1', verifiedEmail: worker.email });

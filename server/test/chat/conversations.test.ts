@@ -118,6 +118,16 @@ describe('GET /conversations/{id}', () => {
     });
   });
 
+  it('omits read messages from the unread count', async () => {
+    const { worker, employer, conversationId } = await createConversation();
+    await createMessage(worker, conversationId);
+    await createMessage(worker, conversationId);
+
+    await readMessages(employer, conversationId, 1);
+
+    expect((await employer.get(`/conversations/${conversationId}`)).body.unreadCount).toBe(1);
+  });
+
   it('cuts the preview at 120 code points', async () => {
     const { worker, conversationId } = await createConversation();
     await createMessage(worker, conversationId, { body: '👷'.repeat(200) });

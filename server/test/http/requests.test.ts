@@ -23,6 +23,12 @@ describe('GET /health', () => {
   });
 });
 
+it('forbids caching an API response', async () => {
+  const worker = await createWorker();
+
+  await worker.get('/me').expect('Cache-Control', 'no-store');
+});
+
 describe('errors', () => {
   it('returns a problem document for an unknown route', async () => {
     const response = await createClient().get('/unknown');
@@ -64,6 +70,17 @@ describe('request log', () => {
       req: { method: 'GET', path: '/health' },
       res: { statusCode: 200 },
     });
+  });
+
+  it('logs a database error without its failing row', async () => {
+    const detail = 'Failing row contains (77 Secret Lane)';
+    failNextConnection(Object.assign(new Error('check violation'), { detail }));
+    const response = await createClient().get('/health');
+
+    const line = await waitForLogLine(response.headers['x-request-id']);
+
+    expect(line).toContain('check violation');
+    expect(line).not.toContain('Secret Lane');
   });
 
   it('logs neither the bearer token nor the query string', async () => {

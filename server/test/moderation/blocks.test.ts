@@ -46,6 +46,33 @@ describe('DELETE /me/blocks/{userId}', () => {
     expect((await worker.get('/jobs', CHICAGO_CENTRE)).body.items).toMatchObject([{ id: job.id }]);
   });
 
+  it("keeps the viewer's other blocks", async () => {
+    const [viewer, first, second] = await Promise.all([
+      createEmployer(),
+      createWorker(),
+      createWorker(),
+    ]);
+    await viewer.put(`/me/blocks/${first.id}`).expect(204);
+    await viewer.put(`/me/blocks/${second.id}`).expect(204);
+
+    await viewer.delete(`/me/blocks/${first.id}`).expect(204);
+
+    expect((await viewer.get('/me/blocks')).body.items).toMatchObject([{ id: second.id }]);
+  });
+
+  it("keeps a third user's block of the same user", async () => {
+    const [viewer, blocker, employer] = await Promise.all([
+      createWorker(),
+      createWorker(),
+      createEmployer(),
+    ]);
+    await blocker.put(`/me/blocks/${employer.id}`).expect(204);
+
+    await viewer.delete(`/me/blocks/${employer.id}`).expect(204);
+
+    expect((await blocker.get('/me/blocks')).body.items).toMatchObject([{ id: employer.id }]);
+  });
+
   it("does not remove the other user's block", async () => {
     const [worker, employer] = await Promise.all([createWorker(), createEmployer()]);
     await worker.put(`/me/blocks/${employer.id}`).expect(204);

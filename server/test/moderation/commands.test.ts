@@ -12,8 +12,6 @@ import {
   runOperatorCommand,
 } from '../support/moderation.ts';
 import { createPhoto } from '../support/photos.ts';
-import { signIn } from '../support/signIn.ts';
-import { openSocket } from '../support/socket.ts';
 import { createWorker } from '../support/users.ts';
 
 describe('report commands', () => {
@@ -22,6 +20,16 @@ describe('report commands', () => {
     await postReport(reporter, target).expect(201);
 
     expect(await runOperatorCommand('reports')).toContain(`target: job ${target.targetId}`);
+  });
+
+  it('counts the reports against each author', async () => {
+    const first = await createJobTarget();
+    const second = await createJobTarget();
+    await postReport(first.reporter, first.target).expect(201);
+    await postReport(second.reporter, first.target).expect(201);
+    await postReport(second.reporter, second.target).expect(201);
+
+    expect(await runOperatorCommand('reports')).toContain(`${first.author.id} (report count: 2)`);
   });
 
   it('prints no terminal control characters from a report', async () => {
@@ -91,56 +99,6 @@ describe('removal commands', () => {
   });
 });
 
-describe('suspend', () => {
-  it("ends the user's tokens, even if the user is later restored", async () => {
-    const worker = await createWorker();
-
-    await runOperatorCommand('suspend', worker.id);
-    await runOperatorCommand('restore', worker.id);
-
-    await worker.get('/me').expect(401);
-  });
-
-  it("closes the user's sockets", async () => {
-    const worker = await createWorker();
-    const socket = await openSocket(worker);
-
-    await runOperatorCommand('suspend', worker.id);
-
-    expect(await socket.closeCode).toBe(4401);
-  });
-
-  it('refuses a new sign-in', async () => {
-    const worker = await createWorker();
-
-    await runOperatorCommand('suspend', worker.id);
-
-    expect((await signIn(worker.email)).body).toMatchObject({
-      status: 403,
-      code: 'account_suspended',
-    });
-  });
-
-  it("takes the user's jobs off the list", async () => {
-    const { author, reporter } = await createJobTarget();
-
-    await runOperatorCommand('suspend', author.id);
-
-    expect((await reporter.get('/jobs', CHICAGO_CENTRE)).body.items).toEqual([]);
-  });
-});
-
-describe('restore', () => {
-  it('allows the user to sign in again', async () => {
-    const worker = await createWorker();
-    await runOperatorCommand('suspend', worker.id);
-
-    await runOperatorCommand('restore', worker.id);
-
-    expect((await signIn(worker.email)).body.user.id).toBe(worker.id);
-  });
-});
-
 describe('log', () => {
   it('lists an action with its time, operator and note', async () => {
     const worker = await createWorker();
@@ -167,6 +125,10 @@ describe('log', () => {
 
     expect(await runOperatorCommand('log')).toBe('No actions.');
   });
+});
+
+it.each([[[]], [['--help']]])('prints the usage for the arguments %j', async (args) => {
+  expect(await runOperatorCommand(...args)).toMatch(/^Usage: npm run moderate/);
 });
 
 it.each([

@@ -1,19 +1,14 @@
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { sendJobAlerts } from '../../src/modules/notifications/alertTasks.ts';
-import { createHire, createJob } from '../support/jobs.ts';
-import { createNotification, getNotifications } from '../support/notifications.ts';
-import { clock, context, db, pushes, runDueTasks } from '../support/testServer.ts';
+import { createJob } from '../support/jobs.ts';
+import {
+  createNotification,
+  createSubscriber,
+  getNotifications,
+} from '../support/notifications.ts';
+import { clock, context, db, runDueTasks } from '../support/testServer.ts';
 import { createEmployer, createWorker, type TestUser } from '../support/users.ts';
-
-/** The home area is 9 km from the default job. */
-async function createSubscriber(jobAlert = {}) {
-  const worker = await createWorker();
-  await worker
-    .patch('/me', { jobAlert: { radiusKm: 25, categories: [], ...jobAlert } })
-    .expect(200);
-  return worker;
-}
 
 async function deliverAlerts(user: TestUser) {
   await runDueTasks();
@@ -38,6 +33,15 @@ describe('matching', () => {
     await createJob({ category: 'moving' });
 
     expect(await deliverAlerts(subscriber)).toHaveLength(expectedCount);
+  });
+
+  it('measures to the approximate point', async () => {
+    const subscriber = await createSubscriber({ radiusKm: 10 });
+
+    // The exact point is 9.6 km away, and the rounded one just over 10.
+    await createJob({ lat: 41.936, lng: -87.66 });
+
+    expect(await deliverAlerts(subscriber)).toEqual([]);
   });
 
   it('does not run within the request that publishes the job', async () => {
@@ -155,57 +159,5 @@ describe('daily limit', () => {
     await createJob();
 
     expect(await deliverAlerts(subscriber)).toHaveLength(expectedCount);
-  });
-});
-
-describe('quiet hours', () => {
-  async function countAlertPushesAt(time: string | Date) {
-    clock.setTime(time);
-    await runDueTasks();
-    return pushes.filter(({ kind }) => kind === 'job_alert').length;
-  }
-
-  async function publishJobAt(time: string) {
-    clock.setTime(time);
-    const subscriber = await createSubscriber();
-    const posting = await createJob();
-    await runDueTasks();
-    return { subscriber, ...posting };
-  }
-
-  it.each([
-    [0, '05:59'],
-    [1, '06:00'],
-    [1, '20:59'],
-    [0, '21:00'],
-  ])('sends %i pushes at %s in the home area', async (expectedCount, time) => {
-    await publishJobAt(`2027-01-14T${time}:00-06:00`);
-
-    expect(pushes).toHaveLength(expectedCount);
-  });
-
-  it('lists the alert at once', async () => {
-    const { subscriber } = await publishJobAt('2027-01-14T22:30:00-06:00');
-
-    expect(await getNotifications(subscriber)).toMatchObject([{ kind: 'job_alert' }]);
-  });
-
-  it.each([
-    ['2027-01-14T22:30:00-06:00', '2027-01-15T06:00:00-06:00'],
-    ['2027-01-15T01:30:00-06:00', '2027-01-15T06:00:00-06:00'],
-    ['2027-03-13T22:30:00-06:00', '2027-03-14T06:00:00-05:00'],
-  ])('defers the push from %s to %s', async (publishTime, pushTime) => {
-    await publishJobAt(publishTime);
-
-    expect(await countAlertPushesAt(new Date(Date.parse(pushTime) - 1))).toBe(0);
-    expect(await countAlertPushesAt(pushTime)).toBe(1);
-  });
-
-  it('drops the deferred push of a job that has filled', async () => {
-    const { employer, job } = await publishJobAt('2027-01-14T22:30:00-06:00');
-
-    await createHire({ employer, job });
-
-    expect(await countAlertPushesAt('2027-01-15T06:00:00-06:00')).toBe(0);
   });
 });

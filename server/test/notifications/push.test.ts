@@ -1,20 +1,10 @@
 import { describe, expect, it, vi } from 'vitest';
-import {
-  createConversation,
-  createMessage,
-  createSecondDevice,
-  readMessages,
-} from '../support/chat.ts';
+import { createConversation, createMessage, readMessages } from '../support/chat.ts';
 import { createApplication, createJob } from '../support/jobs.ts';
-import { createNotification, getNotifications } from '../support/notifications.ts';
+import { createNotification, deliverPushes, getNotifications } from '../support/notifications.ts';
 import { openSocket } from '../support/socket.ts';
-import { clock, context, db, pushes, runDueTasks } from '../support/testServer.ts';
+import { clock, context, db, runDueTasks } from '../support/testServer.ts';
 import { createWorker, type TestUser } from '../support/users.ts';
-
-async function deliverPushes(user: TestUser) {
-  await runDueTasks();
-  return pushes.filter(({ userId }) => userId === user.id);
-}
 
 async function deliverPushKinds(user: TestUser) {
   return (await deliverPushes(user)).map(({ kind }) => kind);
@@ -70,6 +60,20 @@ describe('notifications', () => {
     await createNotification(worker, 'job_cancelled', job);
 
     expect(await deliverPushKinds(worker)).toEqual(['job_cancelled', 'job_alert']);
+  });
+
+  it('retries a push that failed', async () => {
+    // The task queue schedules a retry from the database's time.
+    clock.setTime(new Date());
+    const { employer } = await createApplication();
+    vi.spyOn(context.pushService, 'send').mockRejectedValueOnce(
+      new Error('push vendor is unreachable'),
+    );
+    await runDueTasks();
+
+    clock.advanceTime({ hours: 1 });
+
+    expect(await deliverPushKinds(employer)).toEqual(['application_received']);
   });
 
   it('retries only the push of a batch that failed', async () => {
@@ -149,56 +153,5 @@ describe('switches', () => {
     await createNotification(worker, 'rating_requested', job);
 
     expect((await deliverPushKinds(worker)).toSorted()).toEqual(expectedKinds);
-  });
-});
-
-describe('PUT /me/push-token', () => {
-  function registerToken(user: TestUser, token: string) {
-    return user.put('/me/push-token', { token }).expect(204);
-  }
-
-  async function getAddressedTokens(user: TestUser) {
-    const { job } = await createJob();
-    await createNotification(user, 'job_changed', job);
-    return (await deliverPushes(user)).flatMap(({ deviceTokens }) => deviceTokens);
-  }
-
-  it('keeps the latest token of each session', async () => {
-    const worker = await createWorker();
-
-    await registerToken(worker, 'phone-old');
-    await registerToken(worker, 'phone-new');
-    await registerToken(await createSecondDevice(worker), 'tablet');
-
-    expect(await getAddressedTokens(worker)).toEqual(['phone-new', 'tablet']);
-  });
-
-  it('moves a token to the user who registered it last', async () => {
-    const firstUser = await createWorker();
-    const secondUser = await createWorker();
-    await registerToken(firstUser, 'phone');
-
-    await registerToken(secondUser, 'phone');
-
-    expect(await getAddressedTokens(firstUser)).toEqual([]);
-    expect(await getAddressedTokens(secondUser)).toEqual(['phone']);
-  });
-
-  it('accepts one token from several sessions at once', async () => {
-    const worker = await createWorker();
-    const devices = await Promise.all(Array.from({ length: 8 }, () => createSecondDevice(worker)));
-
-    await Promise.all(devices.map((device) => registerToken(device, 'phone')));
-
-    expect(await getAddressedTokens(worker)).toEqual(['phone']);
-  });
-
-  it('ends the token with its session', async () => {
-    const worker = await createWorker();
-    await registerToken(worker, 'phone');
-
-    await worker.delete('/auth/session').expect(204);
-
-    expect(await getAddressedTokens(worker)).toEqual([]);
   });
 });

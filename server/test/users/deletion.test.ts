@@ -10,7 +10,8 @@ import {
 } from '../support/jobs.ts';
 import { createPhoto } from '../support/photos.ts';
 import { signIn } from '../support/signIn.ts';
-import { clock } from '../support/testServer.ts';
+import { openSocket } from '../support/socket.ts';
+import { clock, db } from '../support/testServer.ts';
 import { createAccount, createClient, createWorker } from '../support/users.ts';
 
 describe('DELETE /me', () => {
@@ -21,6 +22,16 @@ describe('DELETE /me', () => {
     await worker.delete('/me').expect(204);
 
     await otherDevice.get('/me').expect(401);
+  });
+
+  it("closes the user's sockets", async () => {
+    const worker = await createWorker();
+    const socket = await openSocket(worker);
+    await socket.waitForPong();
+
+    await worker.delete('/me').expect(204);
+
+    expect(await socket.closeCode).toBe(4401);
   });
 
   it('deletes an account that has not onboarded', async () => {
@@ -54,6 +65,38 @@ describe('DELETE /me', () => {
     expect(await dumpDatabase()).not.toMatch(
       /ximena|2125550123|US-60647|41\.9209|roofing|Secret Lane|\.926543|\.709876|Gate code|a truck/i,
     );
+  });
+
+  it('erases the skills, experience, languages and job alert', async () => {
+    const worker = await createWorker();
+    const profile = { skills: ['moving'], yearsExperience: 6, languages: ['es'] };
+    await worker
+      .patch('/me', { ...profile, jobAlert: { radiusKm: 10, categories: [] } })
+      .expect(200);
+
+    await worker.delete('/me').expect(204);
+
+    expect(await db.selectFrom('users').selectAll().execute()).toMatchObject([
+      { skills: [], yearsExperience: null, languages: [], alertRadiusKm: null },
+    ]);
+  });
+
+  it("deletes the user's notifications", async () => {
+    const { employer } = await createApplication();
+
+    await employer.delete('/me').expect(204);
+
+    const notifications = db.selectFrom('notifications').select('id');
+    expect(await notifications.where('userId', '=', employer.id).execute()).toEqual([]);
+  });
+
+  it("removes the user from others' block lists", async () => {
+    const [worker, blocker] = await Promise.all([createWorker(), createWorker()]);
+    await blocker.put(`/me/blocks/${worker.id}`).expect(204);
+
+    await worker.delete('/me').expect(204);
+
+    expect((await blocker.get('/me/blocks')).body.items).toEqual([]);
   });
 
   it('deletes the photo', async () => {

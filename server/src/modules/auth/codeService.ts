@@ -11,6 +11,10 @@ import type { CodeRequest, CodeVerification } from './schemas.ts';
 const CODE_LENGTH = 6;
 const MAX_ATTEMPT_COUNT = 5;
 
+export function generateCode(): string {
+  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+}
+
 function hashCode(config: Config, purpose: CodePurpose, { email, code }: CodeVerification): string {
   return computeKeyedHash(config, `${purpose}:${email}:${code}`);
 }
@@ -26,7 +30,7 @@ export async function sendCode(
   await rateLimiter.consumePoints('codesPerIpAddress', computeKeyedHash(config, ipAddress));
   await rateLimiter.consumePoints('codesPerEmail', emailHash);
 
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const code = generateCode();
   await upsertCode(db, {
     emailHash,
     codeHash: hashCode(config, purpose, { email, code }),
@@ -56,6 +60,7 @@ export async function consumeCode(
     throw new ApiError('code_expired', `code is limited to ${MAX_ATTEMPT_COUNT} attempts`);
   }
   const isMatch = await deleteMatchingCode(db, emailHash, hashCode(config, purpose, verification));
-  if (!isMatch)
+  if (!isMatch) {
     throw new ApiError('code_incorrect', 'code does not match the latest one sent to email');
+  }
 }

@@ -12,10 +12,12 @@ export async function blockUser(
   blockerId: string,
   blockedId: string,
 ): Promise<void> {
-  if (blockedId === blockerId)
+  if (blockedId === blockerId) {
     throw createFieldError('userId', 'invalid', 'must not be the signed-in user');
-  if (!(await isKnownUser(db, blockedId)))
+  }
+  if (!(await isKnownUser(db, blockedId))) {
     throw new ApiError('not_found', `user ${blockedId} does not exist`);
+  }
 
   const now = clock.now();
   await db.transaction().execute(async (transaction) => {

@@ -76,11 +76,15 @@ export async function runModerationCommand(
   const { positionals, values } = parseArgs({
     args,
     allowPositionals: true,
-    options: { note: { type: 'string', default: '' }, operator: { type: 'string' } },
+    options: {
+      note: { type: 'string', default: '' },
+      operator: { type: 'string' },
+      help: { type: 'boolean' },
+    },
   });
   const [command, id, ...extraArguments] = positionals;
   if (extraArguments.length > 0) throw new Error(`Unexpected argument "${extraArguments[0]}"`);
-  if (command === undefined) return USAGE;
+  if (command === undefined || values.help) return USAGE;
   if (command === 'reports') return listOpenReports(db);
   if (command === 'save-photo') return saveReportedPhoto(db, parseId(id));
   if (command === 'log') return listActions(db);

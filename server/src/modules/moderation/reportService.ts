@@ -30,11 +30,13 @@ export async function createReport(
 ): Promise<{ id: string }> {
   const now = clock.now();
   const target = await findReportTarget(db, reporterId, input, now);
-  if (!target)
+  if (!target) {
     throw new ApiError('not_found', `${input.targetType} ${input.targetId} does not exist`);
+  }
   const { authorId, photoId = null, ...fields } = target;
-  if (authorId === reporterId)
+  if (authorId === reporterId) {
     throw new ApiError('forbidden', 'users cannot report their own content');
+  }
   await rateLimiter.consumePoints('reports', reporterId);
 
   const report = {
