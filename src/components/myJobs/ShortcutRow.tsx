@@ -41,7 +41,7 @@ export function ShortcutRow({ shortcuts }: { shortcuts: Shortcut[] }): ReactElem
 }
 
 function getShortcutColor({ isDisabled, isDestructive }: Shortcut): ColorName {
-  if (isDisabled) return 'textMuted';
+  if (isDisabled) return 'inputBorder';
   return isDestructive ? 'danger' : 'primary';
 }
 

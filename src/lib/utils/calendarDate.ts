@@ -44,7 +44,7 @@ export function toCalendarDate(instant: Date): CalendarDate {
 }
 
 /** Returns a `Date` that reads `time` in the device's time zone. Its day has no meaning. */
-export function parseClockTime(time: ClockTime): Date {
+function parseClockTime(time: ClockTime): Date {
   return parseISO(`${REFERENCE_DATE}T${time}`);
 }
 

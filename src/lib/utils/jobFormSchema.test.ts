@@ -33,6 +33,7 @@ describe('createJobFormSchema', () => {
     ['Choose today or a later date.', { date: '2027-01-13' }],
     ['Choose a date within the next 90 days.', { date: '2027-04-15' }],
     ['Use at least 5 characters.', { title: '     ' }],
+    ['Use at least 5 characters.', { title: 'Move' }],
     ['Use 80 characters or fewer.', { title: 'x'.repeat(81) }],
     ['Use 1000 characters or fewer.', { description: 'x'.repeat(1001) }],
     ['Use 300 characters or fewer.', { arrivalNotes: 'x'.repeat(301) }],

@@ -58,6 +58,6 @@ export const applicants = {
   empty: {
     title: 'No applicants yet',
     message: "We'll tell you when someone applies. You can also invite workers.",
-    closedTitle: 'This job has no applicants.',
+    closedTitle: 'This job has no applicants',
   },
 };

@@ -59,6 +59,6 @@ export const applicants: typeof english = {
   empty: {
     title: 'Aún no hay solicitudes',
     message: 'Te avisamos cuando alguien lo solicite. También puedes invitar personas.',
-    closedTitle: 'Este trabajo no tiene solicitudes.',
+    closedTitle: 'Este trabajo no tiene solicitudes',
   },
 };

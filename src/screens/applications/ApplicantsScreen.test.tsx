@@ -105,6 +105,14 @@ describe('ApplicantsScreen', () => {
     expect(screen.getByRole('button', { name: 'Hire Marco R.' })).toBeEnabled();
   });
 
+  it('repeats a schedule conflict in the hire dialog', async () => {
+    await renderApplicants([buildApplicant({ hasScheduleConflict: true })]);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Hire Marco R.' }));
+
+    expect(getDialog('Hire Marco R.?').getByText(/hired for another job/)).toBeOnTheScreen();
+  });
+
   it('omits Hire when allowedActions does not include it', async () => {
     await renderApplicants([buildApplicant({ allowedActions: ['message', 'decline'] })]);
 

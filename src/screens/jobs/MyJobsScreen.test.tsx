@@ -93,6 +93,20 @@ describe('MyJobsScreen', () => {
     expect(await screen.findByRole('tab', { name: 'Filled, 3' })).toBeOnTheScreen();
   });
 
+  it('refreshes the badges when a tab is selected', async () => {
+    const api = createApi([]);
+    await renderScreen(MyJobsScreen, { api });
+    await screen.findByText('No open jobs');
+    api.on(
+      'GET /me/jobs/overview',
+      buildEmployerOverview({ applicantCounts: FILLED_APPLICANT_COUNTS }),
+    );
+
+    await userEvent.press(screen.getByRole('tab', { name: 'Done' }));
+
+    expect(await screen.findByRole('tab', { name: 'Filled, 2' })).toBeOnTheScreen();
+  });
+
   it('lists the jobs of the selected tab', async () => {
     const job = buildEmployerJob({ status: 'cancelled', cancelReason: 'expired' });
     await renderScreen(MyJobsScreen, { api: createApi([job]) });

@@ -24,7 +24,7 @@ export function MyJobsScreen({ route, navigation }: TabScreenProps<'MyJobs'>): R
   const defaultStatus = useDefaultJobStatus();
   const status = route.params?.status ?? defaultStatus;
   const jobsQuery = useEmployerJobs(status);
-  const { data: overview } = useEmployerOverview();
+  const { data: overview, refetch: refetchOverview } = useEmployerOverview();
   const refreshScreen = useRefreshEmployerJobs();
   const tabs = JOB_STATUSES.map((value) => {
     const applicantCount = overview?.applicantCounts[value];
@@ -35,6 +35,8 @@ export function MyJobsScreen({ route, navigation }: TabScreenProps<'MyJobs'>): R
 
   function selectStatus(newStatus: JobStatus): void {
     navigation.setParams({ status: newStatus });
+    // The selected list refetches itself, and the badges must agree with it.
+    void refetchOverview();
   }
 
   return (
