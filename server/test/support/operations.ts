@@ -25,10 +25,10 @@ interface OpenApiDocument {
   components: { schemas: Record<string, SchemaObject> };
 }
 
-export type RequestInput = Record<'path' | 'query' | 'body', Fields>;
+type RequestInput = Record<'path' | 'query' | 'body', Fields>;
 
 /** The existing resources that a request refers to. */
-export interface ResourceIds {
+interface ResourceIds {
   jobId: string;
   applicationId: string;
   conversationId: string;
