@@ -72,6 +72,8 @@ test('edit profile', async ({ server, openApp }) => {
 
   await clickButton(page, t('profile.edit.title'));
   await captureScreen(page, 'profile-edit');
+  await page.getByText(t('profile.fields.homeAreaHint')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'profile-edit-details');
   await page.getByRole('textbox', { name: t('profile.edit.years') }).fill('99');
   await page.getByRole('checkbox', { name: t('categories.moving') }).click();
   await clickButton(page, t('common.save'));
@@ -92,7 +94,6 @@ test('edit profile', async ({ server, openApp }) => {
 });
 
 test("an employer's profile", async ({ server, openApp }) => {
-  const t = getTranslator();
   await server.seedDatabase();
   const job = await createJob(await signInSeededUser(server, 'employer'));
   const page = await openApp(await createWorker(server), { path: `/jobs/${job.id}` });
@@ -124,7 +125,7 @@ test("a worker's profile", async ({ server, openApp }) => {
   await workerName.waitFor();
   await worker.api.DELETE('/me');
   await workerName.click();
-  await page.getByText(t('errors.codes.user_unavailable')).waitFor();
+  await page.getByText(t('profile.unavailable.title')).waitFor();
   await page.getByRole('status').waitFor({ state: 'hidden' });
   await captureScreen(page, 'profile-unavailable');
   await clickButton(page, t('profile.unavailable.action'));

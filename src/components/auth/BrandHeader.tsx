@@ -32,5 +32,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingBottom: spacing.lg,
   },
-  tagline: { fontSize: 18, lineHeight: 24 },
+  tagline: { maxWidth: 290, fontSize: 18, lineHeight: 24 },
 });

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useRequestCode } from '../../lib/hooks/useAuth';
@@ -39,16 +39,18 @@ export function ResendCode({ email, sentAtMs, onCodeSent }: ResendCodeProps): Re
   return (
     <>
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
-      <Button
-        isCompact
-        variant="text"
-        label={t('auth.code.resend')}
-        isLoading={isPending}
-        onPress={() => requestCode(email, { onSuccess: handleCodeSent })}
-      />
-      <AppText variant="small" color="textMuted" align="center">
-        {t('auth.code.spamHint')}
-      </AppText>
+      <View style={styles.resend}>
+        <AppText variant="small" color="textMuted" align="center">
+          {t('auth.code.spamHint')}
+        </AppText>
+        <Button
+          isCompact
+          variant="text"
+          label={t('auth.code.resend')}
+          isLoading={isPending}
+          onPress={() => requestCode(email, { onSuccess: handleCodeSent })}
+        />
+      </View>
     </>
   );
 }
@@ -68,5 +70,6 @@ function useRemainingSeconds(deadlineMs: number): number {
 }
 
 const styles = StyleSheet.create({
+  resend: { paddingTop: spacing.md },
   countdown: { paddingVertical: spacing.md, fontVariant: ['tabular-nums'] },
 });

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildPage, buildPlace } from '../../../test/builders';
-import { createFakeApi, type FakeApi } from '../../../test/fakes/api';
+import { createFakeApi, stallRequest, type FakeApi } from '../../../test/fakes/api';
 import { renderComponent } from '../../../test/renderScreen';
 import { PlaceField } from './PlaceField';
 
@@ -44,6 +44,19 @@ describe('PlaceField', () => {
     await searchPlaces(api, 'zzzz');
 
     expect(await screen.findByText(/Try a nearby town or a ZIP code/)).toBeOnTheScreen();
+  });
+
+  it('removes the previous results while an unrelated query loads', async () => {
+    const api = createFakeApi();
+    api.on('GET /places', buildPage([LOGAN_SQUARE]));
+    await searchPlaces(api, 'logan');
+    await screen.findByText('Logan Square, IL');
+    api.on('GET /places', stallRequest);
+
+    await userEvent.paste(screen.getByLabelText('Search for a place'), 'cicero');
+
+    await screen.findByRole('progressbar');
+    expect(screen.queryByText('Logan Square, IL')).not.toBeOnTheScreen();
   });
 
   it('repeats a failed search on Retry', async () => {

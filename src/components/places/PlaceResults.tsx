@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '../../lib/api/models';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
@@ -24,8 +24,7 @@ export function PlaceResults({ text, onSelect }: PlaceResultsProps): ReactElemen
     const action = { label: t('common.retry'), onPress: () => void refetch() };
     return <Banner tone="danger" message={getErrorMessage(error)} action={action} />;
   }
-  // The previous query's results stay while the next one loads, but its "no results" would mislead.
-  if (!places || (isPlaceholderData && places.length === 0)) {
+  if (!places) {
     return (
       <View accessible role="progressbar" aria-label={t('common.loading')}>
         <SkeletonList variant="row" count={3} />
@@ -35,7 +34,7 @@ export function PlaceResults({ text, onSelect }: PlaceResultsProps): ReactElemen
   if (places.length === 0) return <Banner tone="neutral" message={t('places.noResults')} />;
 
   return (
-    <View>
+    <View aria-busy={isPlaceholderData} style={isPlaceholderData && styles.outdated}>
       {places.map((place, index) => (
         <Fragment key={place.id}>
           {index > 0 && <Divider />}
@@ -45,3 +44,7 @@ export function PlaceResults({ text, onSelect }: PlaceResultsProps): ReactElemen
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  outdated: { opacity: 0.65 },
+});

@@ -12,6 +12,7 @@ export function ProfileSkeleton(): ReactElement {
         <Skeleton width={96} height={96} radius={radii.pill} />
         <Skeleton width={140} height={22} />
         <Skeleton width={200} height={14} />
+        <Skeleton width={150} height={10} />
       </View>
       <Card style={styles.stats}>
         <Skeleton width={64} height={44} />

@@ -15,7 +15,7 @@ export function UnavailableProfile(): ReactElement {
     <ScrollScreen header={<StackHeader />}>
       <EmptyState
         icon="person-outline"
-        title={t('errors.codes.user_unavailable')}
+        title={t('profile.unavailable.title')}
         message={t('profile.unavailable.message')}
       >
         <Button label={t('profile.unavailable.action')} onPress={() => navigation.goBack()} />

@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
 
 import { useApi } from '../../context/ApiContext';
@@ -18,14 +18,18 @@ export function usePlaceSearch(text: string): UseQueryResult<Place[]> {
   const query = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
 
   return useQuery({
-    queryKey: ['places', query],
+    queryKey: ['places', query] as const,
     async queryFn({ signal }) {
       const params = { query: { query, countryCode: getDeviceCountryCode() } };
       const { items } = await unwrapData(api.GET('/places', { params, signal }));
       return items;
     },
     enabled: query !== '',
-    placeholderData: keepPreviousData,
+    // The matches of a shorter text stay on screen while the user continues it.
+    placeholderData(previousPlaces, previousQuery) {
+      const isContinued = previousQuery && query.startsWith(previousQuery.queryKey[1]);
+      return isContinued && previousPlaces?.length ? previousPlaces : undefined;
+    },
     // The gazetteer changes only with a server release.
     staleTime: Infinity,
   });

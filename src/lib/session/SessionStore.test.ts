@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { waitFor } from '@testing-library/react-native';
 
 import { buildMe, buildSignInResult } from '../../../test/builders';
 import { createFakeApi } from '../../../test/fakes/api';
@@ -154,13 +153,14 @@ describe('a 401 response', () => {
   });
 
   it('deletes the saved cache and keeps the outbox', async () => {
+    jest.useFakeTimers();
     const { scope } = await createSignedInStore();
 
     await expect(scope.api.GET('/me')).rejects.toThrow();
+    // The cleanup continues after the request has been rejected.
+    await jest.runOnlyPendingTimersAsync();
 
-    await waitFor(async () => {
-      expect(await AsyncStorage.getAllKeys()).toEqual(['account.user-1.outbox']);
-    });
+    expect(await AsyncStorage.getAllKeys()).toEqual(['account.user-1.outbox']);
   });
 
   it('does not end a later session', async () => {

@@ -1,6 +1,6 @@
 export const auth = {
   appName: 'Sunup',
-  tagline: 'Day work and good help,\nclose to home.',
+  tagline: 'Day work and good help, close\u00A0to\u00A0home.',
   languageName: 'English',
   pages: { terms: 'Terms', privacy: 'Privacy', support: 'Help' },
   step: '{{stepNumber}} of {{stepCount}}',

@@ -11,7 +11,11 @@ export const profile = {
     skills: 'Skills',
     bio: 'About you',
   },
-  unavailable: { message: 'They may have left Sunup.', action: 'Go back' },
+  unavailable: {
+    title: "This person isn't available",
+    message: 'They may have left Sunup.',
+    action: 'Go back',
+  },
   stats: {
     noRatings: 'No ratings yet',
     ratings_one: '{{count}} rating',
@@ -27,7 +31,7 @@ export const profile = {
   },
   reviews: {
     title: 'Reviews',
-    empty: 'No reviews yet. They appear after the first job.',
+    empty: 'No reviews yet.',
     unpublished: 'Reviews appear once both people have rated, or after 14 days.',
     paid: 'Paid as agreed',
     notPaid: 'Not paid as agreed',

@@ -39,7 +39,7 @@ export const safety = {
   },
   blocked: {
     title: 'Blocked people',
-    emptyTitle: "You haven't blocked anyone.",
+    emptyTitle: "You haven't blocked anyone",
     emptyMessage: 'To block someone, tap ••• on their profile, their job or your chat.',
   },
   help: {

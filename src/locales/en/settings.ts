@@ -6,7 +6,6 @@ export const settings = {
     employer: 'Hire help',
   },
   publicProfile: 'See my public profile',
-  workRecord: 'Work record',
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

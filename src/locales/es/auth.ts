@@ -2,7 +2,7 @@ import type { auth as english } from '../en/auth';
 
 export const auth: typeof english = {
   appName: 'Sunup',
-  tagline: 'Trabajo por día y buena ayuda,\ncerca de casa.',
+  tagline: 'Trabajo por día y buena ayuda, cerca\u00A0de\u00A0casa.',
   languageName: 'Español',
   pages: { terms: 'Términos', privacy: 'Privacidad', support: 'Ayuda' },
   step: '{{stepNumber}} de {{stepCount}}',
@@ -21,7 +21,7 @@ export const auth: typeof english = {
     verifying: 'Verificando tu código',
     resendIn: 'Enviar otro código en 0:{{seconds}}',
     resend: 'Enviar otro código',
-    spamHint: '¿No llegó? Revisa la carpeta de spam.',
+    spamHint: '¿No llegó? Búscalo en spam.',
     resent: 'Te enviamos otro código.',
   },
   role: {

@@ -13,7 +13,11 @@ export const profile: typeof english = {
     skills: 'Oficios',
     bio: 'Sobre ti',
   },
-  unavailable: { message: 'Puede que ya no esté en Sunup.', action: 'Volver' },
+  unavailable: {
+    title: 'Esta persona no está disponible',
+    message: 'Puede que ya no esté en Sunup.',
+    action: 'Volver',
+  },
   stats: {
     noRatings: 'Sin reseñas',
     ratings_one: '{{count}} reseña',
@@ -29,7 +33,7 @@ export const profile: typeof english = {
   },
   reviews: {
     title: 'Reseñas',
-    empty: 'Aún no hay reseñas. Aparecen después del primer trabajo.',
+    empty: 'Aún no hay reseñas.',
     unpublished: 'Las reseñas aparecen cuando ambas personas califican, o a los 14 días.',
     paid: 'Pagó lo acordado',
     notPaid: 'No pagó lo acordado',
@@ -40,7 +44,7 @@ export const profile: typeof english = {
     nameHint: 'Todos lo verán. Basta tu nombre y una inicial.',
     nameRequired: 'Escribe tu nombre.',
     phone: 'Teléfono (opcional)',
-    phoneHint: 'Solo lo ve quien te contrata o a quien contratas, hasta que termine el trabajo.',
+    phoneHint: 'Solo lo ve quien trabaja contigo o te contrata, hasta que termine el trabajo.',
     homeArea: 'Tu zona',
     homeAreaHint: 'Los demás solo ven el nombre de la zona.',
   },

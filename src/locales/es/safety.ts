@@ -41,7 +41,7 @@ export const safety: typeof english = {
   },
   blocked: {
     title: 'Personas bloqueadas',
-    emptyTitle: 'No has bloqueado a nadie.',
+    emptyTitle: 'No has bloqueado a nadie',
     emptyMessage: 'Para bloquear a alguien, toca ••• en su perfil, su trabajo o el chat.',
   },
   help: {

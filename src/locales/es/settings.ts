@@ -8,7 +8,6 @@ export const settings: typeof english = {
     employer: 'Contratar',
   },
   publicProfile: 'Ver mi perfil público',
-  workRecord: 'Historial de trabajo',
   signOut: {
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
@@ -38,7 +37,7 @@ export const settings: typeof english = {
       },
       reminders: {
         label: 'Recordatorios',
-        description: 'El trabajo de mañana y calificaciones pendientes',
+        description: 'Trabajos y calificaciones',
       },
     },
     on: 'Sí',

@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildMe } from '../../../test/builders';
+import { buildMe, buildPage, buildPlace } from '../../../test/builders';
 import { createFakeApi } from '../../../test/fakes/api';
 import { renderScreen } from '../../../test/renderScreen';
 import type { Me } from '../../lib/api/models';
@@ -33,6 +33,19 @@ it('sends the edited fields', async () => {
     skills: ['moving', 'painting'],
     languages: ['en', 'pl'],
   });
+});
+
+it('sends a new home area', async () => {
+  const { api } = await renderForm();
+  api.on('GET /places', buildPage([buildPlace({ id: '4888015', label: 'Cicero, IL' })]));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Home area' }));
+  await userEvent.paste(await screen.findByLabelText('Search for a place'), 'cicero');
+  await userEvent.press(await screen.findByRole('button', { name: 'Cicero, IL' }));
+  await pressSave();
+
+  await screen.findByText('Profile saved.');
+  expect(api.getRequests('PATCH /me')[0]?.body).toMatchObject({ homePlaceId: '4888015' });
 });
 
 it.each([

@@ -59,12 +59,12 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
     >
       <PhotoEditor />
       <FormProvider {...form}>
+        {me.roles.includes('worker') && <ProfileWorkSection />}
+        <ProfileAboutSection />
         <SectionCard icon="person" title={t('profile.edit.details')}>
           <NameAndPhoneFields />
           <HomeAreaField />
         </SectionCard>
-        {me.roles.includes('worker') && <ProfileWorkSection />}
-        <ProfileAboutSection />
       </FormProvider>
       <ConfirmDialog {...discardGuard.dialogProps} />
     </FormScreen>

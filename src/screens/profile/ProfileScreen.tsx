@@ -33,7 +33,11 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
           <RatingSummary
             ratingAvg={me.ratingAvg}
             ratingCount={me.ratingCount}
-            detail={t('profile.jobsDone', { count: me.jobsCompleted })}
+            detail={
+              me.jobsCompleted > 0
+                ? t('profile.jobsDone', { count: me.jobsCompleted })
+                : me.homeLabel
+            }
           />
         </ProfileHeader>
         <RoleToggle />
@@ -52,7 +56,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
           {isWorker && (
             <LinkRow
               icon="receipt-outline"
-              label={t('settings.workRecord')}
+              label={t('workRecord.title')}
               onPress={() => navigation.navigate('WorkRecord')}
             />
           )}

@@ -57,7 +57,7 @@ describe('overview', () => {
   it('shows the unavailable state when the profile does not exist', async () => {
     await renderScreen(UserProfileScreen, { params });
 
-    expect(await screen.findByText("This person isn't available.")).toBeOnTheScreen();
+    expect(await screen.findByText("This person isn't available")).toBeOnTheScreen();
   });
 });
 
@@ -103,6 +103,13 @@ describe('reviews', () => {
     expect(await screen.findByText('Fast and tidy.')).toBeOnTheScreen();
   });
 
+  it("offers no Report for the viewer's own review", async () => {
+    await renderProfile({}, [buildReview({ isOwn: true, comment: 'Fast and tidy.' })]);
+
+    await screen.findByText('Fast and tidy.');
+    expect(screen.queryByRole('button', { name: /Report the review/ })).not.toBeOnTheScreen();
+  });
+
   it('opens Report for a review', async () => {
     const { getCurrentRoute } = await renderProfile({}, [buildReview({ id: 'rating-7' })]);
 
@@ -125,6 +132,15 @@ describe('actions', () => {
     await renderProfile({ allowedActions: [action] });
 
     expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+  });
+
+  it('offers Report but not Block for a user who is already blocked', async () => {
+    await renderProfile({ allowedActions: ['report', 'unblock'] });
+
+    await userEvent.press(screen.getByRole('button', { name: 'More options' }));
+
+    expect(screen.getByRole('button', { name: 'Report this person' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Block Ana C.' })).not.toBeOnTheScreen();
   });
 
   it('draws only Back when no action is allowed', async () => {

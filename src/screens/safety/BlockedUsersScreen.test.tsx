@@ -19,7 +19,7 @@ it('removes an unblocked user from the list', async () => {
 
   await userEvent.press(unblockButton);
 
-  expect(await screen.findByText("You haven't blocked anyone.")).toBeOnTheScreen();
+  expect(await screen.findByText("You haven't blocked anyone")).toBeOnTheScreen();
   expect(api.getRequests('DELETE /me/blocks/{userId}')[0]?.params).toEqual({ userId: 'user-2' });
 });
 
