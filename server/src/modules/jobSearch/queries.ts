@@ -27,7 +27,7 @@ function selectHiddenEmployerIds(viewerId: string): RawBuilder<string> {
   )`;
 }
 
-/** Applies every filter but the exact radius. Both jobs_search_index and jobs_pin_index cover it. */
+/** Applies every filter but the exact radius. jobs_search_index and jobs_pin_index cover it. */
 function selectMatchingJobs(
   db: Database,
   viewerId: string,
@@ -64,6 +64,8 @@ export function findNearbyJobIds(
     .offset(0);
   if (pinLat !== undefined) matches = matches.where('approxLat', '=', pinLat);
   if (pinLng !== undefined) matches = matches.where('approxLng', '=', pinLng);
+  // The scan starts at the cursor's date.
+  if (cursor) matches = matches.where('date', '>=', cursor[0]);
 
   let page = db
     .selectFrom(matches.as('matches'))
