@@ -191,12 +191,12 @@ describe('expireJobs', () => {
 
   it('expires several batches once each in concurrent runs after downtime', async () => {
     const { employer, job } = await createJob();
-    await copyJob(job, Array(449).fill({}));
+    await copyJob(job, Array(249).fill({}));
     clock.advanceTime({ days: 30 });
 
     await Promise.all([expireJobs(context), expireJobs(context)]);
 
-    expect(await countNotifications(employer, 'job_expired')).toBe(450);
+    expect(await countNotifications(employer, 'job_expired')).toBe(250);
   });
 });
 

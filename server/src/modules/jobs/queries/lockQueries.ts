@@ -15,7 +15,8 @@ import { selectJobRecords, type JobRecord } from './recordQueries.ts';
 // A statement that waited for a lock sees the current version of the locked rows only, so other
 // tables are read by a later statement.
 
-const BATCH_SIZE = 200;
+// Requests wait while the process builds a batch's notifications, so a batch stays small.
+const BATCH_SIZE = 100;
 
 type JobFilter = ExpressionOrFactory<DB, 'jobs', SqlBool>;
 type JobIdQuery = SelectQueryBuilder<DB, 'jobs', { id: string }>;
