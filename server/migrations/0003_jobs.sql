@@ -56,7 +56,7 @@ CREATE INDEX jobs_search_index ON jobs (date, approx_lat, approx_lng)
   INCLUDE (id, employer_id, category, expires_at)
   WHERE status = 'open';
 -- Every open job has a free slot. That condition only keeps the job list, which omits it, off this
--- index: PostgreSQL takes latitude and longitude as independent, and so underestimates a city's jobs.
+-- index: PostgreSQL takes latitude and longitude as independent and underestimates a city's jobs.
 CREATE INDEX jobs_pin_index ON jobs (approx_lat, approx_lng)
   INCLUDE (date, employer_id, category, expires_at, pay_cents, pay_type, currency)
   WHERE status = 'open' AND hired_count < workers_needed;

@@ -7,7 +7,7 @@ export interface Point {
 }
 
 /** References to a table's coordinate columns, such as `jobs.approxLat`. */
-export interface PointColumns {
+interface PointColumns {
   lat: string;
   lng: string;
 }

@@ -159,14 +159,15 @@ describe('PATCH /applications/{id}', () => {
     expect(response.body.note).toBe(expectedNote);
   });
 
-  it('returns 400 for a note of 201 characters', async () => {
+  it.each([
+    ['too_long', 'a'.repeat(201)],
+    ['profanity', 'Fucking hire me'],
+  ])('returns 400 with the code %s', async (code, note) => {
     const { worker, application } = await createApplication();
 
-    const response = await worker.patch(`/applications/${application.id}`, {
-      note: 'a'.repeat(201),
-    });
+    const response = await worker.patch(`/applications/${application.id}`, { note });
 
-    expect(response.body).toMatchObject({ status: 400, errors: { note: { code: 'too_long' } } });
+    expect(response.body).toMatchObject({ status: 400, errors: { note: { code } } });
   });
 
   it('returns 403 for the employer', async () => {

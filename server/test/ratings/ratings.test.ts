@@ -96,15 +96,16 @@ describe('POST /jobs/{id}/ratings', () => {
   });
 
   it.each([
-    ['stars', 0],
-    ['stars', 6],
-    ['stars', 4.5],
-    ['comment', 'a'.repeat(501)],
-    ['wasPaidAsAgreed', true],
-  ])("returns 400 for an employer's invalid %s", async (field, value) => {
+    ['stars', 'too_small', 0],
+    ['stars', 'too_large', 6],
+    ['stars', 'invalid', 4.5],
+    ['comment', 'too_long', 'a'.repeat(501)],
+    ['comment', 'profanity', 'Fucking late'],
+    ['wasPaidAsAgreed', 'invalid', true],
+  ])("returns 400 for an employer's %s with the code %s", async (field, code, value) => {
     const response = await rateWorker(await createDoneJob(), { [field]: value }).expect(400);
 
-    expect(response.body.errors).toHaveProperty(field);
+    expect(response.body.errors).toMatchObject({ [field]: { code } });
   });
 });
 

@@ -1,4 +1,4 @@
-import { sql, type AliasedSelectQueryBuilder, type NotNull } from 'kysely';
+import { sql, type AliasedSelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { applicationGroupSchema, type ApplicationGroup } from './schemas.ts';
 import { buildApplicationGroup } from './statusQueries.ts';

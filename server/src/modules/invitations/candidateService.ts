@@ -1,6 +1,6 @@
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
-import { buildPage, PAGE_SIZE, type Page } from '../../http/pagination.ts';
+import { buildPage, type Page } from '../../http/pagination.ts';
 import { assertPreconditions } from '../../http/policy.ts';
 import type { JobRecord } from '../jobs/queries/recordQueries.ts';
 import { VIEWER_IS_EMPLOYER } from '../jobs/rules/policy.ts';
@@ -21,9 +21,11 @@ async function findCandidates(
 ): Promise<CandidateRow[]> {
   if (cursor?.[0] === 'nearby') return findNearbyCandidates(db, job, [cursor[1], cursor[2]]);
 
-  const earlierHires = await findEarlierHires(db, job, cursor && [cursor[1], cursor[2]]);
-  if (earlierHires.length > PAGE_SIZE) return earlierHires;
-  return [...earlierHires, ...(await findNearbyCandidates(db, job))];
+  const [earlierHires, nearbyWorkers] = await Promise.all([
+    findEarlierHires(db, job, cursor && [cursor[1], cursor[2]]),
+    findNearbyCandidates(db, job),
+  ]);
+  return [...earlierHires, ...nearbyWorkers];
 }
 
 export async function listInvitationCandidates(

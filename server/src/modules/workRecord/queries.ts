@@ -6,7 +6,7 @@ import { selectJobSummary } from '../jobs/queries/summaryQueries.ts';
 import { selectUserSummary } from '../users/summaryQueries.ts';
 import type { WorkRecordEntry } from './schemas.ts';
 
-export interface WorkRecordRow extends WorkRecordEntry {
+interface WorkRecordRow extends WorkRecordEntry {
   month: string;
   /** The number of entries on this page and on every later one. */
   remainingCount: number;
