@@ -61,6 +61,12 @@ describe('cache persistence', () => {
     expect(await readRestoredData('jobs')).toBe(expected);
   });
 
+  it('restores text that contains a line break', async () => {
+    await saveCache(createCache([{ key: 'jobs', data: 'Side gate.\nAsk for Ray.' }]));
+
+    expect(await readRestoredData('jobs')).toBe('Side gate.\nAsk for Ray.');
+  });
+
   it("does not restore one account's cache for another", async () => {
     await saveCache(createCache([{ key: 'jobs' }]));
 

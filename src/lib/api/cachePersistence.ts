@@ -6,7 +6,7 @@ import type {
 } from '@tanstack/react-query-persist-client';
 
 import { getAccountStorageKey } from './accountStorage';
-import { pruneQueries } from './cachePruning';
+import { isExpired, serializeQueries, type SavedQuery } from './cachePruning';
 
 /** Increase when a persisted response changes shape: a cache of another version is discarded. */
 const CACHE_VERSION = '1';
@@ -17,17 +17,26 @@ export interface CachePersistence {
   discard(): Promise<void>;
 }
 
-function pruneClient(client: PersistedClient): PersistedClient {
-  const queries = pruneQueries(client.clientState.queries, Date.now());
-  return { ...client, clientState: { mutations: [], queries } };
+/** Writes a header and then one query per line, so that measuring a query also serializes it. */
+function serializeClient({ clientState, ...header }: PersistedClient): string {
+  return [JSON.stringify(header), ...serializeQueries(clientState.queries)].join('\n');
+}
+
+function deserializeClient(text: string): PersistedClient {
+  const [headerLine = '', ...queryLines] = text.split('\n');
+  const header = JSON.parse(headerLine) as Omit<PersistedClient, 'clientState'>;
+  const queries = queryLines
+    .map((line) => JSON.parse(line) as SavedQuery)
+    .filter((query) => !isExpired(query));
+  return { ...header, clientState: { mutations: [], queries } };
 }
 
 export function createCachePersistence(userId: string): CachePersistence {
   const persister = createAsyncStoragePersister({
     storage: AsyncStorage,
     key: getAccountStorageKey(userId, 'queryCache'),
-    serialize: (client) => JSON.stringify(pruneClient(client)),
-    deserialize: (json) => pruneClient(JSON.parse(json) as PersistedClient),
+    serialize: serializeClient,
+    deserialize: deserializeClient,
   });
   let isDiscarded = false;
 
@@ -40,7 +49,7 @@ export function createCachePersistence(userId: string): CachePersistence {
         },
       },
       buster: CACHE_VERSION,
-      // pruneQueries limits the age of each query. This limit would drop pinned queries too.
+      // isExpired limits the age of each query. This limit would drop pinned queries too.
       maxAge: Infinity,
       dehydrateOptions: {
         // The default drops a query whose last refetch failed, although it still has data.

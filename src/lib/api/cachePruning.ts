@@ -1,6 +1,6 @@
 import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 
-type SavedQuery = DehydratedState['queries'][number];
+export type SavedQuery = DehydratedState['queries'][number];
 
 export const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -38,22 +38,27 @@ function compareByPriority(first: SavedQuery, second: SavedQuery): number {
   return second.state.dataUpdatedAt - first.state.dataUpdatedAt;
 }
 
-/** Selects the queries to save: pinned ones first, then the most recent that fit the size limit. */
-export function pruneQueries(queries: SavedQuery[], nowMs: number): SavedQuery[] {
+export function isExpired(query: SavedQuery): boolean {
+  return !isPinned(query) && Date.now() - query.state.dataUpdatedAt > CACHE_MAX_AGE_MS;
+}
+
+/** Returns the JSON of each query to save: pinned ones, then the most recent that fit the limit. */
+export function serializeQueries(queries: SavedQuery[]): string[] {
   const candidates = queries
-    .filter((query) => isPinned(query) || nowMs - query.state.dataUpdatedAt <= CACHE_MAX_AGE_MS)
+    .filter((query) => !isExpired(query))
     .map(truncatePages)
     .map(clearFailure)
     .sort(compareByPriority);
 
   const encoder = new TextEncoder();
-  const selected: SavedQuery[] = [];
+  const serializedQueries: string[] = [];
   let remainingBytes = CACHE_MAX_BYTES;
   for (const query of candidates) {
-    const byteCount = encoder.encode(JSON.stringify(query)).length;
+    const json = JSON.stringify(query);
+    const byteCount = encoder.encode(json).length;
     if (byteCount > remainingBytes) continue;
-    selected.push(query);
+    serializedQueries.push(json);
     remainingBytes -= byteCount;
   }
-  return selected;
+  return serializedQueries;
 }
