@@ -31,8 +31,10 @@ it('shows why the request failed', () => {
   expect(screen.getByRole('alert')).toHaveTextContent('This job is full.');
 });
 
-it('leaves a validation failure to the fields', () => {
-  renderButton(new ApiError('validation_failed'));
+it('reports a validation failure, whose field the form may not have', () => {
+  const errors = { clientId: { code: 'invalid', message: 'must be a UUID' } } as const;
 
-  expect(screen.queryByRole('alert')).toBeNull();
+  renderButton(new ApiError('validation_failed', { errors }));
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Check what you entered and try again.');
 });

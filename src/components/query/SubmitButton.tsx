@@ -20,13 +20,15 @@ export function SubmitButton({ label, mutation, onPress }: SubmitButtonProps): R
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
-  const hasFormError =
-    mutation.error !== null && !hasErrorCode(mutation.error, 'validation_failed');
+  const hasFailed = mutation.error !== null;
+  const errorMessage = hasErrorCode(mutation.error, 'validation_failed')
+    ? t('errors.codes.validation_failed')
+    : getErrorMessage(mutation.error);
 
   return (
     <>
-      {hasFormError ? (
-        <Banner tone="danger" message={getErrorMessage(mutation.error)} />
+      {hasFailed ? (
+        <Banner tone="danger" message={errorMessage} />
       ) : (
         <OfflineBanner message={t('common.offlineAction')} />
       )}
@@ -34,7 +36,7 @@ export function SubmitButton({ label, mutation, onPress }: SubmitButtonProps): R
       <Button
         label={label}
         isLoading={mutation.isPending}
-        isDisabled={isOffline && !hasFormError}
+        isDisabled={isOffline && !hasFailed}
         onPress={onPress}
       />
     </>
