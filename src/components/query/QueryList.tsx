@@ -65,7 +65,11 @@ export function QueryList<Item>({
   function renderContent(): ReactElement {
     if (items.length === 0) {
       return (
-        <ScrollContent refreshControl={refreshControl} style={listProps.style}>
+        <ScrollContent
+          refreshControl={refreshControl}
+          onScroll={listProps.onScroll}
+          style={listProps.style}
+        >
           {listProps.ListHeaderComponent}
           {empty}
         </ScrollContent>

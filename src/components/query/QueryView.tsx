@@ -1,15 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
-import { Banner } from '../ui/Banner';
 import { ErrorState } from '../ui/ErrorState';
+import { LoadingView } from '../ui/LoadingView';
 import { ScrollContent } from '../ui/ScrollContent';
 import { SkeletonList } from '../ui/SkeletonList';
+import { ErrorBanner } from './ErrorBanner';
 import { OfflineBanner } from './OfflineBanner';
 
 /** The fields that plain and infinite query results share. */
@@ -49,7 +49,6 @@ export function QueryFallback({
   query,
   skeleton = <SkeletonList />,
 }: Omit<QueryViewProps<unknown>, 'children'>): ReactElement {
-  const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
 
@@ -64,29 +63,14 @@ export function QueryFallback({
     );
   }
 
-  return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
-      {skeleton}
-    </View>
-  );
+  return <LoadingView style={styles.skeleton}>{skeleton}</LoadingView>;
 }
 
-function StaleDataBanner({ query }: { query: QueryState<unknown> }): ReactElement | null {
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+function StaleDataBanner({ query }: { query: QueryState<unknown> }): ReactElement {
   const isOffline = useIsOffline();
 
   if (isOffline) return <OfflineBanner savedAt={query.dataUpdatedAt} style={styles.banner} />;
-  if (!query.error) return null;
-
-  return (
-    <Banner
-      tone="danger"
-      message={getErrorMessage(query.error)}
-      action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
-      style={styles.banner}
-    />
-  );
+  return <ErrorBanner error={query.error} onRetry={query.refetch} style={styles.banner} />;
 }
 
 const styles = StyleSheet.create({

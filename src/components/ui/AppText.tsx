@@ -7,6 +7,9 @@ import { useTheme } from '../../context/ThemeContext';
 /** WCAG requires text to scale to 200%; the largest iOS setting would exceed 300%. */
 export const MAX_FONT_SCALE = 2;
 
+/** Titles grow less than body text, as the systems' own do, so that a word still fits a line. */
+const MAX_TITLE_FONT_SCALE = 1.6;
+
 /** A header does not scroll, so a larger title would leave too little room for the content. */
 export const MAX_HEADER_FONT_SCALE = 1.3;
 
@@ -28,10 +31,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const isTitle = typography[variant].fontSize >= typography.title.fontSize;
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { RowContent, type RowContentProps } from './RowContent';
@@ -18,14 +19,17 @@ export function LinkRow({
   onPress,
   ...rowProps
 }: LinkRowProps): ReactElement {
+  // Beside the label, a value in large text would leave it no width.
+  const isValueStacked = useIsNarrowLayout() && rowProps.description === undefined;
+
   return (
     <ScalePressable
       role={isExternal ? 'link' : 'button'}
       disabled={rowProps.isDisabled}
       onPress={() => onPress()}
     >
-      <RowContent {...rowProps}>
-        {value !== undefined && (
+      <RowContent {...rowProps} description={isValueStacked ? value : rowProps.description}>
+        {value !== undefined && !isValueStacked && (
           <AppText variant="small" color="textMuted">
             {value}
           </AppText>

@@ -13,12 +13,13 @@ export const scrollContentStyle: ViewStyle = {
 
 /** A scrolling column of cards with the screen margins, whose end clears the bottom bars. */
 export function ScrollContent(
-  props: Pick<ScrollViewProps, 'refreshControl' | 'style' | 'children'>,
+  props: Pick<ScrollViewProps, 'refreshControl' | 'onScroll' | 'style' | 'children'>,
 ): ReactElement {
   const paddingBottom = useBottomInset();
 
   return (
     <ScrollView
+      scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[scrollContentStyle, { paddingBottom }]}
       {...props}
