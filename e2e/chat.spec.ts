@@ -53,6 +53,29 @@ test('acceptance 7: a message sent offline is pending, then delivered exactly on
   expect(history?.items).toMatchObject([{ body: 'I am on the train.' }]);
 });
 
+test('messages that were missed offline can be read after a brief connection', async ({
+  server,
+  openApp,
+}) => {
+  const { employer, worker, path } = await createConversation(server);
+  const workerPage = await openApp(worker);
+  await expect(workerPage.getByRole('tab', { name: 'Messages' })).toBeVisible();
+  await workerPage.setOffline(true);
+  const employerPage = await openApp(employer, { path });
+  await sendMessage(employerPage, 'Use the side gate.');
+  await sendMessage(employerPage, 'Ask for Ray.');
+  await expect(employerPage.getByText('Sending')).toBeHidden();
+
+  const historyResponse = workerPage.waitForResponse(/\/messages$/);
+  await workerPage.setOffline(false);
+  await historyResponse;
+  await workerPage.setOffline(true);
+  await workerPage.getByRole('tab', { name: 'Messages' }).click();
+  await workerPage.getByText('Ask for Ray.').click();
+
+  await expect(workerPage.getByText('Use the side gate.')).toBeVisible();
+});
+
 test('My applications shows a hire without a refresh', async ({ server, openApp }) => {
   const { employer, worker, application } = await createConversation(server);
   const page = await openApp(worker);

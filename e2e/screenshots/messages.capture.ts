@@ -51,7 +51,7 @@ async function sendMessage(page: Page, text: string) {
   await page.getByRole('button', { name, exact: true }).click();
 }
 
-test('messages, chat and notifications with data', async ({ server, openApp }) => {
+test('the inbox and a chat of the seeded worker', async ({ server, openApp }) => {
   const t = getTranslator();
   await server.seedDatabase();
   const page = await openApp(await signInSeededUser(server, 'worker'), {
@@ -79,41 +79,34 @@ test('messages, chat and notifications with data', async ({ server, openApp }) =
   await page.getByRole('button', { name: t('common.back'), exact: true }).click();
   await captureScreen(page, 'messages-inbox-unsent');
 
-  await page.getByRole('button', { name: t('notifications.title') }).click();
-  await page.getByRole('button', { name: t('notifications.markAllRead') }).waitFor();
-  await captureScreen(page, 'notifications-list');
-
-  await page.evaluate(() => localStorage.setItem('sunup.blockNotifications', 'true'));
-  await page.getByRole('button', { name: t('notifications.markAllRead') }).click();
-  await page.getByText(t('notifications.permission.message')).waitFor();
-  await captureScreen(page, 'notifications-permission-blocked');
+  await page.getByRole('radio', { name: t('messages.filters.unread') }).click();
+  await page.getByText(t('messages.empty.unreadTitle')).waitFor();
+  await captureScreen(page, 'messages-inbox-no-unread');
 
   await markFirstMessageRemoved(page);
-  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+  await page.getByRole('button', { name: t('messages.empty.showAll') }).click();
   await page.getByText(REFUSED_TEXT).click();
   await page.getByText(t('messages.removed')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'messages-chat-removed');
 });
 
-test('messages and notifications without data', async ({ server, openApp }) => {
+test('the inbox without data', async ({ server, openApp }) => {
   const t = getTranslator();
-  const page = await openApp(await createWorker(server));
+  const page = await openApp(await createWorker(server), {
+    preparePage: (newPage) => failRequests(newPage, '/conversations'),
+  });
   await page.getByRole('tab', { name: t('tabs.Messages') }).click();
-  await page.getByText(t('messages.empty.title')).waitFor();
-  await captureScreen(page, 'messages-inbox-empty');
-
-  await failRequests(page, '/conversations');
-  await page.getByRole('radio', { name: t('messages.filters.unread') }).click();
   await page.getByRole('button', { name: t('common.retry') }).waitFor();
   await captureScreen(page, 'messages-inbox-error');
 
   await stallRequests(page, '/conversations');
-  await page.getByRole('button', { name: t('common.retry') }).click();
+  await page.getByRole('radio', { name: t('messages.filters.unread') }).click();
   await captureScreen(page, 'messages-inbox-loading');
 
-  await page.getByRole('button', { name: t('notifications.title') }).click();
-  await page.getByText(t('notifications.empty.title')).waitFor();
-  await captureScreen(page, 'notifications-empty');
+  await page.unrouteAll();
+  await page.getByRole('radio', { name: t('messages.filters.all') }).click();
+  await page.getByText(t('messages.empty.title')).waitFor();
+  await captureScreen(page, 'messages-inbox-empty');
 });
 
 test('a new chat in each state', async ({ server, openApp }) => {
@@ -126,12 +119,23 @@ test('a new chat in each state', async ({ server, openApp }) => {
   await page.getByText(t('messages.empty.title')).waitFor();
   await captureScreen(page, 'messages-chat-empty');
 
+  const hireButton = { name: t('applicants.hire.action'), exact: true };
+  await page.getByRole('button', hireButton).click();
+  await captureScreen(page, 'messages-chat-hire');
+  await page.getByRole('button', hireButton).last().click();
+  await page.getByRole('button', { name: t('messages.quickReplies.see_you_there') }).waitFor();
+
   await sendMessage(page, content.job.title ?? 'Can you start at 7?');
   await page.getByText(`· ${t('messages.status.sent')}`).waitFor();
   await page.setOffline(true);
   await page.getByRole('button', { name: t('messages.quickReplies.see_you_there') }).click();
   await page.getByText(t('messages.offline')).waitFor();
   await captureScreen(page, 'messages-chat-offline');
+
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+  await page.getByRole('tab', { name: t('tabs.Messages') }).click();
+  await captureScreen(page, 'messages-inbox-offline');
+  await page.getByText(t('messages.quickReplies.see_you_there')).click();
 
   await worker.api.DELETE('/me');
   await page.setOffline(false);
@@ -148,6 +152,14 @@ test('a new chat in each state', async ({ server, openApp }) => {
   await stallRequests(secondPage, /\/messages$/);
   await secondPage.getByRole('button', { name: t('common.retry') }).click();
   await captureScreen(secondPage, 'messages-chat-loading');
+});
+
+test('a link to a chat that does not exist', async ({ server, openApp }) => {
+  const page = await openApp(await createWorker(server), {
+    path: `/conversations/${randomUUID()}`,
+  });
+  await page.getByRole('button', { name: getTranslator()('common.retry') }).waitFor();
+  await captureScreen(page, 'messages-chat-not-found');
 });
 
 test('a chat scrolled through three pages of history', async ({ server, openApp }) => {

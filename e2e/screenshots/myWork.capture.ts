@@ -31,15 +31,15 @@ test('my applications and the work record of the seeded worker', async ({ server
   await page.getByText(t('applications.groups.invited')).waitFor();
   await captureScreen(page, 'my-work-list');
 
-  await page.getByRole('button', { name: t('ratings.prompt.dismiss') }).click();
   await page.getByRole('button', { name: t('applications.hired.confirm') }).click();
   await page.getByText(t('applications.hired.confirmed')).waitFor();
+  await scrollDown(page, 160);
   await captureScreen(page, 'my-work-confirmed');
 
   await scrollDown(page, 520);
   await captureScreen(page, 'my-work-scrolled');
 
-  await openWorkRecord(page);
+  await page.getByRole('button', { name: t('workRecord.title') }).click();
   await page.getByText(t('workRecord.agreedPay')).first().waitFor();
   await captureScreen(page, 'work-record-list');
 });
@@ -83,10 +83,18 @@ test('my applications and the work record in their other states', async ({ serve
   await page
     .getByRole('button', { name: t('workRecord.share.buttonLabel', { subject: doneJob.title }) })
     .waitFor();
+  await page.setOffline(true);
+  await page
+    .getByRole('alert')
+    .filter({ hasText: t('common.offline') })
+    .waitFor();
+  await captureScreen(page, 'work-record-offline');
+
+  await scrollDown(page, 1000);
   await captureScreen(page, 'work-record-ended-early');
 });
 
-test('my applications without a response', async ({ server, openApp }) => {
+test('my applications and the work record without a response', async ({ server, openApp }) => {
   const t = getTranslator();
   const page = await openApp(await createWorker(server), {
     preparePage: (newPage) => failRequests(newPage, '/me/applications'),
@@ -98,4 +106,13 @@ test('my applications without a response', async ({ server, openApp }) => {
   await stallRequests(page, '/me/applications');
   await page.getByRole('button', { name: t('common.retry') }).click();
   await captureScreen(page, 'my-work-loading');
+
+  await failRequests(page, '/me/work-record');
+  await openWorkRecord(page);
+  await page.getByRole('button', { name: t('common.retry') }).waitFor();
+  await captureScreen(page, 'work-record-error');
+
+  await stallRequests(page, '/me/work-record');
+  await page.getByRole('button', { name: t('common.retry') }).click();
+  await captureScreen(page, 'work-record-loading');
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Conversation } from '../../lib/api/models';
 import { useApplicants, type ApplicantDecision } from '../../lib/hooks/useApplicants';
@@ -29,8 +30,13 @@ export function HireButton({ conversation }: { conversation: Conversation }): Re
         label={t('applicants.hire.action')}
         isDisabled={isOffline}
         onPress={handlePress}
+        style={styles.button}
       />
       {decision && <DecisionDialog decision={decision} onClose={() => setDecision(undefined)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { minWidth: 76 },
+});

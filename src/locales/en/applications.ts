@@ -9,7 +9,7 @@ export const applications = {
   },
   empty: {
     title: 'No applications yet',
-    message: 'Apply to a job in one tap and follow it here.',
+    message: 'Apply to a job in one tap, then follow your application here.',
     action: 'Find jobs',
   },
   hired: {

@@ -5,7 +5,7 @@ export const messages = {
     title: 'No messages yet',
     worker: 'Apply to a job and you can chat with the employer here.',
     employer: 'When someone applies to your job, you can chat with them here.',
-    thread: 'Agree on the time, tools and pay here. Nobody should pay to get a job.',
+    thread: 'Agree on the time, tools and pay here. Nobody should ever have to pay to get a job.',
     findJobs: 'Find jobs',
     postJob: 'Post a job',
     unreadTitle: "You're all caught up",

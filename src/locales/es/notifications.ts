@@ -8,7 +8,7 @@ export const notifications: typeof english = {
   unread: 'Sin leer',
   unreadCount_one: '{{count}} nueva',
   unreadCount_other: '{{count}} nuevas',
-  markAllRead: 'Marcar como leídas',
+  markAllRead: 'Marcar todo leído',
   age: {
     now: 'Ahora',
     minutes: '{{minuteCount}} min',
