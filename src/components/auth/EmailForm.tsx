@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { useRequestCode } from '../../lib/hooks/useAuth';
-import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import type { PendingSignIn } from '../../lib/session/pendingSignIn';
-import { Banner } from '../ui/Banner';
+import { ErrorBanner } from '../query/ErrorBanner';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';
 
@@ -20,7 +19,6 @@ interface EmailFormProps {
 
 export function EmailForm({ defaultEmail, onCodeSent }: EmailFormProps): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { mutate: requestCode, isPending, error } = useRequestCode();
   const form = useForm({
     resolver: standardSchemaResolver(emailFormSchema),
@@ -50,7 +48,7 @@ export function EmailForm({ defaultEmail, onCodeSent }: EmailFormProps): ReactEl
         onChangeText={field.onChange}
         onSubmitEditing={submitEmail}
       />
-      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+      <ErrorBanner error={error} />
       <Button
         label={error ? t('common.retry') : t('auth.signIn.requestCode')}
         isLoading={isPending}

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useRequestCode } from '../../lib/hooks/useAuth';
-import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import type { PendingSignIn } from '../../lib/session/pendingSignIn';
 import { showSuccessToast } from '../../lib/toast';
+import { ErrorBanner } from '../query/ErrorBanner';
 import { AppText } from '../ui/AppText';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
 const RESEND_DELAY_MS = 30_000;
@@ -19,7 +18,6 @@ interface ResendCodeProps extends PendingSignIn {
 
 export function ResendCode({ email, sentAtMs, onCodeSent }: ResendCodeProps): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { mutate: requestCode, isPending, error } = useRequestCode();
   const remainingSeconds = useRemainingSeconds(sentAtMs + RESEND_DELAY_MS);
 
@@ -38,7 +36,7 @@ export function ResendCode({ email, sentAtMs, onCodeSent }: ResendCodeProps): Re
 
   return (
     <>
-      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+      <ErrorBanner error={error} />
       <View style={styles.resend}>
         <AppText variant="small" color="textMuted" align="center">
           {t('auth.code.spamHint')}

@@ -5,15 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { useSocialSignIn } from '../../lib/hooks/useAuth';
-import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
+import { ErrorBanner } from '../query/ErrorBanner';
 import { AppText } from '../ui/AppText';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Divider } from '../ui/Divider';
 
 export function SocialSignInButtons(): ReactElement | null {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { providers } = useServices().socialSignIn;
   const {
     mutate: signInWithProvider,
@@ -33,7 +31,7 @@ export function SocialSignInButtons(): ReactElement | null {
         </AppText>
         <Divider style={styles.line} />
       </View>
-      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+      <ErrorBanner error={error} />
       {providers.map((provider) => (
         <Button
           key={provider}

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '../../lib/api/models';
-import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
+import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
 import { usePlaceSearch } from '../../lib/hooks/usePlaces';
+import { ErrorBanner } from '../query/ErrorBanner';
 import { Banner } from '../ui/Banner';
 import { Divider } from '../ui/Divider';
 import { LinkRow } from '../ui/LinkRow';
+import { LoadingView } from '../ui/LoadingView';
 import { SkeletonList } from '../ui/SkeletonList';
 
 interface PlaceResultsProps {
@@ -17,18 +19,15 @@ interface PlaceResultsProps {
 
 export function PlaceResults({ text, onSelect }: PlaceResultsProps): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { data: places, error, isPlaceholderData, refetch } = usePlaceSearch(text);
+  useAnnouncement(places?.length === 0 ? t('places.noResults') : undefined);
 
-  if (error) {
-    const action = { label: t('common.retry'), onPress: () => void refetch() };
-    return <Banner tone="danger" message={getErrorMessage(error)} action={action} />;
-  }
+  if (error) return <ErrorBanner error={error} onRetry={refetch} />;
   if (!places) {
     return (
-      <View accessible role="progressbar" aria-label={t('common.loading')}>
+      <LoadingView>
         <SkeletonList variant="row" count={3} />
-      </View>
+      </LoadingView>
     );
   }
   if (places.length === 0) return <Banner tone="neutral" message={t('places.noResults')} />;

@@ -5,11 +5,11 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { hasErrorCode } from '../../lib/api/apiError';
 import { useMe } from '../../lib/hooks/useAccount';
-import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
 import { usePickPhoto, useSavePhoto } from '../../lib/hooks/usePhoto';
 import type { PhotoPickResult, PhotoSource } from '../../lib/services/photoPicker';
 import { showSuccessToast } from '../../lib/toast';
+import { ErrorBanner } from '../query/ErrorBanner';
 import { Avatar } from '../ui/Avatar';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -21,9 +21,9 @@ export function PhotoEditor(): ReactElement {
   const me = useMe();
   const pickPhoto = usePickPhoto();
   const savePhoto = useSavePhoto();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const isPhotoRejected = hasErrorCode(savePhoto.error, 'photo_invalid');
 
   function submitPhoto(jpegBase64: string | null): void {
     const message = jpegBase64 === null ? t('profile.photo.removed') : t('profile.photo.saved');
@@ -66,14 +66,9 @@ export function PhotoEditor(): ReactElement {
       )}
       {pickPhoto.isError && <Banner tone="danger" message={t('profile.photo.unreadable')} />}
       {savePhoto.isError && (
-        <Banner
-          tone="danger"
-          message={getErrorMessage(savePhoto.error)}
-          action={
-            hasErrorCode(savePhoto.error, 'photo_invalid')
-              ? undefined
-              : { label: t('common.retry'), onPress: () => submitPhoto(savePhoto.variables) }
-          }
+        <ErrorBanner
+          error={savePhoto.error}
+          onRetry={isPhotoRejected ? undefined : () => submitPhoto(savePhoto.variables)}
         />
       )}
       <PhotoMenu

@@ -23,7 +23,7 @@ export function RatingSummary({
 
   return (
     <View style={styles.row}>
-      <View accessible role="img" aria-label={t('profile.rating')} style={styles.star}>
+      <View role="img" aria-label={t('profile.rating')} style={styles.star}>
         <Icon
           name={isRated ? 'star' : 'star-outline'}
           size={14}

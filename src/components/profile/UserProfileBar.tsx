@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { UserProfile } from '../../lib/api/models';
 import { SafetyMenu } from '../safety/SafetyMenu';
-import { AppText } from '../ui/AppText';
+import { AppText, MAX_HEADER_FONT_SCALE } from '../ui/AppText';
 import { StackHeader } from '../ui/StackHeader';
 
 interface UserProfileBarProps {
@@ -24,7 +24,7 @@ export function UserProfileBar({ profile, isNameVisible }: UserProfileBarProps):
   return (
     <StackHeader buttonVariant="surface" right={menu}>
       {isNameVisible && (
-        <AppText variant="heading" numberOfLines={1}>
+        <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {displayName}
         </AppText>
       )}

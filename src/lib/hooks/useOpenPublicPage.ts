@@ -2,7 +2,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useLanguage } from './useLanguage';
 import { useOpenUrl } from './useOpenUrl';
 
-type PublicPage = 'terms' | 'privacy' | 'support' | 'delete-account';
+export type PublicPage = 'terms' | 'privacy' | 'support' | 'delete-account';
 
 /** Returns a function that opens one of the server's public pages in the app's language. */
 export function useOpenPublicPage(): (page: PublicPage) => void {

@@ -44,7 +44,7 @@ export const profile: typeof english = {
     nameHint: 'Todos lo verán. Basta tu nombre y una inicial.',
     nameRequired: 'Escribe tu nombre.',
     phone: 'Teléfono (opcional)',
-    phoneHint: 'Solo lo ve quien trabaja contigo o te contrata, hasta que termine el trabajo.',
+    phoneHint: 'Solo lo ve quien te contrata o trabaja para ti, hasta que termine el trabajo.',
     homeArea: 'Tu zona',
     homeAreaHint: 'Los demás solo ven el nombre de la zona.',
   },

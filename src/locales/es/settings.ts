@@ -40,8 +40,8 @@ export const settings: typeof english = {
         description: 'Trabajos y calificaciones',
       },
     },
-    on: 'Sí',
-    off: 'No',
+    on: 'Activas',
+    off: 'Inactivas',
   },
   language: {
     title: 'Idioma',

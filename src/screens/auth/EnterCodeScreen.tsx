@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { CodeInput } from '../../components/auth/CodeInput';
 import { ResendCode } from '../../components/auth/ResendCode';
+import { ErrorBanner } from '../../components/query/ErrorBanner';
 import { AppText } from '../../components/ui/AppText';
-import { Banner } from '../../components/ui/Banner';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { Spinner } from '../../components/ui/Spinner';
@@ -13,7 +13,6 @@ import { StackHeader } from '../../components/ui/StackHeader';
 import { spacing } from '../../constants/theme';
 import { hasErrorCode } from '../../lib/api/apiError';
 import { useVerifyCode } from '../../lib/hooks/useAuth';
-import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { useIsShortWindow } from '../../lib/hooks/useIsShortWindow';
 import { clearPendingSignIn } from '../../lib/session/pendingSignIn';
 import { CODE_LENGTH } from '../../lib/utils/signInCode';
@@ -25,13 +24,11 @@ const ZERO_WIDTH_SPACE = '\u200B';
 export function EnterCodeScreen({ route, navigation }: RootScreenProps<'EnterCode'>): ReactElement {
   const { email, sentAtMs } = route.params;
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const isShortWindow = useIsShortWindow();
   const { mutate: verifyCode, reset: resetVerification, isPending, error } = useVerifyCode(email);
   const [code, setCode] = useState('');
   const isCodeRejected =
     hasErrorCode(error, 'code_incorrect') || hasErrorCode(error, 'code_expired');
-  const retryAction = { label: t('common.retry'), onPress: () => verifyCode(code) };
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => void clearPendingSignIn()),
@@ -66,13 +63,7 @@ export function EnterCodeScreen({ route, navigation }: RootScreenProps<'EnterCod
         </AppText>
       </View>
       <CodeInput value={code} isInvalid={isCodeRejected} onChange={handleCodeChange} />
-      {error && (
-        <Banner
-          tone="danger"
-          message={getErrorMessage(error)}
-          action={isCodeRejected ? undefined : retryAction}
-        />
-      )}
+      <ErrorBanner error={error} onRetry={isCodeRejected ? undefined : () => verifyCode(code)} />
       {isPending && <Spinner label={t('auth.code.verifying')} />}
       <ResendCode
         // Restarts the countdown.

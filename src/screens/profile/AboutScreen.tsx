@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PublicPageRow } from '../../components/profile/PublicPageRow';
 import { AppText } from '../../components/ui/AppText';
 import { LinkRow } from '../../components/ui/LinkRow';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
@@ -10,7 +11,6 @@ import { SettingsGroup } from '../../components/ui/SettingsGroup';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { SunupMark } from '../../components/ui/SunupMark';
 import { spacing } from '../../constants/theme';
-import { useOpenPublicPage } from '../../lib/hooks/useOpenPublicPage';
 import { useOpenUrl } from '../../lib/hooks/useOpenUrl';
 
 const CREDITS = [
@@ -22,7 +22,6 @@ const CREDITS = [
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
-  const openPublicPage = useOpenPublicPage();
   const openUrl = useOpenUrl();
   const version = Constants.expoConfig?.version;
 
@@ -41,18 +40,8 @@ export function AboutScreen(): ReactElement {
         )}
       </View>
       <SettingsGroup>
-        <LinkRow
-          isExternal
-          icon="document-text-outline"
-          label={t('settings.about.terms')}
-          onPress={() => openPublicPage('terms')}
-        />
-        <LinkRow
-          isExternal
-          icon="lock-closed-outline"
-          label={t('settings.about.privacy')}
-          onPress={() => openPublicPage('privacy')}
-        />
+        <PublicPageRow page="terms" />
+        <PublicPageRow page="privacy" />
       </SettingsGroup>
       <SettingsGroup title={t('settings.about.credits')}>
         {CREDITS.map(({ name, url }) => (

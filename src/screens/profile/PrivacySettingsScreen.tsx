@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DeleteAccountRow } from '../../components/profile/DeleteAccountRow';
 import { DirectorySwitchRow } from '../../components/profile/DirectorySwitchRow';
+import { PublicPageRow } from '../../components/profile/PublicPageRow';
 import { OfflineBanner } from '../../components/query/OfflineBanner';
 import { LinkRow } from '../../components/ui/LinkRow';
 import { RowContent } from '../../components/ui/RowContent';
@@ -11,7 +12,6 @@ import { SettingsGroup } from '../../components/ui/SettingsGroup';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { useMe } from '../../lib/hooks/useAccount';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
-import { useOpenPublicPage } from '../../lib/hooks/useOpenPublicPage';
 import { useSettings } from '../../lib/hooks/useSettings';
 import type { RootScreenProps } from '../../navigation/types';
 
@@ -22,7 +22,6 @@ export function PrivacySettingsScreen({
   const me = useMe();
   const { settings, updateSettings } = useSettings();
   const isOffline = useIsOffline();
-  const openPublicPage = useOpenPublicPage();
 
   return (
     <ScrollScreen header={<StackHeader title={t('settings.privacy.title')} />}>
@@ -42,12 +41,7 @@ export function PrivacySettingsScreen({
           label={t('safety.blocked.title')}
           onPress={() => navigation.navigate('BlockedUsers')}
         />
-        <LinkRow
-          isExternal
-          icon="lock-closed-outline"
-          label={t('settings.about.privacy')}
-          onPress={() => openPublicPage('privacy')}
-        />
+        <PublicPageRow page="privacy" />
       </SettingsGroup>
       <SettingsGroup title={t('settings.privacy.account')}>
         {me.email !== null && (
@@ -57,12 +51,7 @@ export function PrivacySettingsScreen({
             description={me.email}
           />
         )}
-        <LinkRow
-          isExternal
-          icon="document-text-outline"
-          label={t('settings.deleteAccount.explanation')}
-          onPress={() => openPublicPage('delete-account')}
-        />
+        <PublicPageRow page="delete-account" />
         <DeleteAccountRow />
       </SettingsGroup>
     </ScrollScreen>

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PublicPageRow } from '../../components/profile/PublicPageRow';
 import { Banner } from '../../components/ui/Banner';
-import { LinkRow } from '../../components/ui/LinkRow';
 import { RowContent } from '../../components/ui/RowContent';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { SettingsGroup } from '../../components/ui/SettingsGroup';
 import { StackHeader } from '../../components/ui/StackHeader';
-import { useOpenPublicPage } from '../../lib/hooks/useOpenPublicPage';
 
 const FACTS = [
   { name: 'money', icon: 'cash-outline' },
@@ -24,18 +23,12 @@ const TIPS = [
 
 export function HelpScreen(): ReactElement {
   const { t } = useTranslation();
-  const openPublicPage = useOpenPublicPage();
 
   return (
     <ScrollScreen header={<StackHeader title={t('safety.help.title')} />}>
       <Banner icon="call-outline" message={t('safety.emergency')} />
       <SettingsGroup>
-        <LinkRow
-          isExternal
-          icon="help-buoy-outline"
-          label={t('safety.help.support')}
-          onPress={() => openPublicPage('support')}
-        />
+        <PublicPageRow page="support" />
       </SettingsGroup>
       <SettingsGroup title={t('safety.help.factsTitle')}>
         {FACTS.map(({ name, icon }) => (
