@@ -60,19 +60,20 @@ test('applicants and their decisions', async ({ server, openApp }) => {
   await page.getByText(t('applicants.sections.notHired')).waitFor();
   await captureScreen(page, 'applicants-decided');
 
-  await page.getByRole('button', { name: t('applicants.crewMessage.title') }).click();
-  await page.getByRole('textbox').fill('Bring boots and gloves.');
-  await captureScreen(page, 'applicants-message-all');
-  await page
-    .getByRole('button', { name: t('applicants.crewMessage.send', { workerCount: 2 }) })
-    .click();
-
   await page
     .getByRole('button', { name: t('applicants.moreOptions', { name: 'Luis O.' }) })
     .click();
   await captureScreen(page, 'applicants-menu');
   await page.getByRole('button', { name: t('applicants.undo_hire.action') }).click();
   await captureScreen(page, 'applicants-undo-hire');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('applicants.undo_hire.dismiss') })
+    .click();
+
+  await page.getByRole('button', { name: t('applicants.crewMessage.title') }).click();
+  await page.getByRole('textbox').fill('Bring boots and gloves.');
+  await captureScreen(page, 'applicants-message-all');
 });
 
 test('the last hire fills a job', async ({ server, openApp }) => {

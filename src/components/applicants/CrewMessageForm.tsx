@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { LIMITS } from '../../constants/limits';
 import { useChatClient } from '../../context/ChatContext';
@@ -54,6 +55,7 @@ export function CrewMessageForm({
         onChangeText={setDraft}
         multiline
         autoFocus
+        style={styles.input}
       />
       <Button
         label={t('applicants.crewMessage.send', { workerCount: conversationIds.length })}
@@ -63,3 +65,8 @@ export function CrewMessageForm({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A taller field would push the button behind the keyboard on a short screen.
+  input: { maxHeight: 104 },
+});

@@ -29,16 +29,19 @@ export function HiredSectionHeader({ jobId, hires }: HiredSectionHeaderProps): R
 
   return (
     <View style={styles.header}>
-      <View style={styles.row}>
-        <SectionHeader title={t('applicants.sections.hired')} detail={hires.length} />
-        {conversationIds.length > 1 && (
-          <TextLink
-            label={t('applicants.crewMessage.title')}
-            icon="chatbubbles-outline"
-            onPress={() => setIsSheetVisible(true)}
-          />
-        )}
-      </View>
+      <SectionHeader
+        title={t('applicants.sections.hired')}
+        detail={hires.length}
+        action={
+          conversationIds.length > 1 && (
+            <TextLink
+              label={t('applicants.crewMessage.title')}
+              icon="chatbubbles-outline"
+              onPress={() => setIsSheetVisible(true)}
+            />
+          )
+        }
+      />
       {activeHires.some(({ isConfirmed }) => !isConfirmed) && (
         <AppText variant="small" color="textMuted">
           {t('applicants.confirmationHint', { count: activeHires.length })}
@@ -57,11 +60,4 @@ export function HiredSectionHeader({ jobId, hires }: HiredSectionHeaderProps): R
 
 const styles = StyleSheet.create({
   header: { gap: spacing.xxs },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
 });

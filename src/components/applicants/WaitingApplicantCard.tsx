@@ -52,9 +52,7 @@ export const WaitingApplicantCard = memo(function WaitingApplicantCard({
         worker={worker}
         jobId={jobId}
         nameBadge={
-          isNew && (
-            <View accessible role="img" aria-label={t('applicants.new')} style={styles.newDot} />
-          )
+          isNew && <View role="img" aria-label={t('applicants.new')} style={styles.newDot} />
         }
         actions={
           isNarrow ? (

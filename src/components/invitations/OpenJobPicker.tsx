@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { CATEGORIES } from '../../constants/categories';
 import type { Category } from '../../lib/api/models';
 import { useEmployerJobs } from '../../lib/hooks/useEmployerJobs';
-import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { useJobText } from '../../lib/hooks/useJobText';
 import { useInvitationStates } from '../../lib/hooks/useSentInvitations';
 import { CategoryChip } from '../categories/CategoryChip';
+import { ErrorBanner } from '../query/ErrorBanner';
 import { AppText } from '../ui/AppText';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';
+import { LoadingView } from '../ui/LoadingView';
 import { SkeletonList } from '../ui/SkeletonList';
 import { InviteButton } from './InviteButton';
 import { OpenJobCard } from './OpenJobCard';
@@ -30,18 +30,21 @@ export function OpenJobPicker({
 }: OpenJobPickerProps): ReactElement {
   const { t } = useTranslation();
   const { getTitle } = useJobText();
-  const getErrorMessage = useErrorMessage();
   const jobsQuery = useEmployerJobs('open');
   const jobs = (jobsQuery.data ?? []).filter((job) => job.allowedActions.includes('invite'));
   const statesQuery = useInvitationStates(workerId);
   // If the states fail to load, every job offers Invite, which is safe to repeat.
   const { invitedJobIds = [], appliedJobIds = [] } = statesQuery.data ?? {};
 
-  if (jobsQuery.isPending || statesQuery.isPending) return <SkeletonList variant="row" count={3} />;
-
+  if (jobsQuery.isPending || statesQuery.isPending) {
+    return (
+      <LoadingView>
+        <SkeletonList variant="row" count={3} />
+      </LoadingView>
+    );
+  }
   if (jobsQuery.isLoadingError) {
-    const retry = { label: t('common.retry'), onPress: () => void jobsQuery.refetch() };
-    return <Banner tone="danger" message={getErrorMessage(jobsQuery.error)} action={retry} />;
+    return <ErrorBanner error={jobsQuery.error} onRetry={jobsQuery.refetch} />;
   }
 
   return (
@@ -65,7 +68,7 @@ export function OpenJobPicker({
       ))}
       {jobsQuery.hasNextPage && (
         <Button
-          label={t('invitations.moreJobs')}
+          label={t('common.showMore')}
           variant="text"
           isLoading={jobsQuery.isFetchingNextPage}
           onPress={() => void jobsQuery.fetchNextPage()}

@@ -14,7 +14,7 @@ export function HiringProgress({ job }: { job: Job }): ReactElement {
 
   return (
     <View style={styles.row}>
-      <View style={styles.bar}>
+      <View aria-hidden style={styles.bar}>
         <ProgressBar
           label={t('myJobs.hiringProgress')}
           progress={hiredCount / workersNeeded}

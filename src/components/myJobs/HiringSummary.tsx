@@ -24,14 +24,14 @@ export function HiringSummary({ job }: { job: Job }): ReactElement {
   return (
     <View style={styles.summary}>
       <Card onPress={() => navigation.navigate('JobDetail', { jobId: job.id }, { pop: true })}>
-        <View style={styles.row}>
-          <View style={styles.text}>
-            <AppText variant="heading" numberOfLines={2}>
+        <View style={styles.heading}>
+          <View style={styles.titleRow}>
+            <AppText variant="heading" numberOfLines={2} style={styles.title}>
               {getTitle(job)}
             </AppText>
-            <JobTerms job={job} />
+            <Icon name="chevron-forward" color="textMuted" />
           </View>
-          <Icon name="chevron-forward" color="textMuted" />
+          <JobTerms job={job} />
         </View>
         <HiringProgress job={job} />
       </Card>
@@ -42,6 +42,7 @@ export function HiringSummary({ job }: { job: Job }): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md, marginBottom: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1, gap: spacing.xxs },
+  heading: { gap: spacing.xxs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
 });

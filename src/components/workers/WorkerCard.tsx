@@ -33,6 +33,7 @@ export function WorkerCard({ worker, action }: WorkerCardProps): ReactElement {
       accessible={false}
       importantForAccessibility="no"
       onPress={() => navigation.navigate('UserProfile', { userId: worker.id })}
+      style={({ pressed }) => pressed && styles.pressed}
     >
       <Card>
         <WorkerHeading worker={worker} actions={!isNarrow && action} />
@@ -50,16 +51,14 @@ export function WorkerCard({ worker, action }: WorkerCardProps): ReactElement {
         )}
         <Divider />
         <View style={styles.footer}>
-          <View style={styles.details}>
-            <WorkerDetail icon="location-outline" text={`${placeName}\u00a0·\u00a0${distance}`} />
-            {worker.yearsExperience ? (
-              <WorkerDetail
-                icon="hammer-outline"
-                text={t('workers.experience', { count: worker.yearsExperience })}
-              />
-            ) : null}
-          </View>
-          {isNarrow && action}
+          <WorkerDetail icon="location-outline" text={`${placeName}\u00a0·\u00a0${distance}`} />
+          {worker.yearsExperience ? (
+            <WorkerDetail
+              icon="hammer-outline"
+              text={t('workers.experience', { count: worker.yearsExperience })}
+            />
+          ) : null}
+          {isNarrow && <View style={styles.action}>{action}</View>}
         </View>
       </Card>
     </Pressable>
@@ -78,15 +77,16 @@ function WorkerDetail({ icon, text }: { icon: IconName; text: string }): ReactEl
 }
 
 const styles = StyleSheet.create({
+  pressed: { opacity: 0.8 },
   skills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + spacing.xxs },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  details: {
-    flex: 1,
+  footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
+    gap: spacing.xs,
   },
+  action: { marginLeft: 'auto' },
   detail: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   detailText: { flexShrink: 1 },
 });

@@ -9,7 +9,6 @@ export const invitations = {
   inviteToJob: 'Invite to a job',
   chooseJob: 'Choose a job. They can apply in one tap.',
   postNewJob: 'Or invite them to a new job:',
-  moreJobs: 'Show more jobs',
   noOpenJobs:
     "You have no open jobs. Pick the kind of work, and we'll send the invitation when you publish.",
   sent: '{{name}} is invited.',

@@ -47,7 +47,7 @@ export const myJobs = {
       title: 'Post your first job.',
       message: 'Start from a template. Workers near you can apply right away.',
     },
-    allFilled: { title: 'Your hiring is done', message: 'Your jobs and workers are under Filled.' },
+    allFilled: { title: 'Your hiring is done', message: 'Find your jobs under Filled.' },
     open: { title: 'No open jobs', message: 'Need a hand? Posting takes a minute.' },
     filled: {
       title: 'No filled jobs',

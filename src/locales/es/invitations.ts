@@ -11,7 +11,6 @@ export const invitations: typeof english = {
   inviteToJob: 'Invitar a un trabajo',
   chooseJob: 'Elige un trabajo. Podrá solicitarlo con un toque.',
   postNewJob: 'O elige un trabajo nuevo:',
-  moreJobs: 'Ver más trabajos',
   noOpenJobs:
     'No tienes trabajos abiertos. Elige el tipo de trabajo y enviaremos la invitación cuando lo publiques.',
   sent: '{{name}} ya tiene tu invitación.',

@@ -27,7 +27,8 @@ export function WorkersScreen(): ReactElement {
   const [skills, setSkills] = useState<Category[]>([]);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const place = chosenPlace ?? getHomePlace(me);
-  const query = useWorkers({ lat: place.lat, lng: place.lng, radiusKm, category: skills });
+  const search = { lat: place.lat, lng: place.lng, radiusKm, category: skills };
+  const query = useWorkers(search);
 
   return (
     <Screen>
@@ -47,6 +48,8 @@ export function WorkersScreen(): ReactElement {
         <CategoryFilterChips value={skills} onChange={setSkills} />
       </ChipRow>
       <QueryList
+        // The key resets the scroll offset when the search changes.
+        key={JSON.stringify(search)}
         query={query}
         items={query.data ?? []}
         keyExtractor={(worker) => worker.id}
