@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
 import type { ApplicationSection } from '../../lib/utils/applicationRows';
 import { SectionHeader } from '../ui/SectionHeader';
 import { TextLink } from '../ui/TextLink';
@@ -19,27 +17,19 @@ export function ApplicationSectionHeader({
 }: ApplicationSectionHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const workRecordLink = (
+    <TextLink
+      icon="receipt-outline"
+      label={t('workRecord.title')}
+      onPress={() => navigation.navigate('WorkRecord')}
+    />
+  );
 
   return (
-    <View style={styles.header}>
-      <SectionHeader title={t(`applications.groups.${section}`)} detail={count} />
-      {section === 'done' && (
-        <TextLink
-          icon="receipt-outline"
-          label={t('workRecord.title')}
-          onPress={() => navigation.navigate('WorkRecord')}
-        />
-      )}
-    </View>
+    <SectionHeader
+      title={t(`applications.groups.${section}`)}
+      detail={count}
+      action={section === 'done' && workRecordLink}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-});

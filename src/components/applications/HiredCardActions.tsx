@@ -1,18 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { WorkerApplication } from '../../lib/api/models';
 import { useConfirmAttendance } from '../../lib/hooks/useApplications';
-import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
 import { useOpenDirections } from '../../lib/hooks/useOpenDirections';
+import { ErrorBanner } from '../query/ErrorBanner';
 import { AppText } from '../ui/AppText';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+
+// Without a flex basis, Yoga measures a row with a growing child as full width, so it always wraps.
+const SECONDARY_ACTIONS_WIDTH = 196;
 
 export function HiredCardActions({
   application,
@@ -22,7 +24,7 @@ export function HiredCardActions({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const getErrorMessage = useErrorMessage();
+  const { fontScale } = useWindowDimensions();
   const openDirections = useOpenDirections();
   const confirmation = useConfirmAttendance();
 
@@ -31,9 +33,7 @@ export function HiredCardActions({
 
   return (
     <>
-      {confirmation.isError && (
-        <Banner tone="danger" message={getErrorMessage(confirmation.error)} />
-      )}
+      <ErrorBanner error={confirmation.error} />
       <View style={styles.actions}>
         {canConfirm && (
           <Button
@@ -46,7 +46,7 @@ export function HiredCardActions({
             style={styles.button}
           />
         )}
-        <View style={styles.secondaryActions}>
+        <View style={[styles.secondaryActions, { flexBasis: SECONDARY_ACTIONS_WIDTH * fontScale }]}>
           {job.address !== undefined && (
             <Button
               isCompact

@@ -7,7 +7,7 @@ import { sizes, spacing } from '../../constants/theme';
 import type { UserSummary } from '../../lib/api/models';
 import { useDisplayName } from '../../lib/hooks/useDisplayName';
 import { SafetyMenu } from '../safety/SafetyMenu';
-import { AppText } from '../ui/AppText';
+import { AppText, MAX_HEADER_FONT_SCALE } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { ScalePressable } from '../ui/ScalePressable';
 import { StackHeader } from '../ui/StackHeader';
@@ -33,7 +33,12 @@ export const ChatHeader = memo(function ChatHeader({ user }: ChatHeaderProps): R
         style={styles.user}
       >
         <Avatar name={name} photoUrl={user.photoUrl} size={40} />
-        <AppText variant="heading" numberOfLines={1} style={styles.name}>
+        <AppText
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.name}
+        >
           {name}
         </AppText>
       </ScalePressable>

@@ -6,6 +6,7 @@ import { LIMITS } from '../../constants/limits';
 import { spacing, typography } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import type { QuickReplyKey } from '../../lib/api/models';
+import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
 import { useDraft } from '../../lib/hooks/useDraft';
 import { useSendMessage } from '../../lib/hooks/useOutbox';
 import { countCodePoints } from '../../lib/utils/text';
@@ -36,6 +37,7 @@ export function Composer({ conversationId, quickReplyKeys }: ComposerProps): Rea
   const length = countCodePoints(body);
   const isTooLong = length > max;
   const lineHeight = typography.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  useAnnouncement(isTooLong ? t('common.tooLong', { max }) : undefined);
 
   function sendDraft(): void {
     sendMessage(body);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useChatClient } from '../../context/ChatContext';
+import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
 import { AppText } from '../ui/AppText';
 import { TextLink } from '../ui/TextLink';
 
@@ -21,6 +22,7 @@ export function FailedMessageLine({
 }: FailedMessageLineProps): ReactElement {
   const { t } = useTranslation();
   const { outbox } = useChatClient();
+  useAnnouncement(t('messages.status.failed'));
 
   return (
     <View style={styles.line}>

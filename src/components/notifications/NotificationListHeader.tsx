@@ -8,7 +8,7 @@ import { useIsOffline } from '../../lib/hooks/useIsOffline';
 import { useMarkNotificationsRead } from '../../lib/hooks/useNotifications';
 import { useUnreadCounts } from '../../lib/hooks/useUnreadCounts';
 import { showErrorToast } from '../../lib/toast';
-import { AppText } from '../ui/AppText';
+import { SectionHeader } from '../ui/SectionHeader';
 import { TextLink } from '../ui/TextLink';
 
 /** Renders nothing once every notification is read. */
@@ -27,26 +27,20 @@ export function NotificationListHeader(): ReactElement | null {
 
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="heading">
-        {t('notifications.unreadCount', { count })}
-      </AppText>
-      <TextLink
-        label={t('notifications.markAllRead')}
-        isDisabled={isOffline || isPending}
-        onPress={markAllRead}
+      <SectionHeader
+        title={t('notifications.unreadCount', { count })}
+        action={
+          <TextLink
+            label={t('notifications.markAllRead')}
+            isDisabled={isOffline || isPending}
+            onPress={markAllRead}
+          />
+        }
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

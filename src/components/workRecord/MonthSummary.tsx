@@ -7,6 +7,7 @@ import type { WorkRecordMonth } from '../../lib/api/models';
 import { useWorkRecordText } from '../../lib/hooks/useWorkRecordText';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { SectionHeader } from '../ui/SectionHeader';
 import { ShareRecordButton } from './ShareRecordButton';
 
 export const MonthSummary = memo(function MonthSummary({
@@ -24,12 +25,10 @@ export const MonthSummary = memo(function MonthSummary({
 
   return (
     <View style={styles.summary}>
-      <View style={styles.header}>
-        <AppText role="heading" variant="heading" style={styles.title}>
-          {title}
-        </AppText>
-        <ShareRecordButton subject={title} getText={() => describeMonth(month)} />
-      </View>
+      <SectionHeader
+        title={title}
+        action={<ShareRecordButton subject={title} getText={() => describeMonth(month)} />}
+      />
       <Card variant="tinted" style={styles.totals}>
         <View accessible style={styles.pay}>
           <AppText variant="display" color="primary">
@@ -55,9 +54,7 @@ export const MonthSummary = memo(function MonthSummary({
 });
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.md, paddingTop: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  summary: { gap: spacing.md, paddingTop: spacing.sm },
   totals: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
   pay: { flexGrow: 1, flexShrink: 1 },
   counts: { flexDirection: 'row', gap: spacing.xxl },

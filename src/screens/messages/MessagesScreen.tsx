@@ -41,6 +41,7 @@ export function MessagesScreen(): ReactElement {
         ))}
       </ChipRow>
       <QueryList
+        key={filter}
         isFullBleed
         query={conversations}
         items={conversations.data ?? []}
