@@ -14,7 +14,7 @@ export const myJobs = {
   removed: 'Removed by Sunup',
   postJob: 'Post a job',
   showFilled: 'See filled jobs',
-  offlineNote: "You're offline. Connect to change this job.",
+  offlineNote: 'Connect to change this job.',
   actions: {
     view_applicants: 'Applicants ({{applicantCount}})',
     invite: 'Invite workers',

@@ -16,7 +16,7 @@ export const myJobs: typeof english = {
   removed: 'Retirado por Sunup',
   postJob: 'Publicar un trabajo',
   showFilled: 'Ver cubiertos',
-  offlineNote: 'Sin conexión. Conéctate para cambiar este trabajo.',
+  offlineNote: 'Conéctate para hacer cambios.',
   actions: {
     view_applicants: 'Solicitudes ({{applicantCount}})',
     invite: 'Invitar personas',
