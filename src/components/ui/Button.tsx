@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing, tones, type ColorPair } from '../../constants/theme';
@@ -25,6 +25,8 @@ interface ButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
+  /** A glyph from outside Ionicons, in place of `icon`. */
+  leading?: ReactNode;
   isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -37,6 +39,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  leading,
   isCompact = false,
   isLoading = false,
   isDisabled = false,
@@ -62,6 +65,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {!isLoading && leading}
       {!isLoading && icon && <Icon name={icon} size={isCompact ? 18 : 20} color={foreground} />}
       <AppText
         variant={isCompact ? 'compactButton' : 'button'}
