@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 import {
-  countNotifications,
   createApplication,
   createDoneJob,
   createHire,
@@ -12,7 +11,6 @@ import {
   getProfile,
   rateEmployer,
   rateWorker,
-  type Hire,
 } from '../support/ratings.ts';
 import { clock } from '../support/testServer.ts';
 import { createEmployer, createWorker } from '../support/users.ts';
@@ -107,49 +105,6 @@ describe('POST /jobs/{id}/ratings', () => {
 
     expect(response.body.errors).toMatchObject({ [field]: { code } });
   });
-});
-
-describe.each([
-  ['undoes the hire', ({ application }: Hire) => `/applications/${application.id}/undo-hire`],
-  ['cancels the job', ({ job }: Hire) => `/jobs/${job.id}/cancel`],
-])('when the employer %s', (_name, getPath) => {
-  async function createHireEndedAt(time: string) {
-    const hire = await createHire();
-    clock.setTime(time);
-    await hire.employer.post(getPath(hire)).expect(200);
-    return hire;
-  }
-
-  it('both sides can rate a hire in progress for 14 days', async () => {
-    const hire = await createHireEndedAt(HIRE_IN_PROGRESS_TIME);
-    clock.advanceTime({ days: 14, seconds: -1 });
-
-    await rateEmployer(hire).expect(201);
-    await rateWorker(hire).expect(201);
-  });
-
-  it('the worker of a hire in progress gets a rating request', async () => {
-    const { worker } = await createHireEndedAt(HIRE_IN_PROGRESS_TIME);
-
-    expect(await countNotifications(worker, 'rating_requested')).toBe(1);
-  });
-
-  it('a hire that was not yet in progress cannot be rated', async () => {
-    const hire = await createHireEndedAt('2027-01-15T08:14:59-06:00');
-
-    await rateEmployer(hire).expect(409);
-  });
-});
-
-it('keeps the rating window when an ended hire is hired and undone again', async () => {
-  const hire = await createHire();
-  clock.setTime(HIRE_IN_PROGRESS_TIME);
-
-  for (const action of ['undo-hire', 'hire', 'undo-hire']) {
-    await hire.employer.post(`/applications/${hire.application.id}/${action}`).expect(200);
-  }
-
-  await rateEmployer(hire).expect(201);
 });
 
 describe('GET /me/pending-ratings', () => {

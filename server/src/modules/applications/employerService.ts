@@ -5,15 +5,14 @@ import { assertPreconditions } from '../../http/policy.ts';
 import { updateStaffing } from '../jobs/queries/writeQueries.ts';
 import { JOB_POLICY, VIEWER_IS_EMPLOYER } from '../jobs/rules/policy.ts';
 import { getPrivateFields } from '../jobs/rules/privacy.ts';
-import { getRatingDeadline } from '../jobs/rules/schedule.ts';
 import { loadJobState, lockJobState } from '../jobs/state.ts';
 import { findApplicants } from './employerQueries.ts';
-import { notifyWorkers } from './notificationService.ts';
+import { notifyWorkers, requestRatingsFromWorkers } from './notificationService.ts';
 import { APPLICATION_POLICY } from './policy.ts';
 import { buildApplication } from './response.ts';
 import type { Applicant, ApplicantCursor, Application } from './schemas.ts';
 import { changeApplication } from './state.ts';
-import { markApplicationsSeen, updateApplication } from './writeQueries.ts';
+import { markApplicationsSeen, openRatingWindow, updateApplication } from './writeQueries.ts';
 
 export async function listApplicants(
   { db, preparedDb, clock }: AppContext,
@@ -93,10 +92,8 @@ export function undoHire(
     await updateStaffing(transaction, [job.id], now);
     await notifyWorkers(transaction, 'hire_undone', [application], now);
     if (application.isInProgress) {
-      await updateApplication(transaction, applicationId, {
-        ratingDeadline: getRatingDeadline(now),
-      });
-      await notifyWorkers(transaction, 'rating_requested', [application], now);
+      const hire = await openRatingWindow(transaction, applicationId, now);
+      await requestRatingsFromWorkers(transaction, [hire], now);
     }
   });
 }

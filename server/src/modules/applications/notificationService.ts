@@ -2,7 +2,7 @@ import type { Database } from '../../db/database.ts';
 import type { NotificationKind } from '../../db/schema.ts';
 import { createNotifications } from '../notifications/service.ts';
 import type { ApplicationParties } from './queries.ts';
-import type { WithdrawnApplication } from './writeQueries.ts';
+import type { FinishedHire, WithdrawnApplication } from './writeQueries.ts';
 
 export function notifyWorkers(
   transaction: Database,
@@ -32,6 +32,26 @@ export function notifyEmployers(
     actorId: workerId,
   }));
   return createNotifications(transaction, notifications, now);
+}
+
+export function requestRatingsFromWorkers(
+  transaction: Database,
+  hires: FinishedHire[],
+  now: Date,
+): Promise<void> {
+  const unratedHires = hires.filter((hire) => !hire.hasWorkerRated);
+  return notifyWorkers(transaction, 'rating_requested', unratedHires, now);
+}
+
+/** One request for each job, however many of its workers are unrated. */
+export function requestRatingsFromEmployers(
+  transaction: Database,
+  hires: FinishedHire[],
+  now: Date,
+): Promise<void> {
+  const unratedHires = hires.filter((hire) => !hire.hasEmployerRated);
+  const hireByJobId = new Map(unratedHires.map((hire) => [hire.jobId, hire]));
+  return notifyEmployers(transaction, 'rating_requested', [...hireByJobId.values()], now);
 }
 
 export async function notifyOfWithdrawals(

@@ -12,6 +12,22 @@ const PARTY_COLUMNS = [
   'applications.employerId',
 ] as const;
 
+const FINISHED_HIRE_COLUMNS = [
+  ...PARTY_COLUMNS,
+  sql<boolean>`EXISTS (
+    SELECT FROM ratings WHERE job_id = applications.job_id AND rater_id = applications.worker_id
+  )`.as('hasWorkerRated'),
+  sql<boolean>`EXISTS (
+    SELECT FROM ratings WHERE job_id = applications.job_id AND ratee_id = applications.worker_id
+  )`.as('hasEmployerRated'),
+] as const;
+
+/** Either side may have rated already, if the worker was hired again after an undone hire. */
+export interface FinishedHire extends ApplicationParties {
+  hasWorkerRated: boolean;
+  hasEmployerRated: boolean;
+}
+
 export interface WithdrawnApplication extends ApplicationParties {
   wasHired: boolean;
 }
@@ -83,12 +99,25 @@ export function endHires(
     .execute();
 }
 
+export function openRatingWindow(
+  db: Database,
+  applicationId: string,
+  now: Date,
+): Promise<FinishedHire> {
+  return db
+    .updateTable('applications')
+    .set({ ratingDeadline: getRatingDeadline(now) })
+    .where('id', '=', applicationId)
+    .returning(FINISHED_HIRE_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
 export function openRatingWindows(
   db: Database,
   jobIds: string[],
   scope: 'all_hires' | 'hires_in_progress',
   now: Date,
-): Promise<ApplicationParties[]> {
+): Promise<FinishedHire[]> {
   return db
     .updateTable('applications')
     .from('jobs')
@@ -97,7 +126,7 @@ export function openRatingWindows(
     .where(buildIdFilter('jobs.id', jobIds))
     .where('applications.status', '=', 'hired')
     .$if(scope === 'hires_in_progress', (query) => query.where(buildIsHireInProgress(now)))
-    .returning(PARTY_COLUMNS)
+    .returning(FINISHED_HIRE_COLUMNS)
     .execute();
 }
 

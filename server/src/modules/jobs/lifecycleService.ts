@@ -1,10 +1,11 @@
 import type { Database } from '../../db/database.ts';
 import type { CancelReason } from '../../db/schema.ts';
-import { notifyWorkers } from '../applications/notificationService.ts';
-import { findParties, type ApplicationParties } from '../applications/queries.ts';
+import { notifyWorkers, requestRatingsFromWorkers } from '../applications/notificationService.ts';
+import { findParties } from '../applications/queries.ts';
 import {
   openRatingWindows,
   withdrawApplications,
+  type FinishedHire,
   type WithdrawnApplication,
 } from '../applications/writeQueries.ts';
 import { lockUserRows } from './queries/lockQueries.ts';
@@ -24,7 +25,7 @@ export async function cancelJobs(
   await notifyWorkers(transaction, 'job_cancelled', applications, now);
 
   const endedHires = await openRatingWindows(transaction, jobIds, 'hires_in_progress', now);
-  await notifyWorkers(transaction, 'rating_requested', endedHires, now);
+  await requestRatingsFromWorkers(transaction, endedHires, now);
 }
 
 /** Returns the hires of the jobs. */
@@ -32,10 +33,10 @@ export async function completeJobs(
   transaction: Database,
   jobIds: string[],
   now: Date,
-): Promise<ApplicationParties[]> {
+): Promise<FinishedHire[]> {
   const jobs = await closeJobs(transaction, jobIds, { status: 'done' }, now);
   const hires = await openRatingWindows(transaction, jobIds, 'all_hires', now);
-  await notifyWorkers(transaction, 'rating_requested', hires, now);
+  await requestRatingsFromWorkers(transaction, hires, now);
 
   const userIds = [...jobs.map((job) => job.employerId), ...hires.map((hire) => hire.workerId)];
   await lockUserRows(transaction, userIds);

@@ -1,6 +1,6 @@
 import { subHours } from 'date-fns/subHours';
 import type { AppContext } from '../../context.ts';
-import { notifyEmployers, notifyWorkers } from '../applications/notificationService.ts';
+import { notifyWorkers, requestRatingsFromEmployers } from '../applications/notificationService.ts';
 import { findParties } from '../applications/queries.ts';
 import { createNotifications } from '../notifications/service.ts';
 import { completeJobs } from './lifecycleService.ts';
@@ -47,8 +47,7 @@ export function completeOverdueJobs({ db, clock }: AppContext): Promise<void> {
         .orderBy('expiresAt'),
     async (transaction, jobIds) => {
       const hires = await completeJobs(transaction, jobIds, now);
-      const hireByJobId = new Map(hires.map((hire) => [hire.jobId, hire]));
-      await notifyEmployers(transaction, 'rating_requested', [...hireByJobId.values()], now);
+      await requestRatingsFromEmployers(transaction, hires, now);
     },
   );
 }
