@@ -57,30 +57,23 @@ export function findNearbyJobIds(
   now: Date,
 ): Promise<{ jobId: string; date: string; distanceKm: number }[]> {
   const { pinLat, pinLng, cursor } = search;
-  let matches = selectMatchingJobs(db, viewerId, search, now)
-    .select(['id as jobId', 'date', buildDistanceKm(APPROXIMATE_POINT, search).as('distanceKm')])
-    .orderBy('date')
-    // Without OFFSET, PostgreSQL inlines this subquery and computes distanceKm once for each use.
-    .offset(0);
-  if (pinLat !== undefined) matches = matches.where('approxLat', '=', pinLat);
-  if (pinLng !== undefined) matches = matches.where('approxLng', '=', pinLng);
-  // The scan starts at the cursor's date.
-  if (cursor) matches = matches.where('date', '>=', cursor[0]);
-
-  let page = db
-    .selectFrom(matches.as('matches'))
-    .selectAll()
-    .where('distanceKm', '<=', search.radiusKm)
+  const distanceKm = buildDistanceKm(APPROXIMATE_POINT, search);
+  let query = selectMatchingJobs(db, viewerId, search, now)
+    .select(['id as jobId', 'date', distanceKm.as('distanceKm')])
+    .where(distanceKm, '<=', search.radiusKm)
     .orderBy('date')
     .orderBy('distanceKm')
-    .orderBy('jobId')
+    .orderBy('id')
     .limit(PAGE_SIZE + 1);
+  if (pinLat !== undefined) query = query.where('approxLat', '=', pinLat);
+  if (pinLng !== undefined) query = query.where('approxLng', '=', pinLng);
   if (cursor) {
-    page = page.where((eb) =>
-      eb(eb.refTuple('date', 'distanceKm', 'jobId'), '>', eb.tuple(...cursor)),
-    );
+    const [cursorDate] = cursor;
+    query = query
+      .where('date', '>=', cursorDate)
+      .where(sql<boolean>`(jobs.date, ${distanceKm}, jobs.id) > (${sql.join(cursor)})`);
   }
-  return page.execute();
+  return query.execute();
 }
 
 export function findJobPins(
@@ -100,15 +93,16 @@ export function findJobPins(
     .whereRef('hiredCount', '<', 'workersNeeded')
     .groupBy(['approxLat', 'approxLng'])
     .orderBy('approxLat')
-    .orderBy('approxLng')
-    // Without OFFSET, PostgreSQL tests the radius for each job instead of each pin.
-    .offset(0);
+    .orderBy('approxLng');
 
+  // Materialized, so that the radius is tested once for each pin and not for each job.
   return db
-    .selectFrom(pins.as('pins'))
+    .with(
+      (cte) => cte('pins').materialized(),
+      () => pins,
+    )
+    .selectFrom('pins')
     .selectAll()
     .where(buildDistanceKm({ lat: 'lat', lng: 'lng' }, filters), '<=', filters.radiusKm)
-    .orderBy('lat')
-    .orderBy('lng')
     .execute();
 }
