@@ -21,32 +21,40 @@ export interface RateLimiter {
    * calling it inside a transaction can exhaust the pool.
    */
   consumePoints(name: RateLimitName, key: string, pointCount?: number): Promise<void>;
+  /** Returns one consumed point, for an action that the server failed to perform. */
+  refundPoint(name: RateLimitName, key: string): Promise<void>;
 }
 
 export function createRateLimiter(pool: pg.Pool): RateLimiter {
+  function createCounter(name: RateLimitName): RateLimiterPostgres {
+    return new RateLimiterPostgres({
+      ...RATE_LIMITS[name],
+      keyPrefix: name,
+      storeClient: pool,
+      storeType: 'pool',
+      // A migration creates the table, and a scheduled task removes its expired rows.
+      tableName: 'rate_limits',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+    });
+  }
+
   return {
     async consumePoints(name, key, pointCount = 1) {
-      const limit = RATE_LIMITS[name];
-      const limiter = new RateLimiterPostgres({
-        ...limit,
-        keyPrefix: name,
-        storeClient: pool,
-        storeType: 'pool',
-        // A migration creates the table, and a scheduled task removes its expired rows.
-        tableName: 'rate_limits',
-        tableCreated: true,
-        clearExpiredByTimeout: false,
-      });
       try {
-        await limiter.consume(key, pointCount);
+        await createCounter(name).consume(key, pointCount);
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) throw rejection;
+        const { points, duration } = RATE_LIMITS[name];
         throw new ApiError(
           'rate_limited',
-          `${name} is limited to ${limit.points} per ${limit.duration} seconds`,
+          `${name} is limited to ${points} per ${duration} seconds`,
           { retryAfterSeconds: Math.max(1, Math.ceil(rejection.msBeforeNext / 1000)) },
         );
       }
+    },
+    async refundPoint(name, key) {
+      await createCounter(name).reward(key);
     },
   };
 }

@@ -35,14 +35,33 @@ describe('POST /auth/code', () => {
 
     expect(response.body.errors.email.code).toBe('email_invalid');
   });
+});
 
-  it('returns 503 when the SMTP server rejects the email', async () => {
-    const sendEmail = vi.spyOn(context.mailer, 'sendEmail').mockRejectedValue(new Error('421'));
+describe('POST /auth/code when the SMTP server rejects the email', () => {
+  function requestUndeliveredCode() {
+    const sendEmail = vi.spyOn(context.mailer, 'sendEmail').mockRejectedValueOnce(new Error('421'));
     onTestFinished(() => sendEmail.mockRestore());
+    return createClient().post('/auth/code', { email: EMAIL });
+  }
 
-    const response = await createClient().post('/auth/code', { email: EMAIL });
+  it('returns 503', async () => {
+    const response = await requestUndeliveredCode();
 
     expect(response.body).toMatchObject({ status: 503, code: 'email_unavailable' });
+  });
+
+  it('does not count towards the 5 codes an hour', async () => {
+    for (let index = 0; index < 5; index += 1) await requestUndeliveredCode().expect(503);
+
+    await createClient().post('/auth/code', { email: EMAIL }).expect(204);
+  });
+
+  it('keeps the earlier code valid', async () => {
+    const code = await requestCode(EMAIL);
+
+    await requestUndeliveredCode().expect(503);
+
+    await verifyCode(EMAIL, code).expect(200);
   });
 });
 

@@ -31,17 +31,19 @@ export async function sendCode(
   await rateLimiter.consumePoints('codesPerEmail', emailHash);
 
   const code = generateCode();
+  // Sent within the request, not queued, so that the user learns of an SMTP failure at once.
+  try {
+    await mailer.sendEmail(buildCodeEmail({ email, locale, purpose, code }));
+  } catch (cause) {
+    await rateLimiter.refundPoint('codesPerEmail', emailHash);
+    throw new ApiError('email_unavailable', 'SMTP server did not accept the email', { cause });
+  }
+  // Stored only once it is sent, so that a refunded request allows no further guesses.
   await upsertCode(db, {
     emailHash,
     codeHash: hashCode(config, purpose, { email, code }),
     expiresAt: addMinutes(clock.now(), CODE_LIFETIME_MINUTES),
   });
-  // Sent within the request, not queued, so that the user learns of an SMTP failure at once.
-  try {
-    await mailer.sendEmail(buildCodeEmail({ email, locale, purpose, code }));
-  } catch (cause) {
-    throw new ApiError('email_unavailable', 'SMTP server did not accept the email', { cause });
-  }
 }
 
 /** Throws unless `verification` has the email's current code, which is then deleted. */
