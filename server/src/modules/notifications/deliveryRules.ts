@@ -34,6 +34,7 @@ const EMAILED_KINDS = [
   'application_received',
   'application_hired',
   'hire_undone',
+  'hire_withdrawn',
   'job_cancelled',
   'job_changed',
   'invitation_received',
@@ -55,6 +56,7 @@ export function isObsolete(notification: UnreadNotification): boolean {
   if (kind === 'job_changed') return hasApplicationEnded(recipientStatus);
   if (kind === 'application_hired') return recipientStatus !== 'hired';
   if (kind === 'hire_undone') return recipientStatus === 'hired';
+  if (kind === 'hire_withdrawn') return actorStatus === 'hired';
   if (kind === 'invitation_received' || kind === 'job_alert') return !isJobAvailable;
   return false;
 }
