@@ -22,6 +22,8 @@ export interface EmailContent {
   paragraphs: string[];
   card?: EmailCard;
   action?: EmailAction;
+  /** Labelled values for the reader to copy, such as ids. */
+  references?: Record<string, string>;
   footer: string;
 }
 
@@ -38,7 +40,9 @@ const STYLES = {
   code: 'margin:0 0 16px;padding:20px 0;border-radius:14px;background:#E1F2FC;color:#086EAE;font-size:32px;font-weight:800;letter-spacing:8px;text-align:center',
   paragraph: 'margin:0 0 16px;white-space:pre-line',
   card: 'margin:0 0 16px;padding:16px;border-radius:14px;background:#F4F7FA',
-  cardLine: 'color:#55636F',
+  cardLine: 'color:#55636F;white-space:pre-line',
+  reference: 'margin:0 0 16px;color:#55636F;font-size:13px;line-height:18px',
+  referenceValue: 'color:#14202B;font:12px/18px Menlo,Consolas,monospace',
   action:
     'display:block;margin:0 0 16px;padding:14px;border-radius:14px;background:#086EAE;color:#FFFFFF;font-weight:700;text-align:center;text-decoration:none',
   footer: 'margin:16px 4px 0;color:#55636F;font-size:13px;line-height:18px',
@@ -51,8 +55,24 @@ function renderCard({ title, lines }: EmailCard): Html {
   </div>`;
 }
 
+function renderReference([label, value]: [string, string]): Html {
+  return html`<p style="${STYLES.reference}">
+    ${label}<br /><code style="${STYLES.referenceValue}">${value}</code>
+  </p>`;
+}
+
 function renderHtml(content: EmailContent): Html {
-  const { locale, subject, heading, code, paragraphs, card, action, footer } = content;
+  const {
+    locale,
+    subject,
+    heading,
+    code,
+    paragraphs,
+    card,
+    action,
+    references = {},
+    footer,
+  } = content;
   return html`<!doctype html>
     <html lang="${locale}">
       <head>
@@ -71,6 +91,7 @@ function renderHtml(content: EmailContent): Html {
             ${paragraphs.map((text) => html`<p style="${STYLES.paragraph}">${text}</p>`)}
             ${card && renderCard(card)}
             ${action && html`<a href="${action.url}" style="${STYLES.action}">${action.label}</a>`}
+            ${Object.entries(references).map(renderReference)}
           </div>
           <p style="${STYLES.footer}">${footer}</p>
         </div>
@@ -78,13 +99,15 @@ function renderHtml(content: EmailContent): Html {
     </html>`;
 }
 
-function renderText({ heading, code, paragraphs, card, action, footer }: EmailContent): string {
+function renderText(content: EmailContent): string {
+  const { heading, code, paragraphs, card, action, references = {}, footer } = content;
   const blocks = [
     heading,
     code,
     ...paragraphs,
     card && [card.title, ...card.lines].join('\n'),
     action && `${action.label}: ${action.url}`,
+    ...Object.entries(references).map(([label, value]) => `${label}: ${value}`),
     footer,
   ];
   return blocks.filter(Boolean).join('\n\n');

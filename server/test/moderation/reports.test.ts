@@ -34,6 +34,30 @@ describe('POST /reports', () => {
     ]);
   });
 
+  it.each([
+    ['job', createJobTarget, 'remove-job'],
+    ['profile', createProfileTarget, 'remove-profile'],
+    ['message', createMessageTarget, 'remove-message'],
+    ['review', createRatingTarget, 'remove-rating'],
+  ])('emails the command that removes a %s', async (name, createTarget, command) => {
+    const { reporter, target } = await createTarget();
+
+    await postReport(reporter, target).expect(201);
+
+    const [email] = await getSupportEmails();
+    expect(email?.text).toContain(`Remove the ${name}: ${command} ${target.targetId}`);
+  });
+
+  it('emails the reason and the details', async () => {
+    const { reporter, target } = await createJobTarget();
+
+    await postReport(reporter, target, { reason: 'not_paid', details: 'He left' }).expect(201);
+
+    expect(await getSupportEmails()).toMatchObject([
+      { subject: 'Reported job: not paid', text: expect.stringContaining('“He left”') },
+    ]);
+  });
+
   it('keeps the copy after the content is edited', async () => {
     const { author, reporter, target } = await createProfileTarget('Send me $50');
     await postReport(reporter, target).expect(201);

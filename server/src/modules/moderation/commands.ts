@@ -46,7 +46,7 @@ function parseId(argument = ''): string {
 async function listOpenReports(db: Database): Promise<string> {
   const reports = await findOpenReports(db);
   if (reports.length === 0) return 'No open reports.';
-  const text = reports.map((report) => describeReport(report).join('\n')).join('\n\n');
+  const text = reports.map(describeReport).join('\n\n');
   // Users wrote this text, and a terminal would execute its control characters.
   return text.replace(/[^\P{Control}\n]/gu, ' ');
 }

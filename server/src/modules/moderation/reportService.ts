@@ -1,8 +1,8 @@
 import { subYears } from 'date-fns/subYears';
 import type { AppContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
-import { buildEmail } from '../../mail/layout.ts';
 import { enqueueTask } from '../../tasks/queue.ts';
+import { buildReportEmail } from './reportEmail.ts';
 import {
   deleteReportsResolvedBefore,
   findReport,
@@ -56,8 +56,8 @@ export async function createReport(
   });
 }
 
-/** The paragraphs that describe a report to an operator. */
-export function describeReport(report: ReportRow): string[] {
+/** Describes a report for the operator's terminal. */
+export function describeReport(report: ReportRow): string {
   const summary = formatFields({
     report: report.id,
     created: report.createdAt.toISOString(),
@@ -68,7 +68,7 @@ export function describeReport(report: ReportRow): string[] {
     photo: report.photoJpeg && `npm run moderate -- save-photo ${report.id}`,
     details: report.details,
   });
-  return [summary, `Content when reported:\n${report.content}`];
+  return `${summary}\nContent when reported:\n${report.content}`;
 }
 
 export async function emailReport(
@@ -76,19 +76,7 @@ export async function emailReport(
   { reportId }: { reportId: string },
 ): Promise<void> {
   const report = await findReport(db, reportId);
-  if (!report) return;
-
-  const subject = `Report of a ${report.targetType}: ${report.reason}`;
-  await mailer.sendEmail(
-    buildEmail({
-      to: config.SUPPORT_EMAIL,
-      locale: 'en',
-      subject,
-      heading: subject,
-      paragraphs: describeReport(report),
-      footer: 'Run "npm run moderate" on the server to list the operator commands.',
-    }),
-  );
+  if (report) await mailer.sendEmail(buildReportEmail(config.SUPPORT_EMAIL, report));
 }
 
 export function deleteOldReports({ db, clock }: AppContext): Promise<void> {
