@@ -1,64 +1,20 @@
-import { execFile } from 'node:child_process';
-import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { spawnServer, type ServerProcess } from '../dev/serverProcess.ts';
+import type { ServerProcess } from '../dev/serverProcess.ts';
 import { buildDevSettings } from '../dev/settings.ts';
+import { runReleaseEntry, spawnReleaseServer } from './support/release.ts';
 import { signIn } from './support/signIn.ts';
 import { databaseUrl, inbox } from './support/testServer.ts';
 import { createClient } from './support/users.ts';
 
-const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
-const RELEASE_PATHS = ['package.json', 'assets', 'data', 'migrations'];
-// Without this flag a linked package would resolve its imports in the full node_modules.
-const NODE_FLAGS = ['--preserve-symlinks'];
-const BUILD_TIMEOUT_MS = 300_000;
+const DATABASE_SETTINGS = { DATABASE_URL: databaseUrl };
 
-const runProgram = promisify(execFile);
-const releaseDirectory = await mkdtemp(join(tmpdir(), 'sunup-release-'));
 let serverProcess: ServerProcess;
 
-/** The top-level packages that `npm ci --omit=dev` installs. Linking them needs no network. */
-async function listProductionPackages() {
-  const lockFile = JSON.parse(await readFile(join(SERVER_DIRECTORY, 'package-lock.json'), 'utf8'));
-  return Object.entries<{ dev?: boolean }>(lockFile.packages)
-    .filter(
-      ([path, { dev }]) =>
-        path.lastIndexOf('node_modules/') === 0 && !dev && existsSync(join(SERVER_DIRECTORY, path)),
-    )
-    .map(([path]) => path);
-}
-
-async function buildRelease() {
-  // `npm run typecheck` checks the types; --noCheck emits the same files in a fraction of the time.
-  const buildArguments = ['--noCheck', '--outDir', join(releaseDirectory, 'dist')];
-  await runProgram('npm', ['run', 'build', '--', ...buildArguments], { cwd: SERVER_DIRECTORY });
-  for (const path of [...RELEASE_PATHS, ...(await listProductionPackages())]) {
-    await mkdir(dirname(join(releaseDirectory, path)), { recursive: true });
-    await symlink(join(SERVER_DIRECTORY, path), join(releaseDirectory, path));
-  }
-}
-
-function runEntry(args: string[], env: Record<string, string> = { DATABASE_URL: databaseUrl }) {
-  return runProgram(process.execPath, [...NODE_FLAGS, ...args], { cwd: releaseDirectory, env });
-}
-
 beforeAll(async () => {
-  await buildRelease();
-  serverProcess = await spawnServer(
-    [...NODE_FLAGS, join(releaseDirectory, 'dist/main.js')],
-    buildDevSettings(databaseUrl, inbox.url),
-  );
-}, BUILD_TIMEOUT_MS);
-
-afterAll(async () => {
-  await serverProcess?.stop();
-  await rm(releaseDirectory, { recursive: true });
+  serverProcess = await spawnReleaseServer(buildDevSettings(databaseUrl, inbox.url));
 });
+
+afterAll(() => serverProcess.stop());
 
 describe('the built server without dev dependencies', () => {
   it('signs a user in with a code sent over SMTP', async () => {
@@ -88,15 +44,19 @@ describe('the built server without dev dependencies', () => {
   });
 
   it('runs the migrations', async () => {
-    expect((await runEntry(['dist/migrate.js'])).stdout).toContain('database is up to date');
+    const { stdout } = await runReleaseEntry(['dist/migrate.js'], DATABASE_SETTINGS);
+
+    expect(stdout).toContain('database is up to date');
   });
 
   it('runs an operator command', async () => {
-    expect((await runEntry(['dist/moderate.js', 'reports'])).stdout).toBe('No open reports.\n');
+    const { stdout } = await runReleaseEntry(['dist/moderate.js', 'reports'], DATABASE_SETTINGS);
+
+    expect(stdout).toBe('No open reports.\n');
   });
 
   it('exits with the names of missing settings', async () => {
-    await expect(runEntry(['dist/main.js'], {})).rejects.toMatchObject({
+    await expect(runReleaseEntry(['dist/main.js'], {})).rejects.toMatchObject({
       code: 1,
       stderr: expect.stringContaining('AUTH_SECRET: is required'),
     });

@@ -1,14 +1,11 @@
-import { execFile } from 'node:child_process';
 import { readdir } from 'node:fs/promises';
-import { promisify } from 'node:util';
 import pg from 'pg';
 import { expect, it, onTestFinished } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
+import { runReleaseEntry } from '../support/release.ts';
 
 function runMigrateCommand(databaseUrl: string) {
-  return promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/migrate.ts'], {
-    env: { DATABASE_URL: databaseUrl },
-  });
+  return runReleaseEntry(['dist/migrate.js'], { DATABASE_URL: databaseUrl });
 }
 
 it('applies each migration once when two processes migrate at once', async () => {
