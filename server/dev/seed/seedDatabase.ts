@@ -17,7 +17,7 @@ export async function seedDatabase(appContext: AppContext): Promise<void> {
   const earlierTaskIds = await listTaskIds(appContext.db);
   const context: SeedContext = {
     ...appContext,
-    rateLimiter: { consumePoints: () => Promise.resolve() },
+    rateLimiter: { ...appContext.rateLimiter, consumePoints: () => Promise.resolve() },
     userIds: await seedUsers(appContext),
   };
 
