@@ -62,7 +62,7 @@ export function startChatDevice(
     getBubbles: () =>
       buildThreadRows(
         client.threads.getThread(CONVERSATION_ID),
-        client.outbox.getEntries(),
+        client.outbox.store.getEntries(),
         userId,
       ).map((row) => `${row.body}: ${row.status}`),
     killApp: () => {

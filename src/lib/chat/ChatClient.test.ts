@@ -79,7 +79,7 @@ describe('history', () => {
     await device.client.threads.syncThread(CONVERSATION_ID);
 
     expect(device.getBubbles()).toEqual(['1: sent']);
-    expect(device.client.outbox.getEntries()).toEqual([]);
+    expect(device.client.outbox.store.getEntries()).toEqual([]);
   });
 
   it('shows an acknowledged message whose message:new frame is lost', async () => {

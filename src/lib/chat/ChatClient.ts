@@ -45,7 +45,7 @@ export class ChatClient {
 
   start(): void {
     this.isStarted = true;
-    void this.outbox.restoreEntries();
+    void this.outbox.store.restoreEntries();
     this.socket.connect();
   }
 

@@ -1,19 +1,12 @@
-import { Emitter } from '../utils/Emitter';
-import {
-  loadOutboxEntries,
-  saveOutboxEntries,
-  type OutboxEntry,
-  type OutgoingMessage,
-} from './outboxStorage';
+import type { OutboxEntry, OutgoingMessage } from './outboxStorage';
+import { OutboxStore, type OutboxStoreOptions } from './OutboxStore';
 import type { SocketClient, SocketEvent } from './SocketClient';
 
 const ACK_TIMEOUT_MS = 15_000;
 const MAX_TIMEOUT_COUNT = 3;
 
-interface OutboxOptions {
-  userId: string;
+interface OutboxOptions extends OutboxStoreOptions {
   socket: SocketClient;
-  onStorageError: (error: Error) => void;
 }
 
 type SendState =
@@ -22,44 +15,32 @@ type SendState =
   | { status: 'rateLimited'; timer: ReturnType<typeof setTimeout> };
 
 /**
- * The persisted queue of an account's unsent messages. One message is in flight at a time, which
- * keeps the order across reconnects. Resending is safe because the server deduplicates by
- * `clientId`.
+ * Sends the entries of `store`. One message is in flight at a time, which keeps the order across
+ * reconnects. Resending is safe because the server deduplicates by `clientId`.
  */
-export class Outbox extends Emitter {
-  private entries: OutboxEntry[] = [];
-  private restoreStatus: 'pending' | 'failed' | 'restored' = 'pending';
+export class Outbox {
+  readonly store: OutboxStore;
   private sendState: SendState = { status: 'idle' };
 
   constructor(private readonly options: OutboxOptions) {
-    super();
+    this.store = new OutboxStore(options);
+    this.store.subscribe(() => this.sendNextEntry());
   }
 
-  readonly getEntries = (): OutboxEntry[] => this.entries;
+  private get entries(): OutboxEntry[] {
+    return this.store.getEntries();
+  }
 
   findEntry(clientId: string): OutboxEntry | undefined {
     return this.entries.find((entry) => entry.message.clientId === clientId);
   }
 
-  /**
-   * Nothing is sent until this settles, because stored entries go first. Nothing is saved until it
-   * succeeds, because that would overwrite them; after a failure, each change calls it again.
-   */
-  async restoreEntries(): Promise<void> {
-    try {
-      this.prependStoredEntries(await loadOutboxEntries(this.options.userId));
-    } catch (cause) {
-      this.options.onStorageError(new Error('Reading the outbox failed', { cause }));
-      // A value that is not JSON will never be readable, so it must not prevent saving.
-      if (cause instanceof SyntaxError) this.prependStoredEntries([]);
-      if (this.restoreStatus === 'pending') this.restoreStatus = 'failed';
-      this.sendNextEntry();
-    }
-  }
-
   enqueueMessage(message: OutgoingMessage): void {
     const createdAt = new Date().toISOString();
-    this.setEntries([...this.entries, { message, createdAt, status: 'pending', timeoutCount: 0 }]);
+    this.store.setEntries([
+      ...this.entries,
+      { message, createdAt, status: 'pending', timeoutCount: 0 },
+    ]);
   }
 
   retryEntry(clientId: string): void {
@@ -69,7 +50,7 @@ export class Outbox extends Emitter {
   removeEntry(clientId: string): void {
     if (!this.findEntry(clientId)) return;
     if (this.isAwaitingAck(clientId)) this.resetSendState();
-    this.setEntries(this.entries.filter((entry) => entry.message.clientId !== clientId));
+    this.store.setEntries(this.entries.filter((entry) => entry.message.clientId !== clientId));
   }
 
   handleSocketEvent(event: SocketEvent): void {
@@ -83,18 +64,12 @@ export class Outbox extends Emitter {
     }
   }
 
-  private prependStoredEntries(storedEntries: OutboxEntry[]): void {
-    if (this.restoreStatus === 'restored') return;
-    this.restoreStatus = 'restored';
-    const entries = [...storedEntries, ...this.entries];
-    if (entries.length > 0) this.setEntries(entries);
-  }
-
   private sendNextEntry(): void {
     const { socket } = this.options;
     const entry = this.entries.find(({ status }) => status === 'pending');
-    if (!entry || this.restoreStatus === 'pending' || !socket.isConnected) return;
-    if (this.sendState.status !== 'idle') return;
+    if (!entry || !socket.isConnected || this.sendState.status !== 'idle') return;
+    // Entries from an earlier run go first.
+    if (this.store.isRestoring) return;
 
     const timer = setTimeout(() => this.handleAckTimeout(entry), ACK_TIMEOUT_MS);
     this.sendState = { status: 'awaitingAck', clientId: entry.message.clientId, timer };
@@ -127,20 +102,10 @@ export class Outbox extends Emitter {
   }
 
   private updateEntry(clientId: string, changes: Partial<OutboxEntry>): void {
-    this.setEntries(
+    this.store.setEntries(
       this.entries.map((entry) =>
         entry.message.clientId === clientId ? { ...entry, ...changes } : entry,
       ),
     );
-  }
-
-  private setEntries(entries: OutboxEntry[]): void {
-    this.entries = entries;
-    if (this.restoreStatus === 'failed') void this.restoreEntries();
-    if (this.restoreStatus === 'restored') {
-      saveOutboxEntries(this.options.userId, entries).catch(this.options.onStorageError);
-    }
-    this.emit();
-    this.sendNextEntry();
   }
 }

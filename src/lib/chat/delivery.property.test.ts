@@ -71,7 +71,7 @@ async function runScenario({ steps, frameDelaysMs }: Scenario): Promise<Outcome>
   server.scheduleFrame = () => [0];
   server.closeConnections();
   const { outbox } = sender.client;
-  const failedEntries = outbox.getEntries().filter((entry) => entry.status === 'failed');
+  const failedEntries = outbox.store.getEntries().filter((entry) => entry.status === 'failed');
   failedEntries.forEach((entry) => outbox.retryEntry(entry.message.clientId));
   await jest.advanceTimersByTimeAsync(60_000);
 

@@ -9,7 +9,7 @@ type SendMessage = (body: string, quickReplyKey?: QuickReplyKey) => void;
 
 export function useOutboxEntries(): OutboxEntry[] {
   const { outbox } = useChatClient();
-  return useSyncExternalStore(outbox.subscribe, outbox.getEntries);
+  return useSyncExternalStore(outbox.store.subscribe, outbox.store.getEntries);
 }
 
 export function useUnsentEntries(conversationId: string): OutboxEntry[] {
