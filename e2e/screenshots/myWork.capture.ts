@@ -33,10 +33,9 @@ test('my applications and the work record of the seeded worker', async ({ server
 
   await page.getByRole('button', { name: t('applications.hired.confirm') }).click();
   await page.getByText(t('applications.hired.confirmed')).waitFor();
-  await scrollDown(page, 160);
   await captureScreen(page, 'my-work-confirmed');
 
-  await scrollDown(page, 520);
+  await scrollDown(page, 680);
   await captureScreen(page, 'my-work-scrolled');
 
   await page.getByRole('button', { name: t('workRecord.title') }).click();

@@ -9,7 +9,8 @@ export type ApplicationSection = ApplicationGroup | 'invited';
 
 export type ApplicationRow =
   | { type: 'header'; id: ApplicationSection; count: number }
-  | { type: 'hire' | 'application'; id: string; application: WorkerApplication }
+  | { type: 'hire'; id: string; application: WorkerApplication; isLastHire: boolean }
+  | { type: 'application'; id: string; application: WorkerApplication }
   | { type: 'invitation'; id: string; invitation: ReceivedInvitation };
 
 interface ApplicationSources {
@@ -45,7 +46,12 @@ export function buildApplicationRows(sources: ApplicationSources): ApplicationRo
   return [
     ...buildSection(
       'hired',
-      hires.map((application) => ({ type: 'hire', id: application.id, application })),
+      hires.map((application, index) => ({
+        type: 'hire',
+        id: application.id,
+        application,
+        isLastHire: index === hires.length - 1,
+      })),
     ),
     ...buildSection(
       'invited',

@@ -6,6 +6,7 @@ import {
   buildJob,
   buildNotification,
   buildPage,
+  buildPendingRating,
   buildReceivedInvitation,
   buildWorkerApplication,
 } from '../../../test/builders';
@@ -22,6 +23,10 @@ function createApplicationsApi(applications: WorkerApplication[]): FakeApi {
   return api;
 }
 
+function getHeadings(): unknown[] {
+  return screen.getAllByRole('heading').map((heading): unknown => heading.props.children);
+}
+
 describe('sections', () => {
   it('lists hires first, then invitations and the other groups', async () => {
     const api = createApplicationsApi([
@@ -35,9 +40,7 @@ describe('sections', () => {
     await renderScreen(MyApplicationsScreen, { api });
 
     await waitFor(() =>
-      expect(
-        screen.getAllByRole('heading').map((heading): unknown => heading.props.children),
-      ).toEqual([
+      expect(getHeadings()).toEqual([
         'My applications',
         'Hired',
         'Invitations',
@@ -58,6 +61,21 @@ describe('sections', () => {
     await renderScreen(MyApplicationsScreen, { api });
 
     expect(await screen.findByText('12')).toBeOnTheScreen();
+  });
+
+  it.each([
+    { application: buildHire(), expectedHeadings: ['Hired', 'How was working for Dana K.?'] },
+    {
+      application: buildWorkerApplication({ group: 'done' }),
+      expectedHeadings: ['How was working for Dana K.?', 'Done'],
+    },
+  ])('orders the rate prompt as $expectedHeadings', async ({ application, expectedHeadings }) => {
+    const api = createApplicationsApi([application]);
+    api.on('GET /me/pending-ratings', buildPage([buildPendingRating()]));
+
+    await renderScreen(MyApplicationsScreen, { api });
+
+    await waitFor(() => expect(getHeadings().slice(1)).toEqual(expectedHeadings));
   });
 
   it('opens the work record from the Done section', async () => {

@@ -24,7 +24,12 @@ function renderRow({ item: row }: ListRenderItemInfo<ApplicationRow>): ReactElem
     case 'header':
       return <ApplicationSectionHeader section={row.id} count={row.count} />;
     case 'hire':
-      return <HiredCard application={row.application} />;
+      return (
+        <>
+          <HiredCard application={row.application} />
+          {row.isLastHire && <RatePrompt style={styles.promptAfterHires} />}
+        </>
+      );
     case 'invitation':
       return <InvitationCard invitation={row.invitation} />;
     case 'application':
@@ -37,6 +42,8 @@ export function MyApplicationsScreen({
 }: TabScreenProps<'MyApplications'>): ReactElement {
   const { t } = useTranslation();
   const rowsQuery = useApplicationRows();
+  // An upcoming job is more urgent than a rating, so the prompt is first only without one.
+  const hasHires = rowsQuery.data?.some((row) => row.type === 'hire');
 
   return (
     <Screen>
@@ -47,7 +54,7 @@ export function MyApplicationsScreen({
         renderItem={renderRow}
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.type}
-        ListHeaderComponent={<RatePrompt style={styles.ratePrompt} />}
+        ListHeaderComponent={hasHires ? null : <RatePrompt style={styles.promptAtTop} />}
         empty={
           <EmptyState
             icon="document-text-outline"
@@ -66,5 +73,6 @@ export function MyApplicationsScreen({
 }
 
 const styles = StyleSheet.create({
-  ratePrompt: { marginBottom: spacing.md },
+  promptAtTop: { marginBottom: spacing.md },
+  promptAfterHires: { marginTop: spacing.md },
 });
