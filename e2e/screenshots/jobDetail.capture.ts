@@ -154,7 +154,6 @@ test('job detail after a hire that ended early', async ({ server, openApp }) => 
 });
 
 test('job detail for its employer', async ({ server, openApp }) => {
-  const t = getTranslator();
   const employer = await createEmployer(server);
   const job = await createJob(employer, { ...getVariantContent().job, ...EXACT_LOCATION });
   await hireWorker(employer, await createWorker(server), job.id);

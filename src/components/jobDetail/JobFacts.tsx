@@ -23,15 +23,19 @@ export function JobFacts({ job }: { job: Job }): ReactElement {
         detail={jobText.formatTimeRange(job)}
       />
       <LocationRow job={job} />
-      <DetailRow
-        icon="people"
-        title={t('jobDetail.workersNeeded', { count: job.workersNeeded })}
-        detail={
-          job.status === 'open'
-            ? t('jobDetail.spotsLeft', { count: job.workersNeeded - job.hiredCount })
-            : t('jobDetail.hiredCount', { count: job.hiredCount })
-        }
-      />
+      {job.status === 'open' ? (
+        <DetailRow
+          icon="people"
+          title={t('jobDetail.workersNeeded', { count: job.workersNeeded })}
+          detail={t('jobDetail.spotsLeft', { count: job.workersNeeded - job.hiredCount })}
+        />
+      ) : (
+        <DetailRow
+          icon="people"
+          title={t('jobDetail.workerCount', { count: job.workersNeeded })}
+          detail={t('jobDetail.hiredCount', { count: job.hiredCount })}
+        />
+      )}
     </>
   );
 }

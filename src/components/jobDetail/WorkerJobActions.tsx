@@ -8,11 +8,10 @@ import type { Job } from '../../lib/api/models';
 import { useMe } from '../../lib/hooks/useAccount';
 import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
 import { useApplyToJob, useConfirmAttendance } from '../../lib/hooks/useApplications';
-import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
 import { getWorkerAction } from '../../lib/utils/workerStatus';
+import { ErrorBanner } from '../query/ErrorBanner';
 import { ActionBar } from '../ui/ActionBar';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { CompletedAction } from './CompletedAction';
 import { MessageButton } from './MessageButton';
@@ -22,7 +21,6 @@ export function WorkerJobActions({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { activeRole } = useMe();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const applyMutation = useApplyToJob();
   const confirmMutation = useConfirmAttendance();
@@ -84,9 +82,7 @@ export function WorkerJobActions({ job }: { job: Job }): ReactElement {
 
   return (
     <ActionBar note={needsServer && isOffline ? offlineNote : undefined}>
-      {needsServer && !isOffline && error && (
-        <Banner tone="danger" message={getErrorMessage(error)} />
-      )}
+      {needsServer && !isOffline && <ErrorBanner error={error} />}
       <View style={styles.buttons}>
         <View style={styles.mainAction}>{renderMainAction()}</View>
         {application?.allowedActions.includes('message') && (

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Keyboard, Linking, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { usePrecisePosition } from '../../lib/hooks/useDeviceLocation';
@@ -36,6 +36,12 @@ export function LocationPicker({
     onPress: () => void Linking.openSettings(),
   };
 
+  function openModal(): void {
+    // iOS would otherwise restore the keyboard over the form when the modal closes.
+    Keyboard.dismiss();
+    setIsModalVisible(true);
+  }
+
   function handleConfirm(point: Coordinates): void {
     setIsModalVisible(false);
     clearFailure();
@@ -70,7 +76,7 @@ export function LocationPicker({
           icon="location-outline"
           variant="tinted"
           isCompact
-          onPress={() => setIsModalVisible(true)}
+          onPress={openModal}
           style={styles.button}
         />
         <Button

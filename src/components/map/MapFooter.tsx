@@ -8,6 +8,7 @@ import { useTheme } from '../../context/ThemeContext';
 import type { JobPin } from '../../lib/api/models';
 import { useBottomInset } from '../../lib/hooks/useBottomInset';
 import { IconButton } from '../ui/IconButton';
+import { getOverlayShadow } from './overlayShadow';
 import { PinCard } from './PinCard';
 
 interface MapFooterProps {
@@ -25,7 +26,7 @@ export function MapFooter({
   onRecentre,
 }: MapFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { shadows } = useTheme();
+  const theme = useTheme();
   const { height } = useWindowDimensions();
   const bottom = useBottomInset();
   const cardTop = useSharedValue(height);
@@ -43,7 +44,7 @@ export function MapFooter({
           variant="surface"
           label={t('map.recentre')}
           onPress={onRecentre}
-          style={{ boxShadow: shadows.floating }}
+          style={{ boxShadow: getOverlayShadow(theme, 'floating') }}
         />
       </Animated.View>
       {selectedPin && (

@@ -21,7 +21,7 @@ export function MapPill({ label, variant, leading }: MapPillProps): ReactElement
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const { foreground, background } = VARIANT_COLORS[variant];
-  // A shadow is invisible on the dark map, so a pin needs a stronger border there.
+  // A shadow is invisible on the dark map and unsupported before Android 9, so a pin has a border.
   const pinBorderColor = isDark ? colors.inputBorder : colors.border;
   const borderColor = variant === 'pin' ? pinBorderColor : colors[background];
 

@@ -13,6 +13,7 @@ import { Tag } from '../ui/Tag';
 import { TextLink } from '../ui/TextLink';
 import { GuardedMap } from './GuardedMap';
 import { LocationPin } from './LocationPin';
+import { getOverlayShadow } from './overlayShadow';
 
 interface MapPreviewProps {
   coordinates: Coordinates;
@@ -76,11 +77,13 @@ export function MapPreview({ coordinates, isExact }: MapPreviewProps): ReactElem
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const useStyles = createThemedStyles((theme) => ({
   frame: {
     height: 164,
     borderRadius: radii.card,
-    backgroundColor: colors.surfaceMuted,
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.surfaceMuted,
     overflow: 'hidden',
   },
   fallback: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
@@ -89,6 +92,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     top: spacing.sm,
     left: spacing.sm,
     borderRadius: radii.control,
-    boxShadow: shadows.marker,
+    boxShadow: getOverlayShadow(theme, 'marker'),
   },
 }));

@@ -1,15 +1,17 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { spacing } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
 import type { JobPin } from '../../lib/api/models';
 import { useBackHandler } from '../../lib/hooks/useBackHandler';
 import { useBottomInset } from '../../lib/hooks/useBottomInset';
 import { formatCoordinates } from '../../lib/utils/coordinates';
 import { SheetBackground, SheetHandle } from '../ui/SheetFrame';
+import { getOverlayShadow } from './overlayShadow';
 import { PinJobs } from './PinJobs';
 
 interface PinCardProps {
@@ -26,6 +28,7 @@ const DRAG_THRESHOLD = 12;
 
 /** Unlike a Sheet, this card is not modal: the map and the tab bar stay usable. */
 export function PinCard({ pin, animatedTop, onResize, onClose }: PinCardProps): ReactElement {
+  const styles = useStyles();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const paddingBottom = useBottomInset();
   useBackHandler(useIsFocused(), onClose);
@@ -44,10 +47,10 @@ export function PinCard({ pin, animatedTop, onResize, onClose }: PinCardProps): 
       // The handle is part of the content, so that onResize reports the whole card.
       handleComponent={null}
       onClose={onClose}
+      style={styles.card}
     >
       <BottomSheetView>
         <View
-          aria-live="polite"
           onAccessibilityEscape={onClose}
           onLayout={({ nativeEvent }) => onResize(nativeEvent.layout.height)}
           style={[styles.content, { maxHeight, paddingBottom }]}
@@ -60,6 +63,11 @@ export function PinCard({ pin, animatedTop, onResize, onClose }: PinCardProps): 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((theme) => ({
+  card: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    boxShadow: getOverlayShadow(theme, 'marker'),
+  },
   content: { paddingHorizontal: spacing.lg },
-});
+}));

@@ -1,18 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 // Gesture Handler's ScrollView takes precedence over the card's drag gesture while it scrolls.
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { radii, sizes, spacing } from '../../constants/theme';
 import type { Job, JobPin } from '../../lib/api/models';
-import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
+import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
 import { usePinJobs } from '../../lib/hooks/useJobs';
+import { useJobText } from '../../lib/hooks/useJobText';
 import { useLocationLabel } from '../../lib/hooks/useSearchLabels';
 import { JobOverview } from '../jobs/JobOverview';
+import { ErrorBanner } from '../query/ErrorBanner';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { LoadingView } from '../ui/LoadingView';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Skeleton } from '../ui/Skeleton';
 import { SkeletonList } from '../ui/SkeletonList';
@@ -22,21 +25,18 @@ import { PinJobRow } from './PinJobRow';
 export function PinJobs({ pin }: { pin: JobPin }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const getErrorMessage = useErrorMessage();
+  const { getTitle } = useJobText();
   const query = usePinJobs(pin);
   const jobs = query.data;
+  const firstJob = jobs?.[0];
+  useAnnouncement(firstJob && getTitle(firstJob));
 
   function openJob(job: Job): void {
     navigation.navigate('JobDetail', { jobId: job.id });
   }
 
   if (query.isPending) return <PinJobSkeleton />;
-  if (!jobs) {
-    const action = { label: t('common.retry'), onPress: () => void query.refetch() };
-    return <Banner tone="danger" message={getErrorMessage(query.error)} action={action} />;
-  }
-
-  const [firstJob] = jobs;
+  if (!jobs) return <ErrorBanner error={query.error} onRetry={query.refetch} />;
   if (!firstJob) return <Banner tone="neutral" message={t('map.noLongerOpen')} />;
   if (jobs.length === 1) {
     return (
@@ -82,14 +82,12 @@ function SharedPinHeader({ job, jobCount }: { job: Job; jobCount: number }): Rea
 }
 
 function PinJobSkeleton(): ReactElement {
-  const { t } = useTranslation();
-
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.overview}>
+    <LoadingView style={styles.overview}>
       <SkeletonList variant="row" count={1} />
       <Skeleton width="45%" height={20} />
       <Skeleton height={sizes.control} radius={radii.control} />
-    </View>
+    </LoadingView>
   );
 }
 

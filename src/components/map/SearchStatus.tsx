@@ -7,15 +7,16 @@ import { radii, spacing } from '../../constants/theme';
 import { useJobSearch } from '../../context/JobSearchContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { JobPin } from '../../lib/api/models';
-import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
 import { roundCoordinates } from '../../lib/utils/coordinates';
 import { isPannedAway, type MapRegion } from '../../lib/utils/mapRegion';
 import { SearchAreaButton } from '../jobSearch/SearchAreaButton';
 import { useWidenSearchAction } from '../jobSearch/useWidenSearchAction';
+import { ErrorBanner } from '../query/ErrorBanner';
 import { OfflineBanner } from '../query/OfflineBanner';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { getOverlayShadow } from './overlayShadow';
 
 interface SearchStatusProps {
   pinsQuery: UseQueryResult<JobPin[]>;
@@ -29,7 +30,6 @@ export function SearchStatus({ pinsQuery, region, onChangeArea }: SearchStatusPr
   const styles = useStyles();
   const { centre, filters, setArea } = useJobSearch();
   const widenAction = useWidenSearchAction(onChangeArea);
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const isLoading = pinsQuery.isPending || pinsQuery.isPlaceholderData;
 
@@ -40,12 +40,7 @@ export function SearchStatus({ pinsQuery, region, onChangeArea }: SearchStatusPr
   if (isOffline) return <OfflineBanner savedAt={pinsQuery.dataUpdatedAt} style={styles.banner} />;
   if (pinsQuery.error) {
     return (
-      <Banner
-        tone="danger"
-        message={getErrorMessage(pinsQuery.error)}
-        action={{ label: t('common.retry'), onPress: () => void pinsQuery.refetch() }}
-        style={styles.banner}
-      />
+      <ErrorBanner error={pinsQuery.error} onRetry={pinsQuery.refetch} style={styles.banner} />
     );
   }
   if (isLoading || isPannedAway(region, centre)) {
@@ -77,14 +72,14 @@ export function SearchStatus({ pinsQuery, region, onChangeArea }: SearchStatusPr
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  banner: { marginHorizontal: spacing.lg, boxShadow: shadows.floating },
+const useStyles = createThemedStyles((theme) => ({
+  banner: { marginHorizontal: spacing.lg, boxShadow: theme.shadows.floating },
   pill: {
     alignSelf: 'center',
     maxWidth: '90%',
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
-    boxShadow: shadows.floating,
+    boxShadow: getOverlayShadow(theme, 'floating'),
   },
-  areaPill: { paddingVertical: spacing.md, backgroundColor: colors.surface },
+  areaPill: { paddingVertical: spacing.md, backgroundColor: theme.colors.surface },
 }));

@@ -3,6 +3,8 @@ export const jobDetail = {
   fixedTotal: 'Fixed pay for {{duration}}',
   workersNeeded_one: '{{count}} worker needed',
   workersNeeded_other: '{{count}} workers needed',
+  workerCount_one: 'Job for {{count}} worker',
+  workerCount_other: 'Job for {{count}} workers',
   spotsLeft_one: '{{count}} spot left',
   spotsLeft_other: '{{count}} spots left',
   hiredCount_zero: 'Nobody hired',

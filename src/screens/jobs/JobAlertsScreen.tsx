@@ -5,8 +5,8 @@ import { RadiusField } from '../../components/jobs/RadiusField';
 import { CategoryFilterChips } from '../../components/jobSearch/CategoryFilterChips';
 import { JobAlertIntro } from '../../components/jobSearch/JobAlertIntro';
 import { PushPermissionBanner } from '../../components/notifications/PushPermissionBanner';
+import { ErrorBanner } from '../../components/query/ErrorBanner';
 import { ActionBar } from '../../components/ui/ActionBar';
-import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { EqualColumns } from '../../components/ui/EqualColumns';
@@ -16,7 +16,6 @@ import { StackHeader } from '../../components/ui/StackHeader';
 import { useJobSearch } from '../../context/JobSearchContext';
 import type { Me } from '../../lib/api/models';
 import { useMe, useUpdateMe } from '../../lib/hooks/useAccount';
-import { useErrorMessage } from '../../lib/hooks/useErrorMessage';
 import { useIsOffline } from '../../lib/hooks/useIsOffline';
 import { useRequestPushPermission } from '../../lib/hooks/usePushPermission';
 import { showSuccessToast } from '../../lib/toast';
@@ -28,7 +27,6 @@ export function JobAlertsScreen({ navigation }: RootScreenProps<'JobAlerts'>): R
   const { filters } = useJobSearch();
   const updateMe = useUpdateMe();
   const requestPushPermission = useRequestPushPermission();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const [radiusKm, setRadiusKm] = useState((savedAlert ?? filters).radiusKm);
   const [categories, setCategories] = useState((savedAlert ?? filters).categories);
@@ -50,7 +48,7 @@ export function JobAlertsScreen({ navigation }: RootScreenProps<'JobAlerts'>): R
 
   const actionBar = (
     <ActionBar note={isOffline ? t('common.offlineAction') : undefined}>
-      {updateMe.error && <Banner tone="danger" message={getErrorMessage(updateMe.error)} />}
+      <ErrorBanner error={updateMe.error} />
       <EqualColumns minColumnWidth={136}>
         {savedAlert && (
           <Button

@@ -11,7 +11,6 @@ import { MapFooter } from '../../components/map/MapFooter';
 import { MapHeader } from '../../components/map/MapHeader';
 import { usePinSelection } from '../../components/map/usePinSelection';
 import { Screen } from '../../components/ui/Screen';
-import type { JobPin } from '../../lib/api/models';
 import { useBottomInset } from '../../lib/hooks/useBottomInset';
 import { useJobPins } from '../../lib/hooks/useJobs';
 import { useMapViewport } from '../../lib/hooks/useMapViewport';
