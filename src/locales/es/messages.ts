@@ -12,7 +12,7 @@ export const messages: typeof english = {
     findJobs: 'Buscar trabajos',
     postJob: 'Publicar un trabajo',
     unreadTitle: 'Estás al día',
-    showAll: 'Ver todos los mensajes',
+    showAll: 'Ver todos',
   },
   preview: {
     own: 'Tú: {{text}}',
