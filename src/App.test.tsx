@@ -10,6 +10,7 @@ import {
   buildReceivedInvitation,
   buildUserSummary,
 } from '../test/builders';
+import { getDialog } from '../test/dialogs';
 import { createFakeApi, stallRequest, type FakeApi } from '../test/fakes/api';
 import { createFakeSocketService } from '../test/fakes/socket';
 import { createFakeTokenStorage } from '../test/fakes/tokenStorage';
@@ -85,6 +86,17 @@ describe('session', () => {
     await userEvent.press(retryButton);
 
     expect(await screen.findByText('Paint a fence')).toBeOnTheScreen();
+  });
+
+  it('offers Sign out when the account cannot be loaded', async () => {
+    const api = createWorkerApi();
+    api.fail('GET /me', { status: 500, code: 'internal_error' });
+    await renderSignedInApp(api);
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+    await userEvent.press(getDialog('Sign out?').getByRole('button', { name: 'Sign out' }));
+
+    expect(await screen.findByRole('button', { name: 'Email me a code' })).toBeOnTheScreen();
   });
 
   it("sends the app's language as the account's locale", async () => {

@@ -2,6 +2,7 @@ import { createRef } from 'react';
 import { Platform } from 'react-native';
 
 import type { SocialSignInService } from '../../src/lib/services/socialSignIn';
+import { AppleButton } from '../standIns/AppleButton';
 import { resetLocationPermission } from '../standIns/location';
 
 export type TestLogin = 'worker' | 'employer' | 'new';
@@ -17,6 +18,7 @@ export const testLoginPickerRef = createRef<TestLoginPickerHandle>();
 export function createTestLoginService(): SocialSignInService {
   return {
     providers: Platform.OS === 'android' ? ['google'] : ['apple', 'google'],
+    AppleButton,
     async requestCredential() {
       const login = await testLoginPickerRef.current?.pickLogin();
       if (!login) return null;

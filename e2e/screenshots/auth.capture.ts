@@ -109,6 +109,8 @@ test('account loading', async ({ server, openApp }) => {
   await page.reload();
   await page.getByText(t('errors.accountLoadFailed')).waitFor();
   await captureScreen(page, 'account-error');
+  await page.getByRole('button', { name: t('settings.signOut.action') }).click();
+  await captureScreen(page, 'account-error-sign-out');
 });
 
 test('crash and expired session', async ({ server, openApp }) => {

@@ -74,6 +74,9 @@ test('edit profile', async ({ server, openApp }) => {
   await captureScreen(page, 'profile-edit');
   await page.getByText(t('profile.fields.homeAreaHint')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'profile-edit-details');
+  await clickButton(page, t('profile.edit.languages'));
+  await captureScreen(page, 'profile-edit-languages');
+  await clickButton(page, t('common.done'));
   await page.getByRole('textbox', { name: t('profile.edit.years') }).fill('99');
   await page.getByRole('checkbox', { name: t('categories.moving') }).click();
   await clickButton(page, t('common.save'));

@@ -17,3 +17,7 @@ export const LANGUAGE_NAMES: Record<SpokenLanguage, string> = {
 };
 
 export const SPOKEN_LANGUAGES = Object.keys(LANGUAGE_NAMES) as SpokenLanguage[];
+
+export function formatLanguageNames(languages: SpokenLanguage[]): string {
+  return languages.map((language) => LANGUAGE_NAMES[language]).join(', ');
+}

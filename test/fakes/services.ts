@@ -5,6 +5,7 @@ import { createFakeLocationService } from './location';
 import { createFakeMapService } from './map';
 import { createFakeNotificationService } from './notifications';
 import { createFakePhotoPicker } from './photoPicker';
+import { createFakeSocialSignInService } from './socialSignIn';
 import { createFakeSocketService } from './socket';
 import { createFakeTokenStorage } from './tokenStorage';
 
@@ -18,7 +19,7 @@ export function createFakeServices(api: FakeApi, overrides: Partial<Services> = 
     map: createFakeMapService(),
     notifications: createFakeNotificationService(),
     photoPicker: createFakePhotoPicker(),
-    socialSignIn: { providers: [], requestCredential: () => Promise.resolve(null) },
+    socialSignIn: createFakeSocialSignInService(),
     socket: createFakeSocketService(),
     tokenStorage: createFakeTokenStorage(),
     ...overrides,

@@ -7,8 +7,8 @@ import { useServices } from '../../context/ServicesContext';
 import { useSocialSignIn } from '../../lib/hooks/useAuth';
 import { ErrorBanner } from '../query/ErrorBanner';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Divider } from '../ui/Divider';
+import { SocialSignInButton } from './SocialSignInButton';
 
 export function SocialSignInButtons(): ReactElement | null {
   const { t } = useTranslation();
@@ -33,13 +33,10 @@ export function SocialSignInButtons(): ReactElement | null {
       </View>
       <ErrorBanner error={error} />
       {providers.map((provider) => (
-        <Button
+        <SocialSignInButton
           key={provider}
-          variant={provider === 'apple' ? 'inverse' : 'outline'}
-          icon={`logo-${provider}`}
-          label={t(`auth.signIn.${provider}`)}
-          isLoading={isPending && provider === selectedProvider}
-          isDisabled={isPending && provider !== selectedProvider}
+          provider={provider}
+          pendingProvider={isPending ? selectedProvider : null}
           onPress={() => signInWithProvider(provider)}
         />
       ))}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { radii, spacing } from '../../constants/theme';
+import { radii, spacing, typography } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { UserSummary } from '../../lib/api/models';
 import { AppText } from '../ui/AppText';
@@ -11,10 +11,16 @@ import { Avatar } from '../ui/Avatar';
 const TINT_OVERSCROLL = 600;
 /** How far the tint extends below the header, behind the first card. */
 const TINT_OVERLAP = 44;
+const AVATAR_SIZE = 88;
+const RING_WIDTH = spacing.xs;
+
+/** The distance from the top of the header to the end of the name's first line. */
+export const NAME_END_OFFSET =
+  AVATAR_SIZE + 2 * RING_WIDTH + spacing.xs + typography.title.lineHeight;
 
 interface ProfileHeaderProps {
   user: Pick<UserSummary, 'displayName' | 'photoUrl'>;
-  /** The line under the name. */
+  /** The lines under the name. */
   children: ReactNode;
 }
 
@@ -25,7 +31,7 @@ export function ProfileHeader({ user, children }: ProfileHeaderProps): ReactElem
     <View style={styles.header}>
       <View style={styles.tint} />
       <View style={styles.avatarRing}>
-        <Avatar name={user.displayName} photoUrl={user.photoUrl} size={88} />
+        <Avatar name={user.displayName} photoUrl={user.photoUrl} size={AVATAR_SIZE} />
       </View>
       <AppText role="heading" variant="title" align="center" style={styles.name}>
         {user.displayName}
@@ -46,7 +52,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.primaryTint,
   },
   avatarRing: {
-    padding: spacing.xs,
+    padding: RING_WIDTH,
     marginBottom: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,

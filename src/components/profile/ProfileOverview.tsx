@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LANGUAGE_NAMES } from '../../constants/spokenLanguages';
+import { formatLanguageNames } from '../../constants/spokenLanguages';
 import { spacing } from '../../constants/theme';
 import type { UserProfile } from '../../lib/api/models';
 import { useFormat } from '../../lib/hooks/useFormat';
@@ -26,7 +26,7 @@ export function ProfileOverview({ profile }: ProfileOverviewProps): ReactElement
   const month = formatDate(toCalendarDate(new Date(profile.createdAt)), 'longMonthYear');
   const isOwnWorkerProfile =
     profile.allowedActions.includes('edit') && profile.roles.includes('worker');
-  const languageNames = profile.languages.map((language) => LANGUAGE_NAMES[language]).join(', ');
+  const languageNames = formatLanguageNames(profile.languages);
 
   return (
     <View style={styles.overview}>

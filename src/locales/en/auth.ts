@@ -45,8 +45,5 @@ export const auth = {
     employerLocation: "It's optional, and lets you mark where a job is with one tap.",
     finish: 'Get started',
   },
-  leave: {
-    title: 'Go back to sign-in?',
-    message: "Your account isn't set up yet, and what you entered won't be saved.",
-  },
+  leaveWarning: "Your account isn't set up yet, and what you entered won't be saved.",
 };

@@ -57,6 +57,7 @@ export const profile = {
     years: 'Years of experience',
     yearsInvalid: 'Enter a whole number from 0 to {{max}}.',
     languages: 'Languages you speak',
+    languagesPlaceholder: 'Choose',
     saved: 'Profile saved.',
   },
   photo: {

@@ -10,6 +10,7 @@ export const settings = {
     action: 'Sign out',
     title: 'Sign out?',
     message: 'The jobs and addresses saved on this phone are removed until you sign in again.',
+    anyUnsent: "Signing out deletes any messages that haven't been sent yet.",
     unsent_one: "You have {{count}} message that hasn't been sent. Signing out deletes it.",
     unsent_other: "You have {{count}} messages that haven't been sent. Signing out deletes them.",
   },

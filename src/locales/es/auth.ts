@@ -50,8 +50,5 @@ export const auth: typeof english = {
     employerLocation: 'Es opcional. Sirve para marcar el lugar de un trabajo con un toque.',
     finish: 'Empezar',
   },
-  leave: {
-    title: '¿Volver al inicio de sesión?',
-    message: 'Tu cuenta aún no está lista y no se guardará lo que escribiste.',
-  },
+  leaveWarning: 'Tu cuenta aún no está lista y no se guardará lo que escribiste.',
 };

@@ -59,6 +59,7 @@ export const profile: typeof english = {
     years: 'Años de experiencia',
     yearsInvalid: 'Escribe un número entero de 0 a {{max}}.',
     languages: 'Idiomas que hablas',
+    languagesPlaceholder: 'Elegir',
     saved: 'Perfil guardado.',
   },
   photo: {

@@ -13,6 +13,7 @@ export const settings: typeof english = {
     title: '¿Cerrar sesión?',
     message:
       'Los trabajos y direcciones guardados en este teléfono se quitan hasta que vuelvas a entrar.',
+    anyUnsent: 'Si tienes mensajes sin enviar, se borran al cerrar sesión.',
     unsent_one: 'Tienes {{count}} mensaje sin enviar. Si cierras sesión, se borra.',
     unsent_other: 'Tienes {{count}} mensajes sin enviar. Si cierras sesión, se borran.',
   },

@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildSignInResult } from '../../../test/builders';
-import { createFakeApi } from '../../../test/fakes/api';
+import { createFakeApi, stallRequest } from '../../../test/fakes/api';
+import { createFakeSocialSignInService } from '../../../test/fakes/socialSignIn';
 import { renderApp } from '../../../test/renderApp';
 import type { SocialSignInService } from '../../lib/services/socialSignIn';
 
@@ -13,7 +14,9 @@ async function submitEmail(email: string): Promise<void> {
 async function signInWithGoogle(requestCredential: SocialSignInService['requestCredential']) {
   const api = createFakeApi();
   api.on('POST /auth/social', buildSignInResult({ user: null }));
-  await renderApp(api, { socialSignIn: { providers: ['google'], requestCredential } });
+  await renderApp(api, {
+    socialSignIn: createFakeSocialSignInService({ providers: ['google'], requestCredential }),
+  });
   await userEvent.press(await screen.findByRole('button', { name: 'Continue with Google' }));
   return api;
 }
@@ -112,6 +115,19 @@ describe('SignInScreen', () => {
 
     await screen.findByRole('button', { name: 'Continue with Google', busy: false });
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
+  it("disables Google while Apple's sign-in is in progress", async () => {
+    const socialSignIn = createFakeSocialSignInService({
+      providers: ['apple', 'google'],
+      requestCredential: stallRequest,
+    });
+    await renderApp(createFakeApi(), { socialSignIn });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Continue with Apple' }));
+
+    await screen.findByRole('button', { name: 'Continue with Apple', busy: true });
+    expect(screen.getByRole('button', { name: 'Continue with Google' })).toBeDisabled();
   });
 
   it('shows an error when the provider fails', async () => {

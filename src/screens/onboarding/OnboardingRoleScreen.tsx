@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
 import { RoleCard } from '../../components/onboarding/RoleCard';
+import { SignOutDialog } from '../../components/profile/SignOutDialog';
 import { Button } from '../../components/ui/Button';
-import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { spacing } from '../../constants/theme';
 import { useOnboardingForm } from '../../context/OnboardingFormContext';
-import { useSession } from '../../context/SessionContext';
 import { ROLE_CHOICES } from '../../lib/utils/onboarding';
 import type { RootScreenProps } from '../../navigation/types';
 
@@ -17,7 +16,6 @@ export function OnboardingRoleScreen({
   navigation,
 }: RootScreenProps<'OnboardingRole'>): ReactElement {
   const { t } = useTranslation();
-  const { signOut } = useSession();
   const { control } = useOnboardingForm();
   const { field } = useController({ control, name: 'roleChoice' });
   const [isLeaveDialogVisible, setIsLeaveDialogVisible] = useState(false);
@@ -43,12 +41,9 @@ export function OnboardingRoleScreen({
           />
         ))}
       </View>
-      <ConfirmDialog
+      <SignOutDialog
         isVisible={isLeaveDialogVisible}
-        title={t('auth.leave.title')}
-        message={t('auth.leave.message')}
-        confirmLabel={t('settings.signOut.action')}
-        onConfirm={() => void signOut()}
+        message={t('auth.leaveWarning')}
         onCancel={() => setIsLeaveDialogVisible(false)}
       />
     </OnboardingStep>

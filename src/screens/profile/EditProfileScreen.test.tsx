@@ -23,7 +23,9 @@ it('sends the edited fields', async () => {
   await userEvent.paste(screen.getByLabelText('Name'), ' Marco Ruiz ');
   await userEvent.paste(screen.getByLabelText('Years of experience'), '7');
   await userEvent.press(screen.getByRole('checkbox', { name: 'Painting' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Languages you speak' }));
   await userEvent.press(screen.getByRole('checkbox', { name: 'Polski' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Done' }));
   await pressSave();
 
   await screen.findByText('Profile saved.');

@@ -89,6 +89,17 @@ describe('reviews', () => {
     expect(await screen.findByText(/Reviews appear once both people have rated/)).toBeOnTheScreen();
   });
 
+  it('shows the profile with Retry when only its reviews fail to load', async () => {
+    const api = createFakeApi();
+    api.on('GET /users/{id}', buildUserProfile({ displayName: 'Ana C.' }));
+    api.fail('GET /users/{id}/ratings', { status: 500, code: 'internal_error' });
+
+    await renderScreen(UserProfileScreen, { api, params });
+
+    await screen.findByRole('heading', { name: 'Ana C.' });
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
   it('fetches the next page at the end of the list', async () => {
     const api = createFakeApi();
     api.on('GET /users/{id}', buildUserProfile());

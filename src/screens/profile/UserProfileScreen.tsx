@@ -1,61 +1,55 @@
 import { useState, type ReactElement } from 'react';
 
 import { ProfileActionBar } from '../../components/profile/ProfileActionBar';
+import { NAME_END_OFFSET } from '../../components/profile/ProfileHeader';
 import { ProfileOverview } from '../../components/profile/ProfileOverview';
 import { ProfileSkeleton } from '../../components/profile/ProfileSkeleton';
 import { ReviewCard } from '../../components/profile/ReviewCard';
 import { UnavailableProfile } from '../../components/profile/UnavailableProfile';
 import { UserProfileBar } from '../../components/profile/UserProfileBar';
 import { QueryList } from '../../components/query/QueryList';
+import { QueryFallback } from '../../components/query/QueryView';
 import { Screen } from '../../components/ui/Screen';
+import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { Spinner } from '../../components/ui/Spinner';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { useTheme } from '../../context/ThemeContext';
 import { hasErrorCode } from '../../lib/api/apiError';
-import { useReviews, useUserProfile } from '../../lib/hooks/useUsers';
+import { useProfileWithReviews } from '../../lib/hooks/useProfileWithReviews';
 import type { RootScreenProps } from '../../navigation/types';
 
-/** The scroll offset at which the name under the photo has left the screen. */
-const NAME_OFFSET = 136;
-
 export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>): ReactElement {
+  const { userId, jobId } = route.params;
   const { colors } = useTheme();
-  const profileQuery = useUserProfile(route.params.userId);
-  const reviewsQuery = useReviews(route.params.userId);
+  const query = useProfileWithReviews(userId);
   const [isScrolledPastName, setIsScrolledPastName] = useState(false);
-  const profile = profileQuery.data;
+  const { data: profile, reviews } = query;
 
-  if (hasErrorCode(profileQuery.error, 'not_found')) return <UnavailableProfile />;
-
-  // The profile decides the screen's state, and the reviews supply its pages.
-  const combinedQuery = {
-    ...reviewsQuery,
-    data: profile,
-    error: profileQuery.error ?? reviewsQuery.error,
-    refetch: () => Promise.all([profileQuery.refetch(), reviewsQuery.refetch()]),
-  };
+  if (hasErrorCode(query.error, 'not_found')) return <UnavailableProfile />;
+  if (!profile) {
+    return (
+      <ScrollScreen header={<StackHeader />}>
+        <QueryFallback query={query} skeleton={<ProfileSkeleton />} />
+      </ScrollScreen>
+    );
+  }
 
   return (
-    <Screen background={profile ? 'primaryTint' : 'background'}>
-      {profile ? (
-        <UserProfileBar profile={profile} isNameVisible={isScrolledPastName} />
-      ) : (
-        <StackHeader />
-      )}
+    <Screen background="primaryTint">
+      <UserProfileBar profile={profile} isNameVisible={isScrolledPastName} />
       <QueryList
-        query={combinedQuery}
-        items={reviewsQuery.data ?? []}
+        query={query}
+        items={reviews ?? []}
         keyExtractor={(review) => review.id}
         renderItem={({ item }) => <ReviewCard review={item} />}
-        ListHeaderComponent={profile && <ProfileOverview profile={profile} />}
-        skeleton={<ProfileSkeleton />}
-        empty={reviewsQuery.isPending && <Spinner />}
+        ListHeaderComponent={<ProfileOverview profile={profile} />}
+        empty={!reviews && query.isFetching && <Spinner />}
         onScroll={({ nativeEvent }) =>
-          setIsScrolledPastName(nativeEvent.contentOffset.y > NAME_OFFSET)
+          setIsScrolledPastName(nativeEvent.contentOffset.y > NAME_END_OFFSET)
         }
         style={{ backgroundColor: colors.background }}
       />
-      {profile && <ProfileActionBar profile={profile} jobId={route.params.jobId} />}
+      <ProfileActionBar profile={profile} jobId={jobId} />
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 
+import { render, screen } from '@testing-library/react-native';
+import { AppleAuthenticationButtonStyle } from 'expo-apple-authentication';
 import { Platform } from 'react-native';
 
 import { createSocialSignInService } from './socialSignIn';
@@ -19,6 +21,7 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
 }));
 jest.mock('expo-apple-authentication', () => ({
   ...jest.requireActual<object>('expo-apple-authentication'),
+  AppleAuthenticationButton: 'AppleAuthenticationButton',
   signInAsync: (options: unknown): unknown => mockSignInWithApple(options),
 }));
 
@@ -27,7 +30,7 @@ const CONFIG = {
   googleIosClientId: 'ios-client',
   isAppleEnabled: true,
 };
-const { requestCredential } = createSocialSignInService(CONFIG);
+const { AppleButton, requestCredential } = createSocialSignInService(CONFIG);
 
 describe('providers', () => {
   it.each([
@@ -81,6 +84,15 @@ describe('Google', () => {
 });
 
 describe('Apple', () => {
+  it.each([
+    [false, 'BLACK'],
+    [true, 'WHITE'],
+  ] as const)('with isDark %p, draws the native button in the %s style', (isDark, styleName) => {
+    render(<AppleButton isDark={isDark} onPress={jest.fn()} />);
+
+    expect(screen.root).toHaveProp('buttonStyle', AppleAuthenticationButtonStyle[styleName]);
+  });
+
   it('returns the authorization code', async () => {
     mockSignInWithApple.mockResolvedValue({ identityToken: 'id-token', authorizationCode: 'code' });
 

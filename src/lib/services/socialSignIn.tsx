@@ -1,15 +1,24 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import * as AppleAuthentication from 'expo-apple-authentication';
 import * as Crypto from 'expo-crypto';
+import type { ComponentType, ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { radii, sizes } from '../../constants/theme';
 import type { SocialSignInInput } from '../api/models';
 
 export type SocialProvider = SocialSignInInput['provider'];
 
+export interface AppleButtonProps {
+  /** True on a dark background. */
+  isDark: boolean;
+  onPress: () => void;
+}
+
 export interface SocialSignInService {
   /** The providers that are configured for this build and platform, in display order. */
   providers: SocialProvider[];
+  AppleButton: ComponentType<AppleButtonProps>;
   /** Resolves with null when the user cancels. */
   requestCredential: (provider: SocialProvider) => Promise<SocialSignInInput | null>;
 }
@@ -23,6 +32,7 @@ export interface SocialSignInConfig {
 export function createSocialSignInService(config: SocialSignInConfig): SocialSignInService {
   return {
     providers: getConfiguredProviders(config),
+    AppleButton,
     requestCredential: (provider) =>
       provider === 'apple' ? requestAppleCredential() : requestGoogleCredential(config),
   };
@@ -34,6 +44,20 @@ function getConfiguredProviders(config: SocialSignInConfig): SocialProvider[] {
   if (isIos && config.isAppleEnabled) providers.push('apple');
   if (config.googleWebClientId && (!isIos || config.googleIosClientId)) providers.push('google');
   return providers;
+}
+
+function AppleButton({ isDark, onPress }: AppleButtonProps): ReactElement {
+  const { BLACK, WHITE } = AppleAuthentication.AppleAuthenticationButtonStyle;
+
+  return (
+    <AppleAuthentication.AppleAuthenticationButton
+      buttonType={AppleAuthentication.AppleAuthenticationButtonType.CONTINUE}
+      buttonStyle={isDark ? WHITE : BLACK}
+      cornerRadius={radii.control}
+      onPress={onPress}
+      style={{ height: sizes.control }}
+    />
+  );
 }
 
 async function requestGoogleCredential(
