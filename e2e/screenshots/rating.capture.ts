@@ -16,6 +16,11 @@ test('an employer marks a job done and rates its workers', async ({ server, open
   await markDoneButton.waitFor();
   await captureScreen(page, 'mark-done-prompt');
 
+  await page.getByRole('button', { name: t('myJobs.applicants', { count: 2 }) }).click();
+  await page.getByText('Ana C.').waitFor();
+  await captureScreen(page, 'applicants-started');
+  await page.getByRole('button', { name: t('common.back') }).click();
+
   await markDoneButton.click();
   await captureScreen(page, 'mark-done-dialog');
 

@@ -4,12 +4,21 @@ import { useTranslation } from 'react-i18next';
 import type { Applicant } from '../../lib/api/models';
 import { Tag } from '../ui/Tag';
 
-export function ApplicantStatusTag({ applicant }: { applicant: Applicant }): ReactElement {
+interface ApplicantStatusTagProps {
+  applicant: Applicant;
+  hasJobStarted: boolean;
+}
+
+export function ApplicantStatusTag({
+  applicant,
+  hasJobStarted,
+}: ApplicantStatusTagProps): ReactElement {
   const { t } = useTranslation();
   const { displayStatus, isConfirmed } = applicant;
 
   switch (displayStatus) {
     case 'hired':
+      if (hasJobStarted) return <Tag tone="success" label={t('applicants.statuses.hired')} />;
       return isConfirmed ? (
         <Tag tone="success" icon="checkmark-circle" label={t('applicants.statuses.confirmed')} />
       ) : (

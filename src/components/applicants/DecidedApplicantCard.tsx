@@ -16,15 +16,16 @@ import type { ApplicantCardProps } from './WaitingApplicantCard';
 /** An applicant who is hired, or who can no longer be hired. */
 export const DecidedApplicantCard = memo(function DecidedApplicantCard({
   applicant,
+  hasJobStarted,
   onDecide,
-}: ApplicantCardProps): ReactElement {
+}: ApplicantCardProps & { hasJobStarted: boolean }): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const navigation = useNavigation();
   const getDisplayName = useDisplayName();
   const { worker, allowedActions, conversationId, jobId } = applicant;
 
-  const statusTag = <ApplicantStatusTag applicant={applicant} />;
+  const statusTag = <ApplicantStatusTag applicant={applicant} hasJobStarted={hasJobStarted} />;
   const buttons = (
     <>
       {allowedActions.includes('message') && (

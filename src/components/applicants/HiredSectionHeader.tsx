@@ -13,9 +13,14 @@ import { CrewMessageForm } from './CrewMessageForm';
 interface HiredSectionHeaderProps {
   jobId: string;
   hires: Applicant[];
+  hasJobStarted: boolean;
 }
 
-export function HiredSectionHeader({ jobId, hires }: HiredSectionHeaderProps): ReactElement {
+export function HiredSectionHeader({
+  jobId,
+  hires,
+  hasJobStarted,
+}: HiredSectionHeaderProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const activeHires = hires.filter(({ displayStatus }) => displayStatus === 'hired');
@@ -42,7 +47,7 @@ export function HiredSectionHeader({ jobId, hires }: HiredSectionHeaderProps): R
           )
         }
       />
-      {activeHires.some(({ isConfirmed }) => !isConfirmed) && (
+      {!hasJobStarted && activeHires.some(({ isConfirmed }) => !isConfirmed) && (
         <AppText variant="small" color="textMuted">
           {t('applicants.confirmationHint', { count: activeHires.length })}
         </AppText>

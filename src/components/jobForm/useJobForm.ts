@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { ApiError } from '../../lib/api/apiError';
 import type { Category, Job } from '../../lib/api/models';
 import { useDiscardGuard } from '../../lib/hooks/useDiscardGuard';
 import type { JobMutation, JobSubmission } from '../../lib/hooks/useJobMutations';
@@ -103,8 +104,17 @@ export function useJobForm({
     onSaved(job, submission);
   }
 
-  function handleError(error: Error): void {
-    if (showFieldErrors(error)) scrollToFirstError();
+  function handleError(error: Error, { fields }: JobSubmission): void {
+    if (!showFieldErrors(error)) return;
+
+    // pay_decreased also means that the same fixed pay would cover more hours.
+    const isPayDecreased =
+      error instanceof ApiError && error.fieldErrors.payCents?.code === 'pay_decreased';
+    const hasAddedHours = fields.durationHours > initialValues.durationHours;
+    if (isPayDecreased && hasAddedHours && fields.payType === 'fixed') {
+      form.setError('pay', { message: t('jobForm.errors.pay.addedHours') });
+    }
+    scrollToFirstError();
   }
 
   function saveValues(values: ValidJobFormValues): void {

@@ -2,13 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Job } from '../../lib/api/models';
+import { useHasJobStarted } from '../../lib/hooks/useHasJobStarted';
 import { Tag } from '../ui/Tag';
 
-/** "3 of 4 confirmed". Renders nothing before the first hire and after the job has ended. */
+/** "3 of 4 confirmed". Renders only from the first hire until the job starts or ends. */
 export function ConfirmedCountTag({ job }: { job: Job }): ReactElement | null {
   const { t } = useTranslation();
   const { status, hiredCount, confirmedCount = 0 } = job;
-  if (hiredCount === 0 || status === 'done' || status === 'cancelled') return null;
+  const hasStarted = useHasJobStarted(job);
+  if (hiredCount === 0 || hasStarted || status === 'done' || status === 'cancelled') return null;
 
   const isEveryoneConfirmed = confirmedCount === hiredCount;
   return (

@@ -3,6 +3,7 @@ export const applicants = {
   sections: { hired: 'Hired', waiting: 'Waiting for you', notHired: 'Not hired' },
   statuses: {
     applied: 'Applied',
+    hired: 'Hired',
     confirmed: 'Confirmed',
     unconfirmed: 'Not confirmed yet',
     done: 'Done',

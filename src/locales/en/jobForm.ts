@@ -50,6 +50,7 @@ export const jobForm = {
       notANumber: 'Enter the pay as a number, like 25 or 25.50.',
       notPositive: 'Enter pay above {{zero}}.',
       tooManyDecimals: 'Use no more than two decimals.',
+      addedHours: 'You added hours after hiring, so raise the pay to match.',
       tooLarge: "Pay can't be more than {{max}}.",
     },
   },

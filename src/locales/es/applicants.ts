@@ -5,6 +5,7 @@ export const applicants: typeof english = {
   sections: { hired: 'Contratados', waiting: 'Esperan tu respuesta', notHired: 'No contratados' },
   statuses: {
     applied: 'Envió solicitud',
+    hired: 'En tu equipo',
     confirmed: 'Confirmó',
     unconfirmed: 'Por confirmar',
     done: 'Terminó',

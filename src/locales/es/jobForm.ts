@@ -52,6 +52,7 @@ export const jobForm: typeof english = {
       notANumber: 'Escribe el pago con números, como 25 o 25.50.',
       notPositive: 'Escribe un pago mayor que {{zero}}.',
       tooManyDecimals: 'Usa dos decimales como máximo.',
+      addedHours: 'Agregaste horas después de contratar. Sube el pago en proporción.',
       tooLarge: 'El pago no puede pasar de {{max}}.',
     },
   },

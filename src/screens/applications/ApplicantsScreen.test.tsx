@@ -131,9 +131,19 @@ describe('ApplicantsScreen', () => {
     [true, 'Confirmed'],
     [false, 'Not confirmed yet'],
   ])('labels a hired worker with isConfirmed %p', async (isConfirmed, expectedLabel) => {
+    jest.useFakeTimers({ now: new Date('2027-01-15T07:59:00-06:00') });
+
     await renderApplicants([{ ...HIRED_APPLICANT, isConfirmed }]);
 
     expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it("stops mentioning confirmation at the job's start time", async () => {
+    jest.useFakeTimers({ now: new Date('2027-01-15T08:00:00-06:00') });
+
+    await renderApplicants([HIRED_APPLICANT], { hiredCount: 1 });
+
+    expect(screen.queryAllByText(/confirm/i)).toHaveLength(0);
   });
 
   it("dials a hired worker's phone number", async () => {

@@ -18,6 +18,7 @@ import {
   useNewApplicantIds,
   type ApplicantDecision,
 } from '../../lib/hooks/useApplicants';
+import { useHasJobStarted } from '../../lib/hooks/useHasJobStarted';
 import { useJob } from '../../lib/hooks/useJobs';
 import { useMarkJobSeen } from '../../lib/hooks/useMarkJobSeen';
 import { buildApplicantRows, type ApplicantRow } from '../../lib/utils/applicantRows';
@@ -30,6 +31,7 @@ export function ApplicantsScreen({
   const { t } = useTranslation();
   const { jobId } = route.params;
   const { data: job } = useJob(jobId);
+  const hasJobStarted = useHasJobStarted(job);
   const applicantsQuery = useApplicants(jobId);
   const applicants = applicantsQuery.data ?? [];
   const [decision, setDecision] = useState<ApplicantDecision | null>(null);
@@ -47,7 +49,7 @@ export function ApplicantsScreen({
     switch (row.type) {
       case 'header':
         return row.section === 'hired' ? (
-          <HiredSectionHeader jobId={jobId} hires={row.applicants} />
+          <HiredSectionHeader jobId={jobId} hires={row.applicants} hasJobStarted={hasJobStarted} />
         ) : (
           <SectionHeader
             title={t(`applicants.sections.${row.section}`)}
@@ -63,7 +65,13 @@ export function ApplicantsScreen({
           />
         );
       case 'decided':
-        return <DecidedApplicantCard applicant={row.applicant} onDecide={setDecision} />;
+        return (
+          <DecidedApplicantCard
+            applicant={row.applicant}
+            hasJobStarted={hasJobStarted}
+            onDecide={setDecision}
+          />
+        );
     }
   }
 

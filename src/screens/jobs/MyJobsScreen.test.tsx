@@ -69,6 +69,7 @@ describe('MyJobsScreen', () => {
   });
 
   it('shows the hiring counts on the card', async () => {
+    jest.useFakeTimers({ now: new Date('2027-01-15T07:59:00-06:00') });
     const job = buildEmployerJob({
       workersNeeded: 5,
       hiredCount: 4,
