@@ -80,7 +80,7 @@ test('job alerts, and the list without content', async ({ server, openApp }) => 
 
   await page.getByRole('button', { name: t('jobs.empty.widenRadius', { radiusKm: 50 }) }).click();
   await page.getByRole('checkbox', { name: t('categories.landscaping') }).click();
-  await page.getByText(t('jobs.empty.filteredTitle')).waitFor();
+  await page.getByText(t('jobs.empty.filteredMessage')).waitFor();
   await captureScreen(page, 'jobs-empty-filtered');
 
   await stallRequests(page, '/jobs');

@@ -47,6 +47,9 @@ test('job detail from applying to done', async ({ server, openApp }) => {
   await page.getByRole('button', { name: t('jobDetail.note.add') }).click();
   await page.getByRole('textbox').fill(t('jobDetail.note.placeholder'));
   await captureScreen(page, 'job-detail-note');
+  await page.getByRole('button', { name: t('common.close') }).click({ position: { x: 8, y: 8 } });
+  await captureScreen(page, 'job-detail-note-discard');
+  await page.getByRole('button', { name: t('common.discard.cancel') }).click();
   await page.getByRole('button', { name: t('common.save') }).click();
   await page.getByRole('button', { name: t('jobDetail.note.edit') }).waitFor();
   await captureScreen(page, 'job-detail-applied');

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { Job } from '../../lib/api/models';
+import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { useJobText } from '../../lib/hooks/useJobText';
 import { getApproximatePoint, getExactPoint } from '../../lib/utils/jobLocation';
 import { CategoryTag } from '../categories/CategoryTag';
@@ -22,11 +23,18 @@ interface JobDetailsProps {
   isOwnJob: boolean;
 }
 
-// A longer title is set smaller, so that the pay and the date stay on the first screen.
-const MAX_DISPLAY_TITLE_LENGTH = 40;
+const MAX_SHORT_TITLE_LENGTH = 40;
+
+/** Sets a title smaller where it would push the pay and the date off the first screen. */
+function getTitleVariant(title: string, isNarrow: boolean): 'display' | 'title' | 'heading' {
+  const isLong = title.length > MAX_SHORT_TITLE_LENGTH;
+  if (isLong && isNarrow) return 'heading';
+  return isLong || isNarrow ? 'title' : 'display';
+}
 
 export function JobDetails({ job, isOwnJob }: JobDetailsProps): ReactElement {
   const jobText = useJobText();
+  const isNarrow = useIsNarrowLayout();
   const { application } = job;
   const title = jobText.getTitle(job);
   const description = jobText.getDescription(job);
@@ -41,10 +49,7 @@ export function JobDetails({ job, isOwnJob }: JobDetailsProps): ReactElement {
           {isOwnJob && <JobStatusTag job={job} />}
           {isOwnJob && <ConfirmedCountTag job={job} />}
         </View>
-        <AppText
-          role="heading"
-          variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
-        >
+        <AppText role="heading" variant={getTitleVariant(title, isNarrow)}>
           {title}
         </AppText>
       </View>

@@ -11,10 +11,17 @@ interface CategoryFilterChipsProps {
   /** An empty array selects the "All" chip. */
   value: Category[];
   onChange: (categories: Category[]) => void;
+  /** Placed before the other categories. */
+  leadingCategories?: Category[];
 }
 
-export function CategoryFilterChips({ value, onChange }: CategoryFilterChipsProps): ReactElement {
+export function CategoryFilterChips({
+  value,
+  onChange,
+  leadingCategories = [],
+}: CategoryFilterChipsProps): ReactElement {
   const { t } = useTranslation();
+  const categories = [...new Set([...leadingCategories, ...CATEGORIES])];
 
   return (
     <>
@@ -24,7 +31,7 @@ export function CategoryFilterChips({ value, onChange }: CategoryFilterChipsProp
         isSelected={value.length === 0}
         onPress={() => onChange([])}
       />
-      {CATEGORIES.map((category) => (
+      {categories.map((category) => (
         <CategoryChip
           key={category}
           role="checkbox"

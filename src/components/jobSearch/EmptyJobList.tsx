@@ -17,15 +17,13 @@ export function EmptyJobList({ onChangeArea }: { onChangeArea: () => void }): Re
   const { jobAlert } = useMe();
   const widenAction = useWidenSearchAction(onChangeArea);
   const isFiltered = hasCategoryOrDateFilter(filters);
-
-  function getTitle(): string {
-    if (isFiltered) return t('jobs.empty.filteredTitle');
-    if (filters.radiusKm < MAX_RADIUS_KM) return t('jobs.empty.title');
-    return t('jobs.empty.maxRadiusTitle', { radiusKm: MAX_RADIUS_KM });
-  }
+  const title =
+    filters.radiusKm < MAX_RADIUS_KM
+      ? t('jobs.empty.title')
+      : t('jobs.empty.maxRadiusTitle', { radiusKm: MAX_RADIUS_KM });
 
   return (
-    <EmptyState title={getTitle()}>
+    <EmptyState title={title} message={isFiltered ? t('jobs.empty.filteredMessage') : undefined}>
       {isFiltered && (
         <Button
           label={t('jobs.empty.clearFilters')}

@@ -19,6 +19,8 @@ export function FilterBar(): ReactElement {
   const dateLabel = useDateFilterLabel(filters.dates);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [draft, setDraft] = useState(filters);
+  // Categories picked in the sheet move into view. A pressed chip stays under the finger.
+  const [leadingCategories, setLeadingCategories] = useState(filters.categories);
   const activeCount = countActiveFilters(filters);
 
   function openSheet(): void {
@@ -28,6 +30,7 @@ export function FilterBar(): ReactElement {
 
   function handleSubmit(): void {
     updateFilters(draft);
+    setLeadingCategories(draft.categories);
     setIsSheetVisible(false);
   }
 
@@ -52,6 +55,7 @@ export function FilterBar(): ReactElement {
         )}
         <CategoryFilterChips
           value={filters.categories}
+          leadingCategories={leadingCategories}
           onChange={(categories) => updateFilters({ categories })}
         />
       </ChipRow>

@@ -42,7 +42,7 @@ export const jobs = {
     widenRadius: 'Search within {{radiusKm}}\u00a0km',
     maxRadiusTitle: 'No jobs within {{radiusKm}}\u00a0km yet',
     changeArea: 'Search another area',
-    filteredTitle: 'No jobs match your filters',
+    filteredMessage: 'Your filters may be hiding some.',
     clearFilters: 'Clear filters',
     openAlerts: 'Tell me about new jobs',
     editAlerts: 'Edit my job alerts',

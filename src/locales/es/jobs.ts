@@ -44,7 +44,7 @@ export const jobs: typeof english = {
     widenRadius: 'Buscar hasta {{radiusKm}}\u00a0km',
     maxRadiusTitle: 'Aún no hay trabajos a menos de {{radiusKm}}\u00a0km',
     changeArea: 'Buscar en otra zona',
-    filteredTitle: 'No hay trabajos con esos filtros',
+    filteredMessage: 'Tienes filtros activos.',
     clearFilters: 'Quitar filtros',
     openAlerts: 'Avísame si hay trabajo',
     editAlerts: 'Editar mis alertas',

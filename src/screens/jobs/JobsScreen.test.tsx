@@ -200,6 +200,17 @@ describe('filters', () => {
     await expectLastQuery(api, { dateFrom: '2027-01-18', dateTo: '2027-01-22' });
   });
 
+  it('moves a category that is picked in the sheet to the start of the chip row', async () => {
+    await renderJobs([]);
+    await openFilters();
+
+    fireEvent.press(screen.getAllByRole('checkbox', { name: 'Hauling' }).at(-1)!);
+    fireEvent.press(screen.getByRole('button', { name: 'Show jobs' }));
+
+    const [, firstCategoryChip] = await screen.findAllByRole('checkbox');
+    expect(firstCategoryChip).toHaveAccessibleName('Hauling');
+  });
+
   it('offers a radius of 5, 10, 25 or 50 km', async () => {
     await renderJobs([]);
 
