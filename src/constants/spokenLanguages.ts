@@ -11,7 +11,8 @@ export const LANGUAGE_NAMES: Record<SpokenLanguage, string> = {
   zh: '中文',
   vi: 'Tiếng Việt',
   tl: 'Tagalog',
-  ar: 'العربية',
+  // The left-to-right mark aligns this name with the others in a list.
+  ar: '\u200Eالعربية',
   uk: 'Українська',
   ru: 'Русский',
 };

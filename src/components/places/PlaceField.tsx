@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Place } from '../../lib/api/models';
+import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { SelectField } from '../ui/SelectField';
 import { PlaceSearchSheet } from './PlaceSearchSheet';
 
@@ -15,6 +16,7 @@ interface PlaceFieldProps {
 
 export function PlaceField({ label, value, onChange, error, hint }: PlaceFieldProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrowLayout = useIsNarrowLayout();
   const [isSearching, setIsSearching] = useState(false);
 
   return (
@@ -23,7 +25,7 @@ export function PlaceField({ label, value, onChange, error, hint }: PlaceFieldPr
         label={label}
         icon="search"
         value={value?.label}
-        placeholder={t('places.placeholder')}
+        placeholder={isNarrowLayout ? t('places.searchLabel') : t('places.placeholder')}
         error={error}
         hint={hint}
         onPress={() => setIsSearching(true)}

@@ -41,7 +41,7 @@ export function SkillsField(): ReactElement {
             >
               <CategoryGlyph category={category} size={20} color={color} />
               <AppText
-                variant="label"
+                variant={isNarrowLayout ? 'captionStrong' : 'label'}
                 color={color}
                 align={isNarrowLayout ? 'center' : 'left'}
                 style={styles.label}
@@ -62,7 +62,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     flexBasis: '40%',
     alignItems: 'center',
+    gap: spacing.xxs,
     minHeight: sizes.compactControl,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xs + spacing.xxs,
     borderWidth: 1,
     borderColor: colors.border,

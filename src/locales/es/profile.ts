@@ -57,7 +57,7 @@ export const profile: typeof english = {
     bioPlaceholder: '¿Qué deben saber antes de trabajar contigo?',
     skills: 'Oficios',
     years: 'Años de experiencia',
-    yearsInvalid: 'Escribe un número entero de 0 a {{max}}.',
+    yearsInvalid: 'Escribe un número entero de\u00A00\u00A0a\u00A0{{max}}.',
     languages: 'Idiomas que hablas',
     languagesPlaceholder: 'Elegir',
     saved: 'Perfil guardado.',
