@@ -53,6 +53,7 @@ test('applicants and their decisions', async ({ server, openApp }) => {
     .click();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await declineButton.click();
+  await captureScreen(page, 'applicants-decline');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: t('applicants.decline.action') })

@@ -60,9 +60,11 @@ test('my jobs in each status', async ({ server, openApp }) => {
   await page.getByText(t('myJobs.actions.repost')).waitFor();
   await captureScreen(page, 'my-jobs-done');
 
-  await employer.api.POST('/jobs/{id}/cancel', { params: { path: { id: deckJob.id } } });
+  const haulJob = await createJob(employer, { category: 'hauling', title: 'Clear out a garage' });
+  await applyToJob(ana, haulJob.id);
+  await employer.api.POST('/jobs/{id}/cancel', { params: { path: { id: haulJob.id } } });
   await page.getByRole('tab', { name: t('myJobs.statuses.cancelled') }).click();
-  await page.getByText(deckJob.title).waitFor();
+  await page.getByText(haulJob.title).waitFor();
   await captureScreen(page, 'my-jobs-cancelled');
 
   await page.setOffline(true);

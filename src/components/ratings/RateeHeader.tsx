@@ -34,6 +34,6 @@ export function RateeHeader({ pendingRating }: { pendingRating: PendingRating })
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', gap: spacing.xs },
+  header: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm },
   question: { marginTop: spacing.sm },
 });

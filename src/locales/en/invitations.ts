@@ -14,6 +14,6 @@ export const invitations = {
   sent: '{{name}} is invited.',
   empty: {
     title: 'Nobody to invite yet',
-    message: 'No workers are listed near this job. Anyone nearby can still find it and apply.',
+    message: 'No workers are listed near this job. Anyone nearby can still apply.',
   },
 };

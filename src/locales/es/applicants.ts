@@ -14,10 +14,9 @@ export const applicants: typeof english = {
     cancelled: 'Trabajo cancelado',
     ended_early: 'Interrumpido',
   },
-  filledNotice:
-    'Trabajo cubierto: ocultamos las demás solicitudes. Márcalo como terminado al final.',
-  confirmationHint_one: 'Ya tiene la dirección. Te avisamos cuando confirme que irá.',
-  confirmationHint_other: 'Ya tienen la dirección. Te avisamos cuando confirmen que irán.',
+  filledNotice: 'Cubierto: no verás más solicitudes. Al acabar, márcalo terminado.',
+  confirmationHint_one: 'Ya tiene la dirección. Te avisamos cuando confirme.',
+  confirmationHint_other: 'Ya tienen la dirección. Te avisamos cuando confirmen.',
   new: 'Solicitud nueva',
   scheduleConflict: 'Tiene otro trabajo a esa hora',
   viewProfile: 'Ver perfil',
@@ -59,7 +58,7 @@ export const applicants: typeof english = {
   },
   empty: {
     title: 'Aún no hay solicitudes',
-    message: 'Te avisamos cuando alguien lo solicite. También puedes invitar personas.',
+    message: 'Te avisamos cuando alguien lo solicite.',
     closedTitle: 'Este trabajo no tiene solicitudes',
   },
 };

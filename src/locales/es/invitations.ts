@@ -16,7 +16,6 @@ export const invitations: typeof english = {
   sent: '{{name}} ya tiene tu invitación.',
   empty: {
     title: 'Aún no hay a quién invitar',
-    message:
-      'No hay perfiles cerca de este trabajo. La gente de la zona igual puede verlo y solicitarlo.',
+    message: 'La gente de la zona igual puede solicitarlo.',
   },
 };

@@ -7,7 +7,7 @@ export const jobForm: typeof english = {
   what: 'Qué',
   title: 'Título',
   description: 'Descripción',
-  descriptionHint: 'Es pública. No pongas tu dirección.',
+  descriptionHint: 'Es pública: omite tu dirección.',
   invitees: 'Invitar a este trabajo',
   inviteesHint: 'Les avisamos enseguida y pueden solicitarlo con un toque.',
   when: 'Cuándo',

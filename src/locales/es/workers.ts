@@ -9,7 +9,7 @@ export const workers: typeof english = {
   area: { title: 'Dónde buscar', place: 'Cerca de', submit: 'Ver trabajadores' },
   empty: {
     title: 'No hay trabajadores aquí',
-    message: 'Amplía la zona. La gente cercana igual puede solicitar tus trabajos.',
+    message: 'Amplía la búsqueda.',
     widen: 'Buscar hasta {{radiusKm}} km',
     clearSkills: 'Ver todos los oficios',
     changeArea: 'Cambiar de zona',
