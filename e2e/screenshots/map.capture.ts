@@ -69,12 +69,15 @@ test('map cards and states', async ({ server, openApp }) => {
 
   await page.getByRole('checkbox', { name: t('categories.hauling') }).click();
   await captureScreen(page, 'map-empty');
-  await failRequests(page, '/jobs/pins');
-  await page.getByRole('checkbox', { name: t('categories.painting') }).click();
-  await captureScreen(page, 'map-error');
   await page.setOffline(true);
   await page.getByRole('checkbox', { name: t('jobs.allCategories'), exact: true }).click();
+  await page.getByRole('alert').waitFor();
   await captureScreen(page, 'map-offline');
+  await failRequests(page, '/jobs/pins');
+  await page.setOffline(false);
+  await page.getByRole('checkbox', { name: t('categories.landscaping') }).click();
+  await page.getByRole('button', { name: t('common.retry') }).waitFor();
+  await captureScreen(page, 'map-error');
 });
 
 test('pin card that does not load', async ({ server, openApp }) => {

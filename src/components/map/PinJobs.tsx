@@ -19,6 +19,7 @@ import { LoadingView } from '../ui/LoadingView';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Skeleton } from '../ui/Skeleton';
 import { SkeletonList } from '../ui/SkeletonList';
+import { useOverflowDivider } from '../ui/useOverflowDivider';
 import { PinJobRow } from './PinJobRow';
 
 /** The jobs at one rounded point: one job with its button, or a row for each of several. */
@@ -26,6 +27,7 @@ export function PinJobs({ pin }: { pin: JobPin }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getTitle } = useJobText();
+  const overflowDividerProps = useOverflowDivider();
   const query = usePinJobs(pin);
   const jobs = query.data;
   const firstJob = jobs?.[0];
@@ -53,9 +55,10 @@ export function PinJobs({ pin }: { pin: JobPin }): ReactElement {
     <>
       <SharedPinHeader job={firstJob} jobCount={query.hasNextPage ? pin.jobCount : jobs.length} />
       <ScrollView
+        {...overflowDividerProps}
         alwaysBounceVertical={false}
         persistentScrollbar
-        style={styles.rowScrollView}
+        style={[styles.rowScrollView, overflowDividerProps.style]}
         contentContainerStyle={styles.rows}
       >
         {jobs.map((job) => (

@@ -44,7 +44,7 @@ export const jobDetail = {
     },
     cancelled: {
       title: 'This job was cancelled',
-      message: "It won't take place, so there's no need to go.",
+      message: "There's no need to go.",
     },
     expired: { title: 'This job has expired', message: 'Its date has passed.' },
     ended_early: { title: 'Ended early', message: '{{name}} ended your hire after work began.' },

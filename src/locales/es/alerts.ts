@@ -5,7 +5,7 @@ export const alerts: typeof english = {
   headline: 'Entérate primero',
   intro: 'Te avisaremos cuando publiquen un trabajo cerca de {{homeLabel}}, tu zona.',
   dailyLimit: 'Máximo 5 alertas al día',
-  quietHours: 'Tu teléfono no suena de 9\u00a0p.m. a 6\u00a0a.m.',
+  quietHours: 'Tu teléfono no suena de 9\u00a0p.m.\u00a0a\u00a06\u00a0a.m.',
   isOn: 'Alertas activadas',
   turnOn: 'Activar alertas',
   turnOff: 'Desactivar',

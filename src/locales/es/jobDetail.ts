@@ -46,7 +46,7 @@ export const jobDetail: typeof english = {
     withdrawn: { title: 'Te retiraste', message: 'Ya no te tendrán en cuenta para este trabajo.' },
     cancelled: {
       title: 'Este trabajo se canceló',
-      message: 'Ya no se hará, así que no tienes que ir.',
+      message: 'No tienes que ir.',
     },
     expired: { title: 'Este trabajo venció', message: 'Su fecha ya pasó.' },
     ended_early: {

@@ -46,7 +46,7 @@ export const jobs: typeof english = {
     changeArea: 'Buscar en otra zona',
     filteredMessage: 'Tienes filtros activos.',
     clearFilters: 'Quitar filtros',
-    openAlerts: 'Avísame si hay trabajo',
+    openAlerts: 'Recibir alertas',
     editAlerts: 'Editar mis alertas',
   },
   status: {
