@@ -10,6 +10,7 @@ import { Icon } from '../components/ui/Icon';
 import { useMe } from '../lib/hooks/useAccount';
 import { useAccountSync } from '../lib/hooks/useAccountSync';
 import { useLocaleSync } from '../lib/hooks/useLocaleSync';
+import { useRoleSync } from '../lib/hooks/useRoleSync';
 import { useUnansweredWorkCount } from '../lib/hooks/useUnansweredWorkCount';
 import { useUnreadCounts } from '../lib/hooks/useUnreadCounts';
 import { MyApplicationsScreen } from '../screens/applications/MyApplicationsScreen';
@@ -42,6 +43,7 @@ export function HomeTabs(): ReactElement {
   const unansweredWorkCount = useUnansweredWorkCount();
   useAccountSync();
   useLocaleSync();
+  useRoleSync();
 
   function getTabOptions(name: keyof TabParamList): BottomTabNavigationOptions {
     const icon = TAB_ICONS[name];

@@ -12,7 +12,8 @@ import { useJobText } from '../../lib/hooks/useJobText';
 import { useToday } from '../../lib/hooks/useToday';
 import { formatAddress } from '../../lib/utils/jobLocation';
 import { AppText } from '../ui/AppText';
-import { Icon, type IconName } from '../ui/Icon';
+import type { IconName } from '../ui/Icon';
+import { IconText } from '../ui/IconText';
 import { ScalePressable } from '../ui/ScalePressable';
 import { Tag } from '../ui/Tag';
 import { HiredCardActions } from './HiredCardActions';
@@ -65,14 +66,7 @@ export const HiredCard = memo(function HiredCard({ application }: HiredCardProps
 });
 
 function DetailLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
-  return (
-    <View style={styles.detail}>
-      <Icon name={icon} size={18} color="onBrand" />
-      <AppText variant="small" color="onBrand" numberOfLines={3} style={styles.detailText}>
-        {text}
-      </AppText>
-    </View>
-  );
+  return <IconText icon={icon} text={text} color="onBrand" numberOfLines={3} />;
 }
 
 const styles = StyleSheet.create({
@@ -87,6 +81,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   pay: { flexDirection: 'row', alignItems: 'baseline' },
-  detail: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs + spacing.xxs },
-  detailText: { flex: 1 },
 });

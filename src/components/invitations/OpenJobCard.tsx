@@ -5,10 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
 import type { Job } from '../../lib/api/models';
 import { JobHeading } from '../myJobs/JobHeading';
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
-import { Icon } from '../ui/Icon';
+import { IconText } from '../ui/IconText';
 
 interface OpenJobCardProps {
   job: Job;
@@ -23,12 +22,10 @@ export function OpenJobCard({ job, action }: OpenJobCardProps): ReactElement {
       <JobHeading job={job} />
       <Divider />
       <View style={styles.footer}>
-        <View style={styles.spotsLeft}>
-          <Icon name="people-outline" size={16} color="textMuted" />
-          <AppText variant="small" color="textMuted">
-            {t('jobDetail.spotsLeft', { count: job.workersNeeded - job.hiredCount })}
-          </AppText>
-        </View>
+        <IconText
+          icon="people-outline"
+          text={t('jobDetail.spotsLeft', { count: job.workersNeeded - job.hiredCount })}
+        />
         {action}
       </View>
     </Card>
@@ -46,5 +43,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.compactControl,
   },
-  spotsLeft: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -6,8 +6,8 @@ import { spacing } from '../../constants/theme';
 import { useMe } from '../../lib/hooks/useAccount';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { Icon, type IconName } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
+import { IconText } from '../ui/IconText';
 
 /** States whether job alerts are on, where they apply and what limits them. */
 export function JobAlertIntro(): ReactElement {
@@ -24,27 +24,15 @@ export function JobAlertIntro(): ReactElement {
       </View>
       <AppText>{t('alerts.intro', { homeLabel })}</AppText>
       <View style={styles.limits}>
-        <LimitRow icon="today-outline" text={t('alerts.dailyLimit')} />
-        <LimitRow icon="moon-outline" text={t('alerts.quietHours')} />
+        <IconText icon="today-outline" text={t('alerts.dailyLimit')} />
+        <IconText icon="moon-outline" text={t('alerts.quietHours')} />
       </View>
     </Card>
-  );
-}
-
-function LimitRow({ icon, text }: { icon: IconName; text: string }): ReactElement {
-  return (
-    <View style={styles.limit}>
-      <Icon name={icon} size={18} color="primary" />
-      <AppText variant="small" color="textMuted" style={styles.text}>
-        {text}
-      </AppText>
-    </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   limits: { gap: spacing.sm },
-  limit: { flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1 },
 });

@@ -12,7 +12,7 @@ import { CategoryIcon } from '../categories/CategoryIcon';
 import { RatingSummary } from '../profile/RatingSummary';
 import { AppText } from '../ui/AppText';
 import { Divider } from '../ui/Divider';
-import { Icon } from '../ui/Icon';
+import { IconText } from '../ui/IconText';
 import { WorkerStatusTag } from './WorkerStatusTag';
 
 interface JobOverviewProps {
@@ -80,12 +80,7 @@ function OverviewFooter({ job }: { job: Job }): ReactElement {
 
   return (
     <View style={styles.footer}>
-      <View style={styles.location}>
-        <Icon name="location-outline" size={16} color="textMuted" />
-        <AppText variant="small" color="textMuted" style={styles.locationText}>
-          {locationLabel}
-        </AppText>
-      </View>
+      <IconText icon="location-outline" text={locationLabel} />
       {status ? (
         <WorkerStatusTag status={status} />
       ) : (
@@ -115,6 +110,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  location: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
-  locationText: { flexShrink: 1 },
 });

@@ -8,10 +8,9 @@ import type { DirectoryWorker } from '../../lib/api/models';
 import { useIsNarrowLayout } from '../../lib/hooks/useIsNarrowLayout';
 import { getPlaceName } from '../../lib/utils/jobLocation';
 import { CategoryGlyph } from '../categories/CategoryGlyph';
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
-import { Icon, type IconName } from '../ui/Icon';
+import { IconText } from '../ui/IconText';
 import { Tag } from '../ui/Tag';
 import { WorkerHeading } from './WorkerHeading';
 
@@ -51,9 +50,9 @@ export function WorkerCard({ worker, action }: WorkerCardProps): ReactElement {
         )}
         <Divider />
         <View style={styles.footer}>
-          <WorkerDetail icon="location-outline" text={`${placeName}\u00a0·\u00a0${distance}`} />
+          <IconText icon="location-outline" text={`${placeName}\u00a0·\u00a0${distance}`} />
           {worker.yearsExperience ? (
-            <WorkerDetail
+            <IconText
               icon="hammer-outline"
               text={t('workers.experience', { count: worker.yearsExperience })}
             />
@@ -62,17 +61,6 @@ export function WorkerCard({ worker, action }: WorkerCardProps): ReactElement {
         </View>
       </Card>
     </Pressable>
-  );
-}
-
-function WorkerDetail({ icon, text }: { icon: IconName; text: string }): ReactElement {
-  return (
-    <View style={styles.detail}>
-      <Icon name={icon} size={16} color="textMuted" />
-      <AppText variant="small" color="textMuted" style={styles.detailText}>
-        {text}
-      </AppText>
-    </View>
   );
 }
 
@@ -87,6 +75,4 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   action: { marginLeft: 'auto' },
-  detail: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  detailText: { flexShrink: 1 },
 });
