@@ -30,7 +30,7 @@ export function createChatBackend(conversation: Conversation = buildConversation
   const api = createFakeApi();
   api.on('GET /conversations/{id}', conversation);
   api.on('GET /conversations/{id}/messages', ({ params, query }) => ({
-    items: server.listMessages(params.id, {
+    items: server.listMessages(params.id!, {
       afterSequenceNumber: parseOptionalNumber(query.afterSequenceNumber),
       beforeSequenceNumber: parseOptionalNumber(query.beforeSequenceNumber),
     }),
