@@ -158,7 +158,7 @@ test('a link to a chat that does not exist', async ({ server, openApp }) => {
   const page = await openApp(await createWorker(server), {
     path: `/conversations/${randomUUID()}`,
   });
-  await page.getByRole('button', { name: getTranslator()('common.retry') }).waitFor();
+  await page.getByRole('button', { name: getTranslator()('common.goBack') }).waitFor();
   await captureScreen(page, 'messages-chat-not-found');
 });
 

@@ -131,7 +131,7 @@ test("a worker's profile", async ({ server, openApp }) => {
   await page.getByText(t('profile.unavailable.title')).waitFor();
   await page.getByRole('status').waitFor({ state: 'hidden' });
   await captureScreen(page, 'profile-unavailable');
-  await clickButton(page, t('profile.unavailable.action'));
+  await clickButton(page, t('common.goBack'));
 
   await openProfileTab(page);
   await failRequests(page, /^\/users\//);

@@ -69,7 +69,7 @@ export function WorkerJobActions({ job }: { job: Job }): ReactElement {
       case 'browse':
         // A notification or link opens a job in either role, but only workers have the Jobs tab.
         if (activeRole === 'employer') {
-          return <Button label={t('jobDetail.goBack')} onPress={() => navigation.goBack()} />;
+          return <Button label={t('common.goBack')} onPress={() => navigation.goBack()} />;
         }
         return (
           <Button

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -12,8 +12,6 @@ import { PlaceResults } from './PlaceResults';
 
 interface PlaceSearchProps {
   onSelect: (place: Place) => void;
-  /** Shortcuts that are shown until the user types. */
-  children?: ReactNode;
 }
 
 interface PlaceSearchSheetProps extends PlaceSearchProps {
@@ -28,7 +26,6 @@ export function PlaceSearchSheet({
   title,
   onSelect,
   onClose,
-  children,
 }: PlaceSearchSheetProps): ReactElement {
   const { t } = useTranslation();
 
@@ -46,19 +43,14 @@ export function PlaceSearchSheet({
       headerAction={<TextLink label={t('common.cancel')} onPress={onClose} />}
       onClose={onClose}
     >
-      <PlaceSearch onSelect={handleSelect}>{children}</PlaceSearch>
+      <PlaceSearch onSelect={handleSelect} />
     </Sheet>
   );
 }
 
-function PlaceSearch({ onSelect, children }: PlaceSearchProps): ReactElement {
+function PlaceSearch({ onSelect }: PlaceSearchProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const idleContent = children ?? (
-    <AppText variant="small" color="textMuted">
-      {t('places.hint')}
-    </AppText>
-  );
 
   return (
     <>
@@ -67,8 +59,7 @@ function PlaceSearch({ onSelect, children }: PlaceSearchProps): ReactElement {
         label={t('places.searchLabel')}
         placeholder={t('places.placeholder')}
         icon="search"
-        // The keyboard would cover the shortcuts.
-        autoFocus={children === undefined}
+        autoFocus
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
@@ -77,7 +68,13 @@ function PlaceSearch({ onSelect, children }: PlaceSearchProps): ReactElement {
         value={text}
         onChangeText={setText}
       />
-      {text.trim() === '' ? idleContent : <PlaceResults text={text} onSelect={onSelect} />}
+      {text.trim() === '' ? (
+        <AppText variant="small" color="textMuted">
+          {t('places.hint')}
+        </AppText>
+      ) : (
+        <PlaceResults text={text} onSelect={onSelect} />
+      )}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { spacing } from '../../constants/theme';
 import { useBottomInset } from '../../lib/hooks/useBottomInset';
 import { Button } from '../ui/Button';
 import { ScrollContent } from '../ui/ScrollContent';
+import { ScrollEdge } from '../ui/ScrollEdge';
 import { QueryView, type QueryState } from './QueryView';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -35,6 +36,7 @@ export function QueryList<Item>({
   skeleton,
   isFullBleed = false,
   ListFooterComponent,
+  onScroll,
   ...listProps
 }: QueryListProps<Item>): ReactElement {
   const { t } = useTranslation();
@@ -65,11 +67,7 @@ export function QueryList<Item>({
   function renderContent(): ReactElement {
     if (items.length === 0) {
       return (
-        <ScrollContent
-          refreshControl={refreshControl}
-          onScroll={listProps.onScroll}
-          style={listProps.style}
-        >
+        <ScrollContent refreshControl={refreshControl} onScroll={onScroll} style={listProps.style}>
           {listProps.ListHeaderComponent}
           {empty}
         </ScrollContent>
@@ -77,20 +75,25 @@ export function QueryList<Item>({
     }
 
     return (
-      <FlashList
-        ref={listRef}
-        data={items}
-        refreshControl={refreshControl}
-        onEndReached={handleEndReached}
-        onEndReachedThreshold={1}
-        // FlashList anchors the first visible row by default, which hides a row inserted above it.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        ItemSeparatorComponent={isFullBleed ? undefined : RowGap}
-        ListFooterComponent={query.hasNextPage ? nextPageButton : ListFooterComponent}
-        contentContainerStyle={[!isFullBleed && styles.content, { paddingBottom }]}
-        {...listProps}
-      />
+      <ScrollEdge onScroll={onScroll}>
+        {(handleScroll) => (
+          <FlashList
+            ref={listRef}
+            data={items}
+            refreshControl={refreshControl}
+            onScroll={handleScroll}
+            onEndReached={handleEndReached}
+            onEndReachedThreshold={1}
+            // FlashList anchors the first visible row by default, which hides a row inserted above it.
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            ItemSeparatorComponent={isFullBleed ? undefined : RowGap}
+            ListFooterComponent={query.hasNextPage ? nextPageButton : ListFooterComponent}
+            contentContainerStyle={[!isFullBleed && styles.content, { paddingBottom }]}
+            {...listProps}
+          />
+        )}
+      </ScrollEdge>
     );
   }
 

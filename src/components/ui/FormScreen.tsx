@@ -10,6 +10,7 @@ import { useBottomInset, useBottomOffset } from '../../lib/hooks/useBottomInset'
 import { ActionBar } from './ActionBar';
 import { Screen, type ScreenBackground } from './Screen';
 import { scrollContentStyle } from './ScrollContent';
+import { ScrollEdge } from './ScrollEdge';
 
 /** Space kept below the caret for the field's border and its error or counter. */
 const CARET_CLEARANCE = 56;
@@ -38,14 +39,19 @@ export function FormScreen({
   return (
     <Screen background={background}>
       {header}
-      <KeyboardAwareScrollView
-        ref={scrollRef}
-        bottomOffset={Math.max(footerHeight - coveredPadding, 0) + CARET_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[scrollContentStyle, { paddingBottom }]}
-      >
-        {children}
-      </KeyboardAwareScrollView>
+      <ScrollEdge>
+        {(handleScroll) => (
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            onScroll={handleScroll}
+            bottomOffset={Math.max(footerHeight - coveredPadding, 0) + CARET_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[scrollContentStyle, { paddingBottom }]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        )}
+      </ScrollEdge>
       {footer !== undefined && (
         <KeyboardStickyView
           offset={{ opened: coveredPadding }}

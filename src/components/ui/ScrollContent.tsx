@@ -3,6 +3,7 @@ import { ScrollView, type ScrollViewProps, type ViewStyle } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useBottomInset } from '../../lib/hooks/useBottomInset';
+import { ScrollEdge } from './ScrollEdge';
 
 export const scrollContentStyle: ViewStyle = {
   flexGrow: 1,
@@ -12,17 +13,23 @@ export const scrollContentStyle: ViewStyle = {
 };
 
 /** A scrolling column of cards with the screen margins, whose end clears the bottom bars. */
-export function ScrollContent(
-  props: Pick<ScrollViewProps, 'refreshControl' | 'onScroll' | 'style' | 'children'>,
-): ReactElement {
+export function ScrollContent({
+  onScroll,
+  ...props
+}: Pick<ScrollViewProps, 'refreshControl' | 'onScroll' | 'style' | 'children'>): ReactElement {
   const paddingBottom = useBottomInset();
 
   return (
-    <ScrollView
-      scrollEventThrottle={16}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[scrollContentStyle, { paddingBottom }]}
-      {...props}
-    />
+    <ScrollEdge onScroll={onScroll}>
+      {(handleScroll) => (
+        <ScrollView
+          onScroll={handleScroll}
+          scrollEventThrottle={16}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[scrollContentStyle, { paddingBottom }]}
+          {...props}
+        />
+      )}
+    </ScrollEdge>
   );
 }

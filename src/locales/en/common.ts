@@ -1,5 +1,6 @@
 export const common = {
   back: 'Back',
+  goBack: 'Go back',
   cancel: 'Cancel',
   clear: 'Clear',
   close: 'Close',

@@ -26,7 +26,6 @@ export const jobDetail = {
   confirmed: 'Confirmed',
   rate: 'Rate',
   unavailable: 'This job is no longer available',
-  goBack: 'Go back',
   status: {
     invited: { title: "You're invited", message: '{{name}} asked you to apply for this job.' },
     applied: {

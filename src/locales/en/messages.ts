@@ -32,6 +32,7 @@ export const messages = {
   scrollToLatest: 'Go to the latest message',
   shareFailed: "Couldn't open sharing. Try again.",
   readOnly: "You can't send messages in this chat anymore.",
+  unavailable: "This chat isn't available",
   composer: {
     label: 'Message',
     send: 'Send',

@@ -14,7 +14,6 @@ export const profile = {
   unavailable: {
     title: "This person isn't available",
     message: 'They may have left Sunup.',
-    action: 'Go back',
   },
   stats: {
     noRatings: 'No ratings yet',

@@ -2,6 +2,7 @@ import type { common as english } from '../en/common';
 
 export const common: typeof english = {
   back: 'Atrás',
+  goBack: 'Volver',
   cancel: 'Cancelar',
   clear: 'Borrar',
   close: 'Cerrar',

@@ -28,7 +28,6 @@ export const jobDetail: typeof english = {
   confirmed: 'Confirmado',
   rate: 'Calificar',
   unavailable: 'Este trabajo ya no está disponible',
-  goBack: 'Volver',
   status: {
     invited: {
       title: 'Tienes una invitación',

@@ -35,6 +35,7 @@ export const messages: typeof english = {
   scrollToLatest: 'Ir al último mensaje',
   shareFailed: 'No se pudo compartir. Inténtalo de nuevo.',
   readOnly: 'Ya no puedes enviar mensajes en este chat.',
+  unavailable: 'Este chat no está disponible',
   composer: {
     label: 'Mensaje',
     send: 'Enviar',

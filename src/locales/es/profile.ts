@@ -16,7 +16,6 @@ export const profile: typeof english = {
   unavailable: {
     title: 'Esta persona no está disponible',
     message: 'Puede que ya no esté en Sunup.',
-    action: 'Volver',
   },
   stats: {
     noRatings: 'Sin reseñas',

@@ -10,7 +10,7 @@ export const workRecord: typeof english = {
   agreedPay: 'Pago acordado',
   agreed: 'acordado',
   agreedAtRate: 'acordado a {{rate}}',
-  endedEarly: 'El empleador lo interrumpió ya empezado. No cuenta en los totales.',
+  endedEarly: 'El empleador lo interrumpió después de empezar. No cuenta en los totales.',
   empty: {
     title: 'Tu historial empieza con tu primer trabajo',
     message: 'Aquí se guardan tus trabajos terminados, con las horas y el pago que acordaste.',

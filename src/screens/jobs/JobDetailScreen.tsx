@@ -7,10 +7,8 @@ import { WorkerJobActions } from '../../components/jobDetail/WorkerJobActions';
 import { EmployerJobActions } from '../../components/jobs/EmployerJobActions';
 import { QueryScrollView } from '../../components/query/QueryScrollView';
 import { SafetyMenu } from '../../components/safety/SafetyMenu';
-import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NotFoundScreen } from '../../components/ui/NotFoundScreen';
 import { Screen } from '../../components/ui/Screen';
-import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { hasErrorCode } from '../../lib/api/apiError';
 import { useMe } from '../../lib/hooks/useAccount';
@@ -27,13 +25,7 @@ export function JobDetailScreen({ navigation, route }: RootScreenProps<'JobDetai
   const isOwnJob = job?.employerId === me.id;
 
   if (hasErrorCode(jobQuery.error, 'not_found')) {
-    return (
-      <ScrollScreen background="surface" header={<StackHeader />}>
-        <EmptyState icon="briefcase-outline" title={t('jobDetail.unavailable')}>
-          <Button label={t('jobDetail.goBack')} onPress={() => navigation.goBack()} />
-        </EmptyState>
-      </ScrollScreen>
-    );
+    return <NotFoundScreen icon="briefcase-outline" title={t('jobDetail.unavailable')} />;
   }
 
   return (

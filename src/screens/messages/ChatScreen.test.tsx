@@ -128,6 +128,16 @@ describe('receiving', () => {
 
     expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
   });
+
+  it('offers a way back instead of Retry when the conversation does not exist', async () => {
+    const { api } = createChatBackend();
+    api.fail('GET /conversations/{id}', { status: 404, code: 'not_found' });
+
+    await renderScreen(ChatScreen, { api, params: { conversationId: 'conversation-1' } });
+
+    expect(await screen.findByRole('button', { name: 'Go back' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
+  });
 });
 
 describe('job strip', () => {

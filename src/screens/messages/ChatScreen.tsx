@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ChatBody } from '../../components/messages/ChatBody';
 import { ChatHeader } from '../../components/messages/ChatHeader';
 import { JobStrip } from '../../components/messages/JobStrip';
 import { ErrorState } from '../../components/ui/ErrorState';
+import { NotFoundScreen } from '../../components/ui/NotFoundScreen';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
+import { hasErrorCode } from '../../lib/api/apiError';
 import { getQuickReplyKeys } from '../../lib/chat/quickReplies';
 import { useMe } from '../../lib/hooks/useAccount';
 import { useConversation } from '../../lib/hooks/useConversations';
@@ -15,11 +18,15 @@ import type { RootScreenProps } from '../../navigation/types';
 
 export function ChatScreen({ route }: RootScreenProps<'Chat'>): ReactElement {
   const { conversationId } = route.params;
+  const { t } = useTranslation();
   const me = useMe();
   const isOffline = useIsOffline();
   const getErrorMessage = useErrorMessage();
   const { data: conversation, error, refetch } = useConversation(conversationId);
 
+  if (hasErrorCode(error, 'not_found')) {
+    return <NotFoundScreen icon="chatbubbles-outline" title={t('messages.unavailable')} />;
+  }
   // Offline, a message can be queued even in a conversation that this device has never loaded.
   if (!conversation && error && !isOffline) {
     return (

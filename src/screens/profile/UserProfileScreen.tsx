@@ -1,14 +1,15 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ProfileActionBar } from '../../components/profile/ProfileActionBar';
 import { NAME_END_OFFSET } from '../../components/profile/ProfileHeader';
 import { ProfileOverview } from '../../components/profile/ProfileOverview';
 import { ProfileSkeleton } from '../../components/profile/ProfileSkeleton';
 import { ReviewCard } from '../../components/profile/ReviewCard';
-import { UnavailableProfile } from '../../components/profile/UnavailableProfile';
 import { UserProfileBar } from '../../components/profile/UserProfileBar';
 import { QueryList } from '../../components/query/QueryList';
 import { QueryFallback } from '../../components/query/QueryView';
+import { NotFoundScreen } from '../../components/ui/NotFoundScreen';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { Spinner } from '../../components/ui/Spinner';
@@ -20,12 +21,21 @@ import type { RootScreenProps } from '../../navigation/types';
 
 export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>): ReactElement {
   const { userId, jobId } = route.params;
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const query = useProfileWithReviews(userId);
   const [isScrolledPastName, setIsScrolledPastName] = useState(false);
   const { data: profile, reviews } = query;
 
-  if (hasErrorCode(query.error, 'not_found')) return <UnavailableProfile />;
+  if (hasErrorCode(query.error, 'not_found')) {
+    return (
+      <NotFoundScreen
+        icon="person-outline"
+        title={t('profile.unavailable.title')}
+        message={t('profile.unavailable.message')}
+      />
+    );
+  }
   if (!profile) {
     return (
       <ScrollScreen header={<StackHeader />}>
