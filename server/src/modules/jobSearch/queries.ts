@@ -57,23 +57,30 @@ export function findNearbyJobIds(
   now: Date,
 ): Promise<{ jobId: string; date: string; distanceKm: number }[]> {
   const { pinLat, pinLng, cursor } = search;
-  const distanceKm = buildDistanceKm(APPROXIMATE_POINT, search);
-  let query = selectMatchingJobs(db, viewerId, search, now)
-    .select(['id as jobId', 'date', distanceKm.as('distanceKm')])
-    .where(distanceKm, '<=', search.radiusKm)
+  let matches = selectMatchingJobs(db, viewerId, search, now)
+    .select(['id as jobId', 'date', buildDistanceKm(APPROXIMATE_POINT, search).as('distanceKm')])
+    .orderBy('date')
+    // Without OFFSET, PostgreSQL inlines this subquery and computes distanceKm again for each use.
+    .offset(0);
+  if (pinLat !== undefined) matches = matches.where('approxLat', '=', pinLat);
+  if (pinLng !== undefined) matches = matches.where('approxLng', '=', pinLng);
+  // The scan starts at the cursor's date.
+  if (cursor) matches = matches.where('date', '>=', cursor[0]);
+
+  let page = db
+    .selectFrom(matches.as('matches'))
+    .selectAll()
+    .where('distanceKm', '<=', search.radiusKm)
     .orderBy('date')
     .orderBy('distanceKm')
-    .orderBy('id')
+    .orderBy('jobId')
     .limit(PAGE_SIZE + 1);
-  if (pinLat !== undefined) query = query.where('approxLat', '=', pinLat);
-  if (pinLng !== undefined) query = query.where('approxLng', '=', pinLng);
   if (cursor) {
-    const [cursorDate] = cursor;
-    query = query
-      .where('date', '>=', cursorDate)
-      .where(sql<boolean>`(jobs.date, ${distanceKm}, jobs.id) > (${sql.join(cursor)})`);
+    page = page.where((eb) =>
+      eb(eb.refTuple('date', 'distanceKm', 'jobId'), '>', eb.tuple(...cursor)),
+    );
   }
-  return query.execute();
+  return page.execute();
 }
 
 export function findJobPins(
