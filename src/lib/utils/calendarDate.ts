@@ -6,7 +6,7 @@ import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Language } from '../i18n';
-import { memoize } from './memoize';
+import { memoizeFunction } from './memoize';
 
 /** A day without a time zone, as `YYYY-MM-DD`. String order is chronological order. */
 export type CalendarDate = string;
@@ -63,7 +63,7 @@ export function addClockHours(time: ClockTime, hourCount: number): ClockTime {
 }
 
 // Constructing an Intl.DateTimeFormat is slow on Hermes, and lists call getToday for every row.
-const getZonedFormatter = memoize(
+const getZonedFormatter = memoizeFunction(
   (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {
       timeZone,
@@ -111,7 +111,7 @@ export function formatCalendarDate(
   return format(parseCalendarDate(date), pattern, { locale: LOCALES[language] });
 }
 
-const has24HourClock = memoize((locale: string) =>
+const has24HourClock = memoizeFunction((locale: string) =>
   new Date('2001-01-01T13:00:00Z').toLocaleTimeString(locale, { timeZone: 'UTC' }).includes('13'),
 );
 

@@ -1,5 +1,5 @@
 /** Caches the results of `compute` by its arguments. Nothing is evicted, so they must be few. */
-export function memoize<Args extends (string | number)[], Result>(
+export function memoizeFunction<Args extends (string | number)[], Result>(
   compute: (...args: Args) => Result,
 ): (...args: Args) => Result {
   const results = new Map<string, Result>();

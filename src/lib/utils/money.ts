@@ -1,5 +1,5 @@
 import { LIMITS } from '../../constants/limits';
-import { memoize } from './memoize';
+import { memoizeFunction } from './memoize';
 
 export type PayError = 'required' | 'notANumber' | 'notPositive' | 'tooManyDecimals' | 'tooLarge';
 
@@ -51,7 +51,7 @@ export function formatPayInput(cents: number): string {
 }
 
 // Constructing an Intl.NumberFormat is slow on Hermes, and lists call formatMoney for every row.
-const getMoneyFormatter = memoize(
+const getMoneyFormatter = memoizeFunction(
   (locale: string, currency: string, fractionDigitCount: number) =>
     new Intl.NumberFormat(locale, {
       style: 'currency',
