@@ -54,6 +54,10 @@ describe('GET /places', () => {
     expect(await searchPlaces(query)).toMatchObject([{ label: expectedLabel }]);
   });
 
+  it('offers the city of an unlisted place to a device from another country', async () => {
+    expect(await searchPlaces('Pilsen, Chicago', 'MX')).toMatchObject([{ label: 'Chicago, IL' }]);
+  });
+
   it.each(['Wicker Park', 'Zzyzx Valley', 'Zzyzx, PA'])(
     'offers no place for only the last word of "%s"',
     async (query) => {

@@ -15,6 +15,8 @@ const COUNTRY_BONUS = 1.5;
 const MIN_POPULATION_BY_PREFIX_LENGTH: Record<number, number> = { 1: 100_000, 2: 10_000 };
 /** Many small towns are named by a common word, such as the last one of "Noe Valley". */
 const MIN_FALLBACK_POPULATION = 25_000;
+/** A phone often keeps the region of the country that its owner came from. */
+const MIN_FOREIGN_FALLBACK_POPULATION = 250_000;
 
 export interface PlaceRow extends Place {
   countryCode: string;
@@ -38,10 +40,17 @@ function buildPrefixMatch(prefix: string): RawBuilder<SqlBool> {
   return sql`(starts_with(name_key, ${prefix}) AND population >= ${minPopulation})`;
 }
 
+function buildIsLargeTown(countryCode: string): RawBuilder<SqlBool> {
+  return sql`(
+    (country_code = ${countryCode} AND population >= ${MIN_FALLBACK_POPULATION})
+    OR population >= ${MIN_FOREIGN_FALLBACK_POPULATION}
+  )`;
+}
+
 function buildSearchFilter(terms: SearchTerms, countryCode: string): RawBuilder<SqlBool> {
   const nameMatch = buildNameMatch(terms.nameKey);
   const unqualifiedMatch = terms.isFallback
-    ? sql`(${nameMatch} AND country_code = ${countryCode} AND population >= ${MIN_FALLBACK_POPULATION})`
+    ? sql`(${nameMatch} AND ${buildIsLargeTown(countryCode)})`
     : sql`(${nameMatch} OR ${buildPrefixMatch(terms.nameKey)})`;
   const qualifiedMatches = terms.qualifiedNames.map(
     ({ nameKey, regionPrefix }) => sql`(

@@ -1,6 +1,8 @@
 import { toSearchWords } from './searchKey.ts';
 
 const MAX_SUFFIX_WORD_COUNT = 6;
+/** A shorter suffix is a region's code, although "Pa" is also a name of Chongqing. */
+const MIN_FALLBACK_NAME_LENGTH = 4;
 const STREET_LINE_PATTERN = /^\d+\s[^,]*,/;
 const ZIP_CODE_PATTERN = /^\d{5}$/;
 
@@ -10,7 +12,7 @@ export interface SearchTerms {
   nameKey: string;
   /** Each split of the words into a whole name and a region, or the start of one. */
   qualifiedNames: { nameKey: string; regionPrefix: string }[];
-  /** The query's first words are omitted, so `nameKey` must name a large town in the user's country. */
+  /** The query's first words are omitted, so `nameKey` must name a large town. */
   isFallback: boolean;
 }
 
@@ -42,8 +44,8 @@ export function parseSearchTerms(query: string): SearchTerms[] {
   const zipCode = words.findLast((word) => ZIP_CODE_PATTERN.test(word));
   if (zipCode) return [buildSearchTerms([zipCode], false)];
 
-  const fallbacks = listSuffixIndexes(words).map((index) =>
-    buildSearchTerms(words.slice(index), true),
-  );
+  const fallbacks = listSuffixIndexes(words)
+    .map((index) => buildSearchTerms(words.slice(index), true))
+    .filter(({ nameKey }) => nameKey.length >= MIN_FALLBACK_NAME_LENGTH);
   return [buildSearchTerms(words, false), ...fallbacks];
 }
